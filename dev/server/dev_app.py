@@ -1,0 +1,7 @@
+"""The development entry point for gunicorn, Celery and the flask command."""
+
+from dev_environment import load_dev_settings
+from tabbas.app import create_app
+
+app = create_app(load_dev_settings())
+celery_app = app.extensions["celery"]

@@ -1,0 +1,44 @@
+"""Accounts with generated passwords, for tests and benchmarks that need their own data."""
+
+from secrets import randbelow, token_hex, token_urlsafe
+from typing import Any
+
+from tabbas.accounts.models import Account, Role
+from tabbas.accounts.service import create_account
+from tabbas.extensions import db
+from tabbas.territories.assignments import assign_agent
+from tabbas.territories.models import Territory
+from tabbas.transactions import commit_transaction
+
+# Contains the simulated phone's default position.
+POLYGON = [[6.49, 3.36], [6.53, 3.36], [6.53, 3.40], [6.49, 3.40]]
+
+
+def create_login(role: Role, display_name: str) -> tuple[Account, dict[str, Any]]:
+    password = token_urlsafe()
+    account = create_account(f"T-{token_hex(3)}", display_name, role, password)
+    login = {
+        "id": account.id,
+        "agentCode": account.agent_code,
+        "password": password,
+        "displayName": display_name,
+    }
+    return account, login
+
+
+def create_team(agent_count: int) -> dict[str, Any]:
+    team_number = 10_000 + randbelow(90_000)
+    reviewer, reviewer_login = create_login(Role.REVIEWER, f"Ngozi Eze {team_number}")
+    territory = Territory(name=f"Zone {team_number}", polygon=POLYGON, created_by=reviewer.id)
+    db.session.add(territory)
+    agent_logins = []
+    for index in range(agent_count):
+        agent, login = create_login(Role.AGENT, f"Tunde Bello {team_number}-{index + 1}")
+        assign_agent(agent, territory.id, reviewer.id)
+        agent_logins.append(login)
+    commit_transaction()
+    return {
+        "territory": {"id": territory.id, "name": territory.name},
+        "agents": agent_logins,
+        "reviewer": reviewer_login,
+    }

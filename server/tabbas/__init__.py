@@ -1,0 +1,1 @@
+"""API server for the Tabbas field agent app."""

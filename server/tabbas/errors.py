@@ -1,0 +1,94 @@
+"""Exceptions that services raise, and their conversion to the JSON error shape."""
+
+from flask import Flask, Response, current_app
+from pydantic import ValidationError
+from werkzeug.exceptions import HTTPException
+
+from tabbas.schemas import ErrorResponse, FieldError
+
+
+class ApiError(Exception):
+    status_code = 400
+    code = "bad_request"
+
+    def __init__(self, message: str, *, code: str | None = None, field: str | None = None) -> None:
+        super().__init__(message)
+        self.code = code or self.code
+        self.fields = [FieldError(field=field, message=message)] if field else []
+
+    def build_body(self) -> ErrorResponse:
+        return ErrorResponse(code=self.code, message=str(self), fields=self.fields)
+
+
+class UnauthorizedError(ApiError):
+    status_code = 401
+    code = "unauthorized"
+
+
+class ForbiddenError(ApiError):
+    status_code = 403
+    code = "forbidden"
+
+
+class NotFoundError(ApiError):
+    status_code = 404
+    code = "not_found"
+
+
+class ConflictError(ApiError):
+    status_code = 409
+    code = "conflict"
+
+
+class StaleVersionError(ConflictError):
+    code = "stale_version"
+
+
+class ErasedError(ApiError):
+    status_code = 410
+    code = "erased"
+
+
+class InvalidInputError(ApiError):
+    status_code = 422
+    code = "invalid_input"
+
+
+class UnavailableError(ApiError):
+    status_code = 503
+    code = "unavailable"
+
+
+def convert_validation_error(error: ValidationError) -> InvalidInputError:
+    """Name each invalid field without its value, which may be an identity number."""
+    fields = [
+        FieldError(
+            field=".".join(map(str, item["loc"])) or "body",
+            message=item["msg"].removeprefix("Value error, "),
+        )
+        for item in error.errors()
+    ]
+    api_error = InvalidInputError("; ".join(f"{item.field}: {item.message}" for item in fields))
+    api_error.fields = fields
+    return api_error
+
+
+def handle_api_error(error: ApiError) -> Response:
+    return current_app.make_response(
+        (error.build_body().model_dump(mode="json"), error.status_code)
+    )
+
+
+def handle_request_validation_error(error: ValidationError) -> Response:
+    return handle_api_error(convert_validation_error(error))
+
+
+def handle_http_exception(error: HTTPException) -> Response:
+    api_error = ApiError(error.description or error.name, code=error.name.lower().replace(" ", "_"))
+    api_error.status_code = error.code or 500
+    return handle_api_error(api_error)
+
+
+def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ApiError, handle_api_error)
+    app.register_error_handler(HTTPException, handle_http_exception)

@@ -1,0 +1,39 @@
+"""Copies the fields and the media list of an upsert to the stored package."""
+
+from tabbas.accounts.models import Account
+from tabbas.encryption import compute_keyed_hash
+from tabbas.media.service import delete_media, register_media
+from tabbas.packages.models import Package
+from tabbas.packages.schemas import PackageMedia, PackageUpsert
+
+
+def apply_fields(package: Package, upsert: PackageUpsert) -> None:
+    package.bvn = upsert.bvn
+    package.nin = upsert.nin
+    package.bvn_hash = compute_keyed_hash(upsert.bvn)
+    package.nin_hash = compute_keyed_hash(upsert.nin)
+    package.full_name = upsert.full_name
+    package.dob = upsert.dob.isoformat()
+    package.cac_number = upsert.cac_number
+    package.category_ids = upsert.category_ids
+    package.consent_at = upsert.consent_at
+    package.consent_notice_version = upsert.consent_notice_version
+    package.signature_media_id = upsert.signature_media_id
+
+
+def attach_media(agent: Account, package: Package, items: list[PackageMedia]) -> None:
+    for index, item in enumerate(items):
+        media = register_media(agent, item, package.provider_id)
+        media.caption = item.caption
+        media.source = item.source
+        media.quality_defect = item.quality_defect
+        media.sort_order = index
+        if media not in package.media:
+            package.media.append(media)
+
+
+def delete_unlisted_media(package: Package, items: list[PackageMedia]) -> None:
+    media_by_id = {media.id: media for media in package.media}
+    package.media = [media_by_id.pop(item.id) for item in items]
+    for media in media_by_id.values():
+        delete_media(media)

@@ -1,0 +1,17 @@
+from tabbas.clock import get_current_time
+from tabbas.extensions import db
+from tabbas.media.models import Media
+from tabbas.media.service import media_verified
+from tabbas.notifications.live import notify_reviewers
+from tabbas.packages.models import Package
+
+
+@media_verified.connect
+def publish_upload_progress(media: Media) -> None:
+    """Notify reviewers of each photo. The agent pulls the package again only after the last."""
+    if media.package_id is None:
+        return
+    package = db.session.get_one(Package, media.package_id)
+    if all(item.is_uploaded for item in package.media):
+        package.updated_at = get_current_time()
+    notify_reviewers()

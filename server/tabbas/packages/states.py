@@ -1,0 +1,20 @@
+"""The package state machine. The app applies the same table."""
+
+from tabbas.packages.models import PackageState
+
+ALLOWED_TRANSITIONS: dict[PackageState, set[PackageState]] = {
+    PackageState.DRAFT: {PackageState.READY},
+    PackageState.READY: {PackageState.DRAFT, PackageState.QUEUED},
+    PackageState.QUEUED: {PackageState.DRAFT, PackageState.SUBMITTED},
+    PackageState.SUBMITTED: {PackageState.IN_REVIEW},
+    PackageState.IN_REVIEW: {PackageState.APPROVED, PackageState.REJECTED, PackageState.RETURNED},
+    PackageState.RETURNED: {PackageState.DRAFT, PackageState.REJECTED},
+    PackageState.APPROVED: set(),
+    PackageState.REJECTED: set(),
+}
+
+EDITABLE_STATES = {PackageState.DRAFT, PackageState.READY, PackageState.RETURNED}
+
+
+def can_transition(from_state: PackageState, to_state: PackageState) -> bool:
+    return to_state in ALLOWED_TRANSITIONS[from_state]

@@ -1,0 +1,87 @@
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+
+from tabbas.accounts.models import Account
+from tabbas.categories.service import check_category_ids
+from tabbas.errors import ErasedError, InvalidInputError, NotFoundError
+from tabbas.extensions import db
+from tabbas.providers.models import Provider, ProviderStatus
+from tabbas.providers.schemas import ProviderUpsert
+from tabbas.targets.models import ProgressKind
+from tabbas.targets.progress import record_progress
+from tabbas.territories.assignments import check_assignment
+from tabbas.text import fold_text
+
+REQUIRED_FIELDS = ("business_name", "lat", "lng", "pin_source")
+
+
+def get_provider(provider_id: UUID) -> Provider:
+    provider = db.session.get(Provider, provider_id)
+    if provider is None:
+        raise NotFoundError(f"provider {provider_id} does not exist", code="provider_not_found")
+    if provider.erased_at:
+        raise ErasedError(f"provider {provider_id} was erased")
+    return provider
+
+
+def get_agent_provider(agent: Account, provider_id: UUID) -> Provider:
+    """Return the provider if it is, or was, in a territory where agent has worked."""
+    provider = get_provider(provider_id)
+    check_assignment(agent, [provider.territory_id, *provider.former_territory_ids])
+    return provider
+
+
+def save_provider(agent: Account, provider_id: UUID, upsert: ProviderUpsert) -> Provider:
+    if db.session.get(Provider, provider_id) is None:
+        return create_provider(agent, provider_id, upsert)
+    provider = get_agent_provider(agent, provider_id)
+    apply_fields(provider, agent, upsert.changes.model_dump(exclude_none=True))
+    return provider
+
+
+def create_provider(agent: Account, provider_id: UUID, upsert: ProviderUpsert) -> Provider:
+    check_assignment(agent, [upsert.territory_id])
+    fields = upsert.initial.model_dump(exclude_none=True) if upsert.initial else {}
+    fields |= upsert.changes.model_dump(exclude_none=True)
+    for name in REQUIRED_FIELDS:
+        if name not in fields:
+            field = to_camel(name)
+            raise InvalidInputError(f"{field} is required for a new provider", field=field)
+    provider = Provider(
+        id=provider_id,
+        territory_id=upsert.territory_id,
+        created_by=agent.id,
+        status=ProviderStatus.PROSPECT,
+    )
+    apply_fields(provider, agent, fields)
+    db.session.add(provider)
+    record_progress(ProgressKind.ADDED, agent.id, provider.territory_id, provider.id)
+    return provider
+
+
+def apply_fields(provider: Provider, agent: Account, fields: dict[str, Any]) -> None:
+    if fields.get("category_ids"):
+        check_category_ids(fields["category_ids"])
+    requested_status = fields.pop("status", None)
+    for name, value in fields.items():
+        setattr(provider, name, value)
+    searchable = (provider.business_name, provider.contact_name, provider.phone, provider.address)
+    provider.search_text = fold_text(" ".join(filter(None, searchable)))
+    if requested_status == ProviderStatus.IN_PROGRESS:
+        start_onboarding(provider, agent)
+    elif requested_status == ProviderStatus.PROSPECT:
+        cancel_onboarding(provider, agent)
+
+
+def start_onboarding(provider: Provider, agent: Account) -> None:
+    if provider.status in (ProviderStatus.PROSPECT, ProviderStatus.REJECTED):
+        provider.status = ProviderStatus.IN_PROGRESS
+        provider.active_agent_id = agent.id
+
+
+def cancel_onboarding(provider: Provider, agent: Account) -> None:
+    if provider.status == ProviderStatus.IN_PROGRESS and provider.active_agent_id == agent.id:
+        provider.status = ProviderStatus.PROSPECT
+        provider.active_agent_id = None

@@ -1,0 +1,70 @@
+from uuid import UUID
+
+import pytest
+
+from tabbas.media.storage import get_media_path
+from tests.payloads import build_jpeg, build_media_identity
+
+
+@pytest.fixture
+def identity(agent_client):
+    identity = build_media_identity("issue")
+    agent_client.post("/media", json=identity)
+    return identity
+
+
+@pytest.fixture
+def content(identity):
+    return build_jpeg(identity["id"])
+
+
+def put_part(client, identity, part, start_offset):
+    content_range = f"bytes {start_offset}-{start_offset + len(part) - 1}/{identity['bytes']}"
+    return client.put(
+        f"/media/{identity['id']}", data=part, headers={"Content-Range": content_range}
+    )
+
+
+def test_whole_file_upload_can_be_downloaded(agent_client, identity, content):
+    agent_client.put(f"/media/{identity['id']}", data=content)
+
+    assert agent_client.get(f"/media/{identity['id']}").data == content
+
+
+def test_registration_reports_the_bytes_already_received(agent_client, identity, content):
+    put_part(agent_client, identity, content[:100], 0)
+
+    assert agent_client.post("/media", json=identity).json["receivedBytes"] == 100
+
+
+def test_overlapping_parts_assemble_the_original(agent_client, identity, content):
+    put_part(agent_client, identity, content[:200], 0)
+    put_part(agent_client, identity, content[150:], 150)
+
+    assert agent_client.get(f"/media/{identity['id']}").data == content
+
+
+def test_part_after_a_gap_is_refused(agent_client, identity, content):
+    assert put_part(agent_client, identity, content[100:], 100).json["code"] == "offset_mismatch"
+
+
+def test_hash_mismatch_resets_the_upload(agent_client, identity, content):
+    put_part(agent_client, identity, bytes(100), 0)
+
+    response = put_part(agent_client, identity, content[100:], 100)
+
+    assert response.json["code"] == "hash_mismatch"
+    assert agent_client.post("/media", json=identity).json["receivedBytes"] == 0
+
+
+def test_content_that_is_not_a_jpeg_is_refused(agent_client):
+    identity = build_media_identity("issue", b"plain text")
+    agent_client.post("/media", json=identity)
+
+    assert put_part(agent_client, identity, b"plain text", 0).json["code"] == "invalid_image"
+
+
+def test_partial_upload_is_encrypted_on_disk(agent_client, identity, content):
+    put_part(agent_client, identity, content[:100], 0)
+
+    assert content[:20] not in get_media_path(UUID(identity["id"])).read_bytes()
