@@ -1,0 +1,54 @@
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import type { Schemas } from '@models/apiTypes';
+import { SECOND_MS } from '@utils/time';
+import { ApiError, NetworkError } from './errors';
+
+export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+const API_MARKER_HEADER = 'tabbas-api';
+
+export interface ApiClient {
+  /** Resolves the response body, or rejects with ApiError or NetworkError. */
+  request<Body>(config: AxiosRequestConfig): Promise<Body>;
+}
+
+export function createApiClient(apiUrl: string, adapter: AxiosAdapter): ApiClient {
+  const instance = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    adapter,
+    validateStatus: null,
+  });
+  return {
+    async request<Body>(config: AxiosRequestConfig) {
+      const startedAt = Date.now();
+      const response = await instance.request(config).catch((error: unknown) => {
+        if (!axios.isAxiosError(error)) {
+          throw error;
+        }
+        // Android can report a timeout as ERR_NETWORK, so the elapsed time counts too.
+        const hasTimeoutCode = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
+        throw new NetworkError(hasTimeoutCode || Date.now() - startedAt >= REQUEST_TIMEOUT_MS);
+      });
+      return parseResponse(response) as Body;
+    },
+  };
+}
+
+function parseResponse({ data, headers, status }: AxiosResponse<unknown>): unknown {
+  // A captive portal can answer with any status, and truncated JSON arrives as a string.
+  if (!headers[API_MARKER_HEADER] || (typeof data !== 'object' && status !== 204)) {
+    throw new NetworkError(false);
+  }
+  if (status < 400 || isPushResponse(data)) {
+    return data;
+  }
+  // A request for binary data does not decode its error body.
+  const defaults: Schemas['ErrorResponse'] = { code: 'request_failed', message: '', fields: [] };
+  throw new ApiError(status, { ...defaults, ...(data as object) });
+}
+
+/** A push reports its items' results under the statuses 409 and 422 too. */
+function isPushResponse(data: unknown): boolean {
+  return typeof data === 'object' && data !== null && 'results' in data;
+}

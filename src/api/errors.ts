@@ -1,0 +1,27 @@
+import type { Schemas } from '@models/apiTypes';
+
+/** The API answered with an error. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly body: Schemas['ErrorResponse'];
+
+  constructor(status: number, body: Schemas['ErrorResponse']) {
+    super(`HTTP ${status} ${body.code}: ${body.message}`);
+    this.status = status;
+    this.body = body;
+  }
+}
+
+/** No response came from the API. Unlike an AxiosError, it holds no token or request body. */
+export class NetworkError extends Error {
+  readonly isTimeout: boolean;
+
+  constructor(isTimeout: boolean) {
+    super(isTimeout ? 'request timed out' : 'API is unreachable');
+    this.isTimeout = isTimeout;
+  }
+}
+
+export function hasStatus(error: unknown, ...statuses: number[]): error is ApiError {
+  return error instanceof ApiError && statuses.includes(error.status);
+}

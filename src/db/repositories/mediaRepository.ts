@@ -1,0 +1,67 @@
+import { eq, inArray, type SQL } from 'drizzle-orm';
+
+import type { Executor } from '@db/database';
+import { media, mediaBlobs } from '@db/schema/media';
+import { queueItems } from '@db/schema/queue';
+import type { EncodedPhoto, Media } from '@models/media';
+
+export async function findMedia(executor: Executor, mediaId: string): Promise<Media | null> {
+  const [row] = await executor.select().from(media).where(eq(media.id, mediaId));
+  return row ?? null;
+}
+
+/** Resolves null when the photo is only on the server. */
+export async function findMediaBytes(
+  executor: Executor,
+  mediaId: string,
+  variant: keyof EncodedPhoto,
+): Promise<Uint8Array | null> {
+  const [row] = await executor
+    .select({ bytes: mediaBlobs[variant] })
+    .from(mediaBlobs)
+    .where(eq(mediaBlobs.mediaId, mediaId));
+  return row?.bytes ?? null;
+}
+
+/** Resolves the media ids of the profile photos whose bytes are stored, by provider id. */
+export async function listStoredProfilePhotoIds(
+  executor: Executor,
+): Promise<Record<string, string>> {
+  const rows = await executor
+    .select({ providerId: media.providerId, id: media.id })
+    .from(mediaBlobs)
+    .innerJoin(media, eq(media.id, mediaBlobs.mediaId))
+    .where(eq(media.kind, 'profile'));
+  return Object.fromEntries(rows.map((row) => [row.providerId, row.id]));
+}
+
+export async function insertMedia(
+  transaction: Executor,
+  row: Media,
+  { content, thumbnail }: EncodedPhoto,
+): Promise<void> {
+  await transaction.insert(media).values(row);
+  await transaction.insert(mediaBlobs).values({ mediaId: row.id, content, thumbnail });
+}
+
+export async function updateMedia(
+  transaction: Executor,
+  mediaId: string,
+  changes: Partial<Media>,
+): Promise<void> {
+  await transaction.update(media).set(changes).where(eq(media.id, mediaId));
+}
+
+/** Deletes the matching rows with their bytes and their queued uploads. */
+export async function deleteMediaWhere(
+  transaction: Executor,
+  condition: SQL | undefined,
+): Promise<void> {
+  const mediaIds = transaction.select({ id: media.id }).from(media).where(condition);
+  await transaction.delete(queueItems).where(inArray(queueItems.entityId, mediaIds));
+  await transaction.delete(media).where(condition);
+}
+
+export function deleteMedia(transaction: Executor, mediaIds: string[]): Promise<void> {
+  return deleteMediaWhere(transaction, inArray(media.id, mediaIds));
+}

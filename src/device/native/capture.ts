@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { CaptureAdapters } from '@device/capture';
+
+export const nativeCapture: CaptureAdapters = {};

@@ -1,0 +1,16 @@
+export const auth = {
+  tagline: 'Find, verify and onboard providers.',
+  agentCode: 'Agent ID',
+  agentCodePlaceholder: 'Issued by your operations team',
+  agentCodeRequired: 'Enter your agent ID.',
+  password: 'Password',
+  passwordRequired: 'Enter your password.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  signIn: 'Sign in',
+  forgotPassword: 'Forgot your password? Ask operations to reset it.',
+  refused: 'Credentials not recognised',
+  sessionExpired: 'Your session has ended. Sign in again; your saved work is still on this phone.',
+  marketplaceTitle: 'Looking to hire or sell?',
+  marketplaceSubtitle: 'Get the marketplace app instead',
+} as const;

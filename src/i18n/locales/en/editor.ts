@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const editor = {} as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const map = {} as const;

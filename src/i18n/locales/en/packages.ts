@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const packages = {} as const;

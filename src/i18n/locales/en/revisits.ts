@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const revisits = {} as const;

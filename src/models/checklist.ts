@@ -1,0 +1,52 @@
+import { MAX_CATEGORY_COUNT } from './category';
+import { isIdentityComplete } from './identity';
+import type { MediaKind } from './media';
+import {
+  isDraftState,
+  PACKAGE_STEPS,
+  type PackageDetails,
+  type PackageState,
+  type PackageStep,
+} from './package';
+import { isVisitValid } from './visit';
+
+export const MAX_PORTFOLIO_COUNT = 20;
+
+export type ChecklistStep = 'visit' | 'phone' | PackageStep;
+
+export interface Checklist {
+  incompleteSteps: ChecklistStep[];
+  isComplete: boolean;
+}
+
+const CHECKLIST_STEPS: ChecklistStep[] = ['visit', 'phone', ...PACKAGE_STEPS];
+
+/** The server repeats these rules when it receives the submission. */
+export function evaluateChecklist(details: PackageDetails, now: number): Checklist {
+  const { categoryIds, latestVisit, media } = details;
+  const hasMedia = (kind: MediaKind) => media.some((item) => item.kind === kind);
+  const portfolio = media.filter((item) => item.kind === 'portfolio');
+  const results: Record<ChecklistStep, boolean> = {
+    visit: latestVisit !== null && isVisitValid(latestVisit, now),
+    phone: details.provider.phone !== null,
+    identity: isIdentityComplete(details, now),
+    documents: hasMedia('bvn_slip') || hasMedia('nin_card'),
+    profile: hasMedia('profile'),
+    categories: categoryIds.length >= 1 && categoryIds.length <= MAX_CATEGORY_COUNT,
+    portfolio:
+      portfolio.length >= 1 &&
+      portfolio.length <= MAX_PORTFOLIO_COUNT &&
+      portfolio.every((item) => item.caption?.trim()),
+    consent: details.consentAt !== null && hasMedia('signature'),
+  };
+  const incompleteSteps = CHECKLIST_STEPS.filter((step) => !results[step]);
+  return { incompleteSteps, isComplete: incompleteSteps.length === 0 };
+}
+
+/** `ready` is derived and never stored, because a visit expires without any write. */
+export function derivePackageState(details: PackageDetails, now: number): PackageState {
+  if (!isDraftState(details.state)) {
+    return details.state;
+  }
+  return evaluateChecklist(details, now).isComplete ? 'ready' : 'draft';
+}

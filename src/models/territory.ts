@@ -1,0 +1,3 @@
+import type { Schemas } from './apiTypes';
+
+export type Territory = Schemas['TerritoryRecord'];

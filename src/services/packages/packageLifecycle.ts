@@ -1,0 +1,133 @@
+import {
+  deletePackage,
+  findPackage,
+  insertPackage,
+  listProviderPackages,
+  updatePackage,
+} from '@db/repositories/packageRepository';
+import { getProvider } from '@db/repositories/providerRepository';
+import { deleteEntityItems, listEntityItems } from '@db/repositories/queueRepository';
+import { isIdentityComplete } from '@models/identity';
+import { canTransition } from '@models/package';
+import { type AgentContext, commitAndSync } from '@services/agentContext';
+import { writeProviderChanges } from '@services/providers/saveProvider';
+import { replaceWithServerCopy } from '@sync/applyPackage';
+import { enqueueRecord } from '@sync/enqueue';
+import { enqueuePackage } from '@sync/packagePayload';
+import { getCurrentTimestamp } from '@utils/time';
+import { commitPackageEdit, getEditablePackage } from './editPackage';
+
+/** Resolves the id of the agent's package for the provider, after creating it if there is none. */
+export function startPackage(context: AgentContext, providerId: string): Promise<string> {
+  const agentId = context.account.id;
+  return commitAndSync(context, async (writer) => {
+    const { transaction } = writer;
+    const existingPackage = (await listProviderPackages(transaction, agentId, providerId)).find(
+      ({ state }) => state !== 'rejected',
+    );
+    if (existingPackage) {
+      return existingPackage.id;
+    }
+    const { categoryIds, status } = await getProvider(transaction, providerId);
+    const id = writer.crypto.generateUuid();
+    const createdAt = getCurrentTimestamp();
+    await insertPackage(transaction, {
+      id,
+      providerId,
+      categoryIds,
+      createdAt,
+      updatedAt: createdAt,
+    });
+    if (status === 'prospect' || status === 'rejected') {
+      await writeProviderChanges(
+        writer,
+        providerId,
+        { status: 'in_progress' },
+        { activeAgentId: agentId },
+      );
+    }
+    return id;
+  });
+}
+
+/** Turns a returned package into a draft. */
+export function reopenPackage(context: AgentContext, packageId: string): Promise<void> {
+  return commitPackageEdit(context, packageId, (transaction, { baseVersion }) =>
+    updatePackage(transaction, packageId, { seenVersion: baseVersion }),
+  );
+}
+
+export function requestVerification(context: AgentContext, packageId: string): Promise<void> {
+  return commitAndSync(context, async (writer) => {
+    const details = await getEditablePackage(writer.transaction, context.account.id, packageId);
+    if (!isIdentityComplete(details, Date.now())) {
+      throw new Error(`package ${packageId} cannot be verified with an incomplete identity`);
+    }
+    await enqueuePackage(writer, details, null);
+  });
+}
+
+export function submitPackage(context: AgentContext, packageId: string): Promise<void> {
+  return commitAndSync(context, async (writer) => {
+    const details = await getEditablePackage(writer.transaction, context.account.id, packageId);
+    if (!canTransition(details.state, 'queued') || !details.latestVisit) {
+      throw new Error(`package ${packageId} is ${details.state}; expected ready`);
+    }
+    const queuedAt = getCurrentTimestamp();
+    await enqueuePackage(writer, details, { visitId: details.latestVisit.id, queuedAt });
+    await updatePackage(writer.transaction, packageId, {
+      state: 'queued',
+      hasUnsentEdits: false,
+      updatedAt: queuedAt,
+    });
+  });
+}
+
+/** Drops the local edits in favour of the server's copy, which also dismisses a conflict. */
+export function restoreServerCopy({ database }: AgentContext, packageId: string): Promise<void> {
+  return database.transact(async (transaction) => {
+    const localCopy = await findPackage(transaction, packageId);
+    if (!localCopy?.serverCopy) {
+      throw new Error(`package ${packageId} has no server copy`);
+    }
+    await deleteEntityItems(transaction, packageId);
+    await replaceWithServerCopy(transaction, localCopy.serverCopy, localCopy);
+  });
+}
+
+/** Deletes a draft that was never submitted, with its photos, here and on the server. */
+export function discardDraft(context: AgentContext, packageId: string): Promise<void> {
+  return commitAndSync(context, async (writer) => {
+    const { provider, serverCopy } = await getEditablePackage(
+      writer.transaction,
+      context.account.id,
+      packageId,
+    );
+    if (serverCopy?.submittedAt) {
+      throw new Error(`package ${packageId} was submitted and cannot be deleted`);
+    }
+    const items = await listEntityItems(writer.transaction, packageId);
+    if (serverCopy || items.some((item) => item.attempts > 0)) {
+      await enqueueRecord(writer, {
+        entity: 'package',
+        entityId: packageId,
+        providerId: provider.id,
+        payload: null,
+      });
+    } else {
+      await deleteEntityItems(writer.transaction, packageId);
+    }
+    await deletePackage(writer.transaction, packageId);
+    if (
+      provider.status === 'in_progress' &&
+      (provider.activeAgentId ?? context.account.id) === context.account.id
+    ) {
+      await writeProviderChanges(
+        writer,
+        provider.id,
+        { status: 'prospect' },
+        { activeAgentId: null },
+      );
+    }
+  });
+}

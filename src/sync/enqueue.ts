@@ -1,0 +1,103 @@
+import {
+  deleteQueueItems,
+  insertQueueItem,
+  listEntityItems,
+} from '@db/repositories/queueRepository';
+import type { Schemas } from '@models/apiTypes';
+import type { Media } from '@models/media';
+import type { ProviderUpsert } from '@models/provider';
+import type { QueueItem, QueuePayload } from '@models/queue';
+import { getCurrentTimestamp } from '@utils/time';
+import type { QueueWriter } from './syncContext';
+
+interface RecordChange {
+  entity: Schemas['PushEntity'];
+  entityId: string;
+  /** Null queues a delete. */
+  payload: QueuePayload | null;
+  /** The provider that the row belongs to; the item depends on it. */
+  providerId: string | null;
+  visitId?: string | null;
+}
+
+/** The server cannot have applied an item that was never attempted or was refused. */
+function isReplaceable(item: QueueItem): boolean {
+  return item.attempts === 0 || item.isRefused;
+}
+
+async function removeReplaceableItems(
+  { transaction }: QueueWriter,
+  entityId: string,
+): Promise<QueueItem[]> {
+  const items = (await listEntityItems(transaction, entityId)).filter(isReplaceable);
+  await deleteQueueItems(transaction, items);
+  return items;
+}
+
+function insertRecordItem(
+  { transaction, crypto }: QueueWriter,
+  { visitId, ...change }: RecordChange,
+  replacedItem?: QueueItem,
+): Promise<void> {
+  const parentIds = [change.providerId, visitId].filter((id) => typeof id === 'string');
+  return insertQueueItem(transaction, {
+    ...change,
+    id: crypto.generateUuid(),
+    op: change.payload ? 'upsert' : 'delete',
+    dependencyIds: parentIds.filter((id) => id !== change.entityId),
+    sizeBytes: JSON.stringify(change).length,
+    sequence: replacedItem?.sequence,
+    createdAt: replacedItem?.createdAt ?? getCurrentTimestamp(),
+  });
+}
+
+/** Queues the whole state of a row, after the items of the rows that it refers to. */
+export async function enqueueRecord(writer: QueueWriter, change: RecordChange): Promise<void> {
+  await removeReplaceableItems(writer, change.entityId);
+  await insertRecordItem(writer, change);
+}
+
+/** Queues changed provider fields. A merged item keeps its position, ahead of its dependants. */
+export async function enqueueProvider(
+  writer: QueueWriter,
+  providerId: string,
+  upsert: ProviderUpsert,
+): Promise<void> {
+  const replacedItems = await removeReplaceableItems(writer, providerId);
+  const payload = [...replacedItems.map((item) => item.payload as ProviderUpsert), upsert].reduce(
+    (earlier, later) => ({
+      ...later,
+      ...earlier,
+      changes: { ...earlier.changes, ...later.changes },
+    }),
+  );
+  await insertRecordItem(
+    writer,
+    { entity: 'provider', entityId: providerId, providerId, payload },
+    replacedItems[0],
+  );
+}
+
+/** Queues the photos that the server lacks. They wait for ownerId, their package or issue. */
+export async function enqueueUploads(
+  { transaction, crypto }: QueueWriter,
+  ownerId: string,
+  photos: Media[],
+): Promise<void> {
+  for (const photo of photos.filter((item) => item.uploadState !== 'uploaded')) {
+    const existingItems = await listEntityItems(transaction, photo.id);
+    if (existingItems.every((item) => item.isRefused)) {
+      await deleteQueueItems(transaction, existingItems);
+      await insertQueueItem(transaction, {
+        id: crypto.generateUuid(),
+        entity: 'media',
+        entityId: photo.id,
+        op: 'upload',
+        providerId: photo.providerId,
+        dependencyIds: [ownerId],
+        sizeBytes: photo.bytes,
+        createdAt: getCurrentTimestamp(),
+      });
+    }
+  }
+}

@@ -1,0 +1,99 @@
+import type { Executor } from '@db/database';
+import { updatePackage } from '@db/repositories/packageRepository';
+import {
+  deleteEntityItems,
+  deleteQueueItems,
+  listEntityItems,
+  listQueueItems,
+  updateQueueItem,
+} from '@db/repositories/queueRepository';
+import type { Schemas } from '@models/apiTypes';
+import type { QueueItem } from '@models/queue';
+import { applyChanges } from './applyChanges';
+import { convertErrorResponse } from './failures';
+import { eraseProvider } from './removals';
+import type { QueueWriter } from './syncContext';
+
+type PushResult = Schemas['PushResult'];
+
+export async function applyPushResults(
+  { transaction, crypto }: QueueWriter,
+  results: PushResult[],
+): Promise<void> {
+  const itemsById = new Map((await listQueueItems(transaction)).map((item) => [item.id, item]));
+  const refusedIds = new Set<string>();
+  for (const result of results) {
+    // The agent may have discarded the item while it was in flight.
+    const item = itemsById.get(result.id);
+    if (!item) {
+      continue;
+    }
+    switch (result.status) {
+      case 'applied':
+        await completeItem(transaction, item);
+        break;
+      case 'stale':
+        await deleteEntityItems(transaction, item.entityId);
+        await markConflict(transaction, item.entityId);
+        break;
+      case 'erased':
+        await eraseProvider(transaction, item.providerId ?? item.entityId);
+        break;
+      case 'refused':
+        if (item.dependencyIds.some((id) => refusedIds.has(id))) {
+          // The parent's refusal caused this one. The server stored it under the old id.
+          await updateQueueItem(transaction, item.id, {
+            id: crypto.generateUuid(),
+            attempts: 0,
+            version: null,
+          });
+        } else {
+          await refuseItem(transaction, item, result);
+        }
+        refusedIds.add(item.entityId);
+        break;
+    }
+    await applyChanges(transaction, result.current);
+  }
+}
+
+async function completeItem(transaction: Executor, item: QueueItem): Promise<void> {
+  await deleteQueueItems(transaction, [item]);
+  if (item.op === 'upsert' && item.version !== null) {
+    await updatePackage(transaction, item.entityId, { baseVersion: item.version });
+  }
+}
+
+/** Keeps the local copy and its photos, unsent, until the agent dismisses the conflict. */
+async function markConflict(transaction: Executor, packageId: string): Promise<void> {
+  const queue = await listQueueItems(transaction);
+  await deleteQueueItems(
+    transaction,
+    queue.filter((item) => item.dependencyIds.includes(packageId)),
+  );
+  await updatePackage(transaction, packageId, {
+    state: 'draft',
+    hasConflict: true,
+    hasUnsentEdits: true,
+  });
+}
+
+async function refuseItem(
+  transaction: Executor,
+  item: QueueItem,
+  { error }: PushResult,
+): Promise<void> {
+  const hasLaterItem = (await listEntityItems(transaction, item.entityId)).length > 1;
+  // A later item holds the row's whole state and supersedes this one, except for a provider.
+  if (hasLaterItem && item.entity !== 'provider') {
+    await deleteQueueItems(transaction, [item]);
+    return;
+  }
+  await updateQueueItem(transaction, item.id, {
+    isRefused: true,
+    lastError: error && convertErrorResponse(error),
+  });
+  if (item.entity === 'package') {
+    await updatePackage(transaction, item.entityId, { state: 'draft', hasUnsentEdits: true });
+  }
+}

@@ -1,0 +1,7 @@
+export const spacing = { screenMargin: 20, cardPadding: 16, gap: 12 };
+
+export const radii = { card: 20, button: 16, input: 14, sheet: 28, pill: 999 };
+
+export const CONTROL_HEIGHT = 52;
+export const MIN_TOUCH_TARGET = 48;
+export const MOTION_DURATION_MS = 200;
