@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { MapAdapters } from '@device/map';
+
+export const fakeMap: MapAdapters = {};

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { MapAdapters } from '@device/map';
+
+export async function createPreviewMap(): Promise<MapAdapters> {
+  return {};
+}

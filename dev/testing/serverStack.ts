@@ -1,0 +1,136 @@
+/** Runs the real server on loopback with its own database, for tests and benchmarks. */
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, openSync } from 'node:fs';
+import { type AddressInfo, createServer } from 'node:net';
+import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+import type { Schemas } from '@models/apiTypes';
+
+const DEV_SERVER_DIRECTORY = resolve('dev/server');
+const LOG_PATH = 'build/server.log';
+const STARTUP_TIMEOUT_MS = 120_000;
+
+const runFile = promisify(execFile);
+
+/** What a Python process needs to use the stack's database. It can be passed on as JSON. */
+export interface ServerEnvironment {
+  pythonPath: string;
+  variables: Record<string, string>;
+}
+
+export interface ServerStack {
+  apiUrl: string;
+  environment: ServerEnvironment;
+  /** Kills the API without a graceful shutdown, then starts it on the same port. */
+  restartApi(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export type TestLogin = Schemas['LoginRequest'] & { id: string; displayName: string };
+
+export interface TestTeam {
+  territory: { id: string; name: string };
+  agents: TestLogin[];
+  reviewer: TestLogin;
+}
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Runs Python in dev/server and resolves its standard output. */
+export async function runPython(
+  { pythonPath, variables }: ServerEnvironment,
+  args: string[],
+): Promise<string> {
+  const { stdout } = await runFile(pythonPath, args, {
+    cwd: DEV_SERVER_DIRECTORY,
+    env: { ...process.env, ...variables },
+  });
+  return stdout.trim();
+}
+
+/** Creates an empty territory with new accounts, so that a test shares no rows with another. */
+export async function createTeam(
+  environment: ServerEnvironment,
+  agentCount = 1,
+): Promise<TestTeam> {
+  return JSON.parse(await runPython(environment, ['manage.py', 'create-team', String(agentCount)]));
+}
+
+async function waitForHttpServer(url: string): Promise<void> {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (!(await fetch(url).catch(() => null))) {
+    if (Date.now() > deadline) {
+      throw new Error(`${url} did not answer within ${STARTUP_TIMEOUT_MS} ms; see ${LOG_PATH}`);
+    }
+    await sleep(100);
+  }
+}
+
+async function killProcessGroup(child: ChildProcess): Promise<void> {
+  if (child.pid && child.exitCode === null && child.signalCode === null) {
+    process.kill(-child.pid, 'SIGKILL');
+    await once(child, 'exit');
+  }
+}
+
+export async function startServerStack({
+  isSeeded = false,
+  apiWorkerCount = 1,
+} = {}): Promise<ServerStack> {
+  const { stdout } = await runFile('poetry', ['-C', 'server', 'env', 'info', '--executable']);
+  const pythonPath = resolve('server', stdout.trim());
+  const [apiPort, partnerPort] = [await findFreePort(), await findFreePort()];
+  const variables = {
+    DATABASE_URL: await runPython({ pythonPath, variables: {} }, ['dev_environment.py']),
+    PARTNER_BASE_URL: `http://127.0.0.1:${partnerPort}`,
+  };
+  const environment = { pythonPath, variables };
+  await runPython(environment, ['manage.py', 'prepare', isSeeded ? '--seed' : '--no-seed']);
+
+  mkdirSync('build', { recursive: true });
+  const log = openSync(LOG_PATH, 'w');
+  const spawnModule = (command: string) =>
+    spawn(pythonPath, ['-m', ...command.split(' ')], {
+      cwd: DEV_SERVER_DIRECTORY,
+      env: { ...process.env, ...variables },
+      stdio: ['ignore', log, log],
+      detached: true,
+    });
+  const spawnApi = () =>
+    spawnModule(
+      `gunicorn --worker-class gevent --workers ${apiWorkerCount} --keep-alive 75 --no-control-socket --bind 127.0.0.1:${apiPort} dev_app:app`,
+    );
+  const apiUrl = `http://127.0.0.1:${apiPort}`;
+
+  let api = spawnApi();
+  const worker = spawnModule(
+    'celery --app dev_app.celery_app worker --pool threads --concurrency 4 --without-mingle --without-gossip',
+  );
+  const partner = spawnModule(`flask --app fake_partner run --port ${partnerPort}`);
+  const killProcesses = () => Promise.all([api, worker, partner].map(killProcessGroup));
+  process.once('exit', killProcesses);
+  await waitForHttpServer(apiUrl);
+
+  return {
+    apiUrl,
+    environment,
+    async restartApi() {
+      await killProcessGroup(api);
+      api = spawnApi();
+      await waitForHttpServer(apiUrl);
+    },
+    async stop() {
+      await killProcesses();
+      await runPython(environment, ['manage.py', 'drop']);
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { type Screenshot, writeContactSheets } from './contactSheet';
+import { expect, test as base } from './fixtures';
+import type { Phone } from './phone';
+
+const STANDARD_SIZE = { width: 390, height: 844 };
+const MAX_SETTLE_ATTEMPTS = 8;
+
+const ALL_VARIANTS = [
+  { name: 'light', colorScheme: 'light', size: STANDARD_SIZE, fontScale: 1 },
+  { name: 'dark', colorScheme: 'dark', size: STANDARD_SIZE, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'dark', size: STANDARD_SIZE, fontScale: 1.3 },
+  { name: 'small', colorScheme: 'light', size: { width: 320, height: 640 }, fontScale: 1 },
+] as const;
+
+type Variant = (typeof ALL_VARIANTS)[number];
+
+// For example, VARIANTS=dark,small.
+const variants = ALL_VARIANTS.filter(
+  ({ name }) => process.env.VARIANTS?.split(',').includes(name) ?? true,
+);
+
+/** Scales text as the system font size setting does, which a browser does not emulate. */
+function scaleFonts(fontScale: number): void {
+  const elements = [
+    ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
+  ];
+  for (const element of elements.filter(({ dataset }) => dataset.originalFont)) {
+    Object.assign(element.style, JSON.parse(element.dataset.originalFont ?? ''));
+    delete element.dataset.originalFont;
+  }
+  if (fontScale === 1) {
+    return;
+  }
+  const scaledFonts = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: `${parseFloat(fontSize) * fontScale}px`,
+      lineHeight: `${parseFloat(lineHeight) * fontScale}px`,
+    };
+  });
+  elements.forEach(({ dataset, style }, index) => {
+    dataset.originalFont = JSON.stringify({
+      fontSize: style.fontSize,
+      lineHeight: style.lineHeight,
+    });
+    Object.assign(style, scaledFonts[index]);
+  });
+}
+
+/** Resolves once two consecutive screenshots are equal, so that no transition is captured. */
+async function takeSettledScreenshot(page: Page): Promise<Buffer> {
+  let previous = await page.screenshot({ animations: 'disabled' });
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    const current = await page.screenshot({ animations: 'disabled' });
+    if (current.equals(previous)) {
+      break;
+    }
+    previous = current;
+  }
+  return previous;
+}
+
+async function applyVariant(page: Page, { colorScheme, size, fontScale }: Variant): Promise<void> {
+  await page.setViewportSize(size);
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(scaleFonts, fontScale);
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  // A phone scrolls by touch, so a scroll view needs no keyboard focus.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .disableRules('scrollable-region-focusable')
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-160)}`),
+    );
+}
+
+interface Fixtures {
+  /** Adds the current screen, in each variant, to the contact sheets named after the test. */
+  captureScreen: (phone: Phone, label: string) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  async captureScreen({}, provide, testInfo) {
+    const sheets = variants.map((variant) => ({ variant, screenshots: [] as Screenshot[] }));
+    await provide(async ({ page }, label) => {
+      for (const { variant, screenshots } of sheets) {
+        await applyVariant(page, variant);
+        screenshots.push({ label, png: await takeSettledScreenshot(page) });
+        if (variant.name === variant.colorScheme) {
+          expect.soft(await listSeriousViolations(page), `${label}, ${variant.name}`).toEqual([]);
+        }
+      }
+      await applyVariant(page, ALL_VARIANTS[0]);
+    });
+    for (const { variant, screenshots } of sheets) {
+      await writeContactSheets(
+        `${testInfo.title.replaceAll(' ', '-')}-${variant.name}`,
+        screenshots,
+        variant.size,
+      );
+    }
+  },
+});

@@ -1,0 +1,90 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii, spacing } from '@theme/layout';
+import { createThemedStyles } from '@theme/theme';
+
+interface CardListProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Adjacent items with an equal group key share a card. By default all items share one. */
+  getGroupKey?: (item: Item) => string;
+  /** Rendered above each card, with the card's first item. */
+  renderGroupHeader?: (item: Item) => ReactNode;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+// Rows that are added above the first one must appear instead of staying scrolled out of view.
+const DISABLED = { disabled: true };
+
+/** A virtualized list whose rows look like a RowGroup. */
+export function CardList<Item>({
+  items,
+  getKey,
+  renderItem,
+  getGroupKey,
+  renderGroupHeader,
+  header,
+  footer,
+  empty,
+  onEndReached,
+}: CardListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const isSameGroup = (item: Item, neighbor: Item | undefined) =>
+    neighbor !== undefined && getGroupKey?.(neighbor) === getGroupKey?.(item);
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => {
+        const isFirst = !isSameGroup(item, items[index - 1]);
+        const isLast = !isSameGroup(item, items[index + 1]);
+        return (
+          <>
+            {isFirst && renderGroupHeader?.(item)}
+            <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+              {renderItem(item, index)}
+            </View>
+          </>
+        );
+      }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={DISABLED}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { paddingHorizontal: spacing.screenMargin },
+  header: { paddingBottom: spacing.gap },
+  row: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstRow: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    marginBottom: spacing.gap,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+}));

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from './Button';
+import { Sheet, type SheetProps } from './Sheet';
+import { Row } from './Stack';
+
+interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
+  confirm: ButtonProps;
+  cancelLabel?: string;
+}
+
+export function ConfirmSheet({
+  confirm,
+  cancelLabel,
+  ...sheetProps
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <Row gap={10}>
+      <Button
+        variant="secondary"
+        label={cancelLabel ?? t('actions.cancel')}
+        onPress={sheetProps.onClose}
+        fills
+      />
+      <Button fills {...confirm} />
+    </Row>
+  );
+  return <Sheet footer={footer} {...sheetProps} />;
+}

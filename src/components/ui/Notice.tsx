@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, getTint } from '@theme/colors';
+import { radii } from '@theme/layout';
+import { useTheme } from '@theme/theme';
+import { Icon, type IconComponent } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface NoticeProps {
+  icon: IconComponent;
+  color?: ColorName;
+  title?: string;
+  message?: string;
+  children?: ReactNode;
+}
+
+export function Notice({
+  icon,
+  color = 'textSecondary',
+  title,
+  message,
+  children,
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Row
+      role={color === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      gap={10}
+      align="flex-start"
+      style={[styles.notice, { backgroundColor: getTint(colors[color]) }]}
+    >
+      <Icon icon={icon} color={color} size={18} />
+      <Column gap={2} fills>
+        {Boolean(title) && <Text variant="labelSemiBold">{title}</Text>}
+        {Boolean(message) && <Text variant="bodySmall">{message}</Text>}
+        {children}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 12, paddingVertical: 10, borderRadius: radii.input },
+});

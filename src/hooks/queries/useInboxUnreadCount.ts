@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function useInboxUnreadCount(): number {
+  return 0;
+}

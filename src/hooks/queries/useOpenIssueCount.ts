@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function useOpenIssueCount(): number {
+  return 0;
+}

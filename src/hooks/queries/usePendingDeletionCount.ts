@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function usePendingDeletionCount(): number {
+  return 0;
+}

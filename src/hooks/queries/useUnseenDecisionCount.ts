@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function useUnseenDecisionCount(): number {
+  return 0;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+
+export function MessagesScreen(): ReactNode {
+  return null;
+}

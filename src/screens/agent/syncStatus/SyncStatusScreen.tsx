@@ -1,0 +1,121 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Signal from 'lucide-react-native/icons/signal';
+import Wifi from 'lucide-react-native/icons/wifi';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { WifiOnlyRow } from '@components/domain/WifiOnlyRow';
+import { Button } from '@components/ui/Button';
+import { RowGroup } from '@components/ui/Card';
+import { CardList } from '@components/ui/CardList';
+import { EmptyState } from '@components/ui/EmptyState';
+import { Notice } from '@components/ui/Notice';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { SectionHeader } from '@components/ui/SectionHeader';
+import { ListSkeleton } from '@components/ui/Skeleton';
+import { Column } from '@components/ui/Stack';
+import { useLastSyncAt } from '@hooks/queries/useProfile';
+import { useQueueGroups, useSendBlocker } from '@hooks/queries/useSyncStatus';
+import { useNow } from '@hooks/useNow';
+import { useAgentContext, useServices } from '@hooks/useServices';
+import { formatTimeAgo } from '@i18n/format';
+import type { QueueItem } from '@models/queue';
+import { describeSyncFailure } from '@services/describeSyncFailure';
+import { spacing } from '@theme/layout';
+import { DiscardItemSheet } from './DiscardItemSheet';
+import { QueueGroupRow } from './QueueGroupRow';
+import { QueueSummaryCard } from './QueueSummaryCard';
+
+export function SyncStatusScreen(): ReactNode {
+  const { t } = useTranslation('sync');
+  const { syncEngine } = useAgentContext();
+  const { isSyncing, lastError } = useStore(useServices().syncStore);
+  const now = useNow();
+  const blocker = useSendBlocker();
+  const { data: lastSyncAt } = useLastSyncAt();
+  const groupsQuery = useQueueGroups();
+  const [itemToDiscard, setItemToDiscard] = useState<QueueItem | null>(null);
+
+  const groups = groupsQuery.data ?? [];
+  const hasWork = groups.length > 0;
+  const allowMobileData = hasWork && blocker === 'wifi_only';
+  const syncButton = (
+    <Button
+      label={allowMobileData ? t('sendOnMobileData') : t(hasWork ? 'retryNow' : 'syncNow')}
+      icon={allowMobileData ? Signal : RefreshCw}
+      isLoading={isSyncing}
+      onPress={() => syncEngine.sync({ ignoreBackoff: true, ignoreOffline: true, allowMobileData })}
+    />
+  );
+  const listHeader = (
+    <Column>
+      {hasWork && <QueueSummaryCard groups={groups} />}
+      {blocker && (hasWork || blocker === 'offline') && (
+        <Notice
+          icon={blocker === 'offline' ? CloudOff : Wifi}
+          title={t(`blockers.${blocker}.title`)}
+          message={t(`blockers.${blocker}.message`)}
+        />
+      )}
+      {lastError && !groups.some((group) => group.failedItem) && (
+        <Notice icon={ClockAlert} color="warning" message={describeSyncFailure(lastError, false)} />
+      )}
+      {hasWork && <SectionHeader title={t('queue')} />}
+    </Column>
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('title')}
+          subtitle={
+            lastSyncAt
+              ? t('lastSynced', { timeAgo: formatTimeAgo(lastSyncAt, now) })
+              : t('neverSynced')
+          }
+        />
+      }
+      footer={syncButton}
+      isScrollable={false}
+    >
+      <CardList
+        items={groups}
+        getKey={(group) => group.id}
+        renderItem={(group) => <QueueGroupRow group={group} onDiscard={setItemToDiscard} />}
+        header={listHeader}
+        empty={
+          <View style={styles.section}>
+            <QueryView query={groupsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+              {() => (
+                <EmptyState
+                  icon={CloudCheck}
+                  color="success"
+                  title={t('summary.allSent')}
+                  message={t('summary.allSentMessage')}
+                />
+              )}
+            </QueryView>
+          </View>
+        }
+        footer={
+          <View style={styles.section}>
+            <RowGroup>
+              <WifiOnlyRow />
+            </RowGroup>
+          </View>
+        }
+      />
+      <DiscardItemSheet item={itemToDiscard} onClose={() => setItemToDiscard(null)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingBottom: spacing.screenMargin } });
