@@ -124,13 +124,20 @@ CREATE TABLE `unconfirmed_row` (
 	`id` text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `calendar_event` (
+	`revisit_id` text PRIMARY KEY NOT NULL,
+	`calendar_event_id` text NOT NULL,
+	`title` text NOT NULL,
+	`start_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `revisit` (
 	`id` text PRIMARY KEY NOT NULL,
 	`provider_id` text NOT NULL,
 	`due_at` text NOT NULL,
 	`reason` text NOT NULL,
 	`done` integer NOT NULL,
-	`calendar_event_id` text
+	`is_in_calendar` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `revisit_provider_id` ON `revisit` (`provider_id`);--> statement-breakpoint

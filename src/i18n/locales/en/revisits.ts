@@ -1,2 +1,3 @@
-// SCAFFOLD
-export const revisits = {} as const;
+export const revisits = {
+  calendar: { eventTitle: 'Revisit: {{businessName}}' },
+} as const;

@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import {
+  listAgendaRevisits,
+  listOpenRevisits,
+  REVISIT_DETAILS_TABLES,
+} from '@db/repositories/revisitRepository';
+import type { RevisitDetails } from '@models/revisit';
+import { useLocalQuery } from './useLocalQuery';
+
+/** The earliest open revisit of each provider, by provider id. */
+export function useNextRevisits(): UseQueryResult<Record<string, RevisitDetails>> {
+  return useLocalQuery({
+    key: ['nextRevisits'],
+    tables: REVISIT_DETAILS_TABLES,
+    async load(executor) {
+      const latestFirst = (await listOpenRevisits(executor)).reverse();
+      return Object.fromEntries(latestFirst.map((revisit) => [revisit.providerId, revisit]));
+    },
+  });
+}
+
+/** Every open revisit, and the completed ones from firstDayIndex to lastDayIndex. */
+export function useAgendaRevisits(
+  firstDayIndex: number,
+  lastDayIndex: number,
+): UseQueryResult<RevisitDetails[]> {
+  return useLocalQuery({
+    key: ['agendaRevisits', firstDayIndex, lastDayIndex],
+    tables: REVISIT_DETAILS_TABLES,
+    load: (executor) => listAgendaRevisits(executor, firstDayIndex, lastDayIndex),
+    keepsPreviousData: true,
+  });
+}

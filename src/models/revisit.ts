@@ -1,0 +1,27 @@
+import { DAY_MS, fromLagosDate, getDayIndex, toEpochMs } from '@utils/time';
+import type { Schemas } from './apiTypes';
+import type { Provider } from './provider';
+
+export const MAX_REASON_LENGTH = 500;
+
+export interface Revisit extends Readonly<Schemas['RevisitRecord']> {
+  isInCalendar: boolean;
+}
+
+export interface RevisitDetails extends Revisit {
+  provider: Provider;
+}
+
+/** Returns the epoch milliseconds of midnight in Lagos. The inverse of getDayIndex. */
+export function getDayStart(dayIndex: number): number {
+  return fromLagosDate(new Date(dayIndex * DAY_MS));
+}
+
+/** An open revisit is due from the start of its day, because an agent can arrive early. */
+export function isRevisitDue({ done, dueAt }: Revisit, now: number): boolean {
+  return !done && getDayIndex(dueAt) <= getDayIndex(now);
+}
+
+export function isRevisitOverdue({ done, dueAt }: Revisit, now: number): boolean {
+  return !done && toEpochMs(dueAt) < now;
+}
