@@ -606,6 +606,34 @@ def upgrade() -> None:
         op.f("ix_package_event_package_id"), "package_event", ["package_id"], unique=False
     )
     op.create_table(
+        "returned_content",
+        sa.Column("package_id", sa.Uuid(), nullable=False),
+        sa.Column("snapshot", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["package.id"],
+            name=op.f("fk_returned_content_package_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("package_id", name=op.f("pk_returned_content")),
+    )
+    op.create_table(
+        "review_presence",
+        sa.Column("reviewer_id", sa.Uuid(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["package.id"],
+            name=op.f("fk_review_presence_package_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["account.id"], name=op.f("fk_review_presence_reviewer_id")
+        ),
+        sa.PrimaryKeyConstraint("reviewer_id", name=op.f("pk_review_presence")),
+    )
+    op.create_table(
         "issue",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("provider_id", sa.Uuid(), nullable=True),

@@ -1,0 +1,97 @@
+"""Approving, rejecting and returning a package."""
+
+from uuid import UUID
+
+from tabbas.accounts.models import Account
+from tabbas.audit.service import record_audit_event
+from tabbas.clock import get_current_time
+from tabbas.errors import ConflictError, InvalidInputError, StaleVersionError
+from tabbas.extensions import db
+from tabbas.packages.models import (
+    Package,
+    PackageEvent,
+    PackageEventKind,
+    PackageState,
+    PackageStep,
+)
+from tabbas.packages.states import can_transition
+from tabbas.providers.models import Provider, ProviderStatus
+from tabbas.reviews.schemas import PackageDecision
+from tabbas.reviews.service import change_state, lock_submitted_package
+from tabbas.targets.models import ProgressKind
+from tabbas.targets.progress import record_progress
+from tabbas.territories.assignments import notify_territory_agents
+
+
+def decide_package(reviewer: Account, package_id: UUID, request: PackageDecision) -> Package:
+    state = PackageState(request.decision)
+    if state != PackageState.APPROVED and request.reason is None:
+        raise InvalidInputError(f"reason is required when decision is {state}", field="reason")
+    package = lock_submitted_package(package_id)
+    provider = db.session.get_one(
+        Provider, package.provider_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    check_decision(package, provider, state, request.version)
+
+    change_state(reviewer, package, state)
+    store_decision(package, request)
+    update_provider(provider, package)
+    count_decision(package, provider, request)
+    record_audit_event(f"package_{state}", reviewer.id, package.id, version=package.version)
+    return package
+
+
+def check_decision(
+    package: Package, provider: Provider, state: PackageState, version: int | None
+) -> None:
+    if not can_transition(package.state, state):
+        raise ConflictError(
+            f"package is {package.state} and cannot become {state}", code="invalid_transition"
+        )
+    if version not in (None, package.version):
+        raise StaleVersionError(f"version is {version}; package is at version {package.version}")
+    if provider.deletion_requested:
+        raise ConflictError(
+            f"provider {provider.id} has a pending deletion request", code="deletion_requested"
+        )
+    missing_count = sum(not media.is_uploaded for media in package.media)
+    if state == PackageState.APPROVED and missing_count:
+        raise ConflictError(
+            f"{missing_count} of {len(package.media)} media are not uploaded",
+            code="media_incomplete",
+        )
+
+
+def store_decision(package: Package, request: PackageDecision) -> None:
+    is_return = package.state == PackageState.RETURNED
+    package.decided_at = get_current_time()
+    package.review_reason = None if package.state == PackageState.APPROVED else request.reason
+    package.review_steps = [step for step in PackageStep if is_return and step in request.steps]
+    package.events.append(
+        PackageEvent(
+            kind=PackageEventKind(request.decision),
+            actor_id=package.reviewer_id,
+            reason=package.review_reason,
+            steps=package.review_steps,
+        )
+    )
+
+
+def update_provider(provider: Provider, package: Package) -> None:
+    if package.state == PackageState.RETURNED:
+        return
+    if package.state == PackageState.APPROVED:
+        provider.status = ProviderStatus.ONBOARDED
+        provider.category_ids = package.category_ids
+    else:
+        provider.status = ProviderStatus.REJECTED
+    notify_territory_agents(provider.territory_id)
+
+
+def count_decision(package: Package, provider: Provider, request: PackageDecision) -> None:
+    kind = ProgressKind(request.decision)
+    subject = (package.agent_id, provider.territory_id, provider.id)
+    record_progress(kind, *subject, request.reason_code if kind == ProgressKind.RETURNED else None)
+    was_returned = any(event.kind == PackageEventKind.RETURNED for event in package.events)
+    if kind == ProgressKind.APPROVED and not was_returned:
+        record_progress(ProgressKind.APPROVED_FIRST_TIME, *subject)
