@@ -98,6 +98,28 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_account_territory_id"), "account", ["territory_id"], unique=False)
     op.create_table(
+        "place",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("category_id", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["category_id"], ["category.id"], name=op.f("fk_place_category_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_place")),
+    )
+    op.create_index(op.f("ix_place_category_id"), "place", ["category_id"], unique=False)
+    op.create_index(
+        "ix_place_position",
+        "place",
+        [sa.literal_column("point(lat, lng)")],
+        unique=False,
+        postgresql_using="gist",
+    )
+    op.create_table(
         "agent_activity",
         sa.Column("agent_id", sa.Uuid(), nullable=False),
         sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=False),

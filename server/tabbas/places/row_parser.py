@@ -1,0 +1,164 @@
+"""Validates the records of a places file."""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from difflib import get_close_matches
+from hashlib import sha256
+
+import phonenumbers
+from shapely import Point, Polygon, STRtree
+from sqlalchemy import select
+
+from tabbas.categories.service import list_categories
+from tabbas.extensions import db
+from tabbas.places.csv_reader import REQUIRED_COLUMNS, CsvRecord, PlaceFileError
+from tabbas.places.service import PlaceRow
+from tabbas.territories.geometry import Coordinates
+from tabbas.territories.models import Territory
+from tabbas.text import fold_text
+
+NIGERIA_SOUTH_WEST = Coordinates(4.0, 2.6)
+NIGERIA_NORTH_EAST = Coordinates(14.0, 14.7)
+# The limits of the provider fields that a place prefills.
+MAX_CELL_LENGTHS = {"name": 120, "address": 250, "place_id": 120}
+MAX_REPORTED_ROW_COUNT = 50
+DECIMAL_PATTERN = re.compile(r"[+-]?[0-9]+([.,][0-9]+)?")
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
+
+
+class InvalidRowError(Exception):
+    pass
+
+
+class RowParser:
+    """Validates records against the categories and territories in the database."""
+
+    def __init__(self) -> None:
+        self.categories_by_key = {
+            build_category_key(text): category
+            for category in list_categories()
+            for text in (category.name, category.id)
+        }
+        polygons = db.session.scalars(select(Territory.polygon))
+        self.territory_index = STRtree([Polygon(polygon) for polygon in polygons])
+
+    def parse_records(self, records: Iterable[CsvRecord]) -> list[PlaceRow]:
+        """Return the distinct rows, or raise PlaceFileError with every invalid row."""
+        first_occurrences: dict[str, tuple[int, PlaceRow]] = {}
+        messages = []
+        for record in records:
+            try:
+                row = self.parse_record(record)
+            except InvalidRowError as error:
+                messages.append(f"row {record.row_number}: {error}")
+                continue
+            row_number, first_row = first_occurrences.setdefault(row.id, (record.row_number, row))
+            if row != first_row:
+                messages.append(
+                    f"row {record.row_number}: repeats the place of row {row_number} "
+                    "with other values; remove one, or give each its own place_id"
+                )
+        if messages:
+            raise PlaceFileError(summarize_messages(messages))
+        return [row for _, row in first_occurrences.values()]
+
+    def parse_record(self, record: CsvRecord) -> PlaceRow:
+        check_cells(record)
+        cells = {name: unicodedata.normalize("NFC", cell) for name, cell in record.cells.items()}
+        position = self.parse_position(cells["lat"], cells["lng"])
+        return PlaceRow(
+            id=cells.get("place_id") or derive_place_id(cells["name"], position),
+            name=cells["name"],
+            lat=position.lat,
+            lng=position.lng,
+            category_id=self.parse_category(cells["category"]),
+            address=cells.get("address", ""),
+            phone=parse_phone(cells["phone"]) if cells.get("phone") else None,
+        )
+
+    def parse_position(self, lat_cell: str, lng_cell: str) -> Coordinates:
+        lat, lng = parse_degrees("lat", lat_cell), parse_degrees("lng", lng_cell)
+        position, swapped_position = Coordinates(lat, lng), Coordinates(lng, lat)
+        # Nigeria's latitudes and longitudes overlap, so its bounds alone miss most swaps.
+        for contains in (is_in_nigeria, self.is_in_territory):
+            if not contains(position) and contains(swapped_position):
+                raise InvalidRowError(f"lat {lat} and lng {lng} appear to be swapped")
+        if not is_in_nigeria(position):
+            raise InvalidRowError(f"lat {lat}, lng {lng} is outside Nigeria")
+        return position
+
+    def parse_category(self, cell: str) -> str:
+        key = build_category_key(cell)
+        if key in self.categories_by_key:
+            return self.categories_by_key[key].id
+        message = f"category {cell!r} is unknown"
+        if similar_keys := get_close_matches(key, self.categories_by_key, n=1):
+            message += f"; the closest is {self.categories_by_key[similar_keys[0]].name!r}"
+        raise InvalidRowError(message)
+
+    def is_in_territory(self, position: Coordinates) -> bool:
+        return len(self.territory_index.query(Point(position), predicate="intersects")) > 0
+
+
+def check_cells(record: CsvRecord) -> None:
+    if any(record.extra_cells):
+        raise InvalidRowError(
+            "has more cells than the header; quote each value that contains the delimiter"
+        )
+    if empty_columns := [name for name in REQUIRED_COLUMNS if not record.cells[name]]:
+        raise InvalidRowError(f"has no {', '.join(empty_columns)}")
+    for name, max_length in MAX_CELL_LENGTHS.items():
+        cell = record.cells.get(name, "")
+        if len(cell) > max_length:
+            raise InvalidRowError(f"{name} has {len(cell)} characters; the limit is {max_length}")
+        if "\x00" in cell:
+            raise InvalidRowError(f"{name} contains a NUL character")
+    for name in ("phone", "place_id"):
+        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(record.cells.get(name, "")):
+            raise InvalidRowError(
+                f"{name} {record.cells[name]!r} was rounded by the spreadsheet; "
+                "format the column as text and enter it again"
+            )
+
+
+def parse_degrees(column_name: str, cell: str) -> float:
+    # No coordinate reaches 1,000, so a comma is always a decimal separator.
+    if not DECIMAL_PATTERN.fullmatch(cell):
+        raise InvalidRowError(
+            f"{column_name} is {cell!r}; expected decimal degrees, such as 6.5095"
+        )
+    return float(cell.replace(",", "."))
+
+
+def parse_phone(cell: str) -> str:
+    """Accept national and international forms, also without the leading 0 or +."""
+    if phonenumbers.is_possible_number_string(cell, "NG"):
+        number = phonenumbers.parse(cell, "NG")
+        phone = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+        if re.fullmatch(r"\+234[0-9]{10}", phone) and phonenumbers.is_valid_number(number):
+            return phone
+    raise InvalidRowError(f"phone is {cell!r}; expected a Nigerian number, such as 0803 000 0142")
+
+
+def is_in_nigeria(position: Coordinates) -> bool:
+    return (
+        NIGERIA_SOUTH_WEST.lat <= position.lat <= NIGERIA_NORTH_EAST.lat
+        and NIGERIA_SOUTH_WEST.lng <= position.lng <= NIGERIA_NORTH_EAST.lng
+    )
+
+
+def build_category_key(text: str) -> str:
+    return re.sub(r"[\W_]+", "", fold_text(text).replace("&", "and"))
+
+
+def derive_place_id(name: str, position: Coordinates) -> str:
+    identity = f"{fold_text(name)}|{position.lat:.5f}|{position.lng:.5f}"
+    return sha256(identity.encode()).hexdigest()[:24]
+
+
+def summarize_messages(messages: list[str]) -> str:
+    lines = messages[:MAX_REPORTED_ROW_COUNT]
+    if len(messages) > len(lines):
+        lines.append(f"and {len(messages) - len(lines)} more")
+    return "\n".join(lines)
