@@ -1,4 +1,25 @@
-// SCAFFOLD
-import type { MapAdapters } from '@device/map';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
 
-export const fakeMap: MapAdapters = {};
+import type { MapAdapters, MapRendererProps } from '@device/map';
+import { MarkerContent } from '@device/svgMap/MarkerContent';
+
+const MAP_SIZE = { width: 360, height: 480 };
+
+/**
+ * Renders only the markers. fireEvent finds a handler on an ancestor, so a test taps the map with
+ * `fireEvent.press(screen.getByTestId('map'), coordinates)` and moves a marker with
+ * `fireEvent(marker, 'dragEnd', coordinates)`.
+ */
+function FakeMapRenderer({ markers, onResize }: MapRendererProps): ReactNode {
+  useEffect(() => onResize(MAP_SIZE), [onResize]);
+  return (
+    <View testID="map">
+      {markers.map((marker) => (
+        <MarkerContent key={marker.id} {...marker} />
+      ))}
+    </View>
+  );
+}
+
+export const fakeMap: MapAdapters = { Renderer: FakeMapRenderer };

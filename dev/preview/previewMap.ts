@@ -1,6 +1,6 @@
-// SCAFFOLD
 import type { MapAdapters } from '@device/map';
+import { SvgMapRenderer } from '@device/svgMap/SvgMapRenderer';
 
 export async function createPreviewMap(): Promise<MapAdapters> {
-  return {};
+  return { Renderer: SvgMapRenderer };
 }

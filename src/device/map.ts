@@ -1,2 +1,74 @@
-// SCAFFOLD
-export type MapAdapters = Record<string, never>;
+import type { ComponentType, ReactNode } from 'react';
+
+import type { Coordinates } from '@models/geometry';
+import type { MapCamera, MapRegion, Size } from '@models/mapRegion';
+
+export interface MapStroke {
+  color: string;
+  width: number;
+  dashPattern?: [dashLength: number, gapLength: number];
+}
+
+export interface MapPolygon {
+  id: string;
+  /** The outer ring, then its holes. */
+  rings: Coordinates[][];
+  fillColor: string;
+}
+
+export interface MapPolyline {
+  id: string;
+  /** Separate lines that share one stroke. */
+  paths: Coordinates[][];
+  stroke: MapStroke;
+}
+
+export interface MapCircle {
+  id: string;
+  center: Coordinates;
+  radiusM: number;
+  fillColor?: string;
+  stroke?: MapStroke;
+}
+
+/** A view of a fixed size, centred horizontally on its position. */
+export interface MapMarker extends Size {
+  id: string;
+  position: Coordinates;
+  /** The fraction of the height that lies above position. */
+  anchorY: number;
+  content: ReactNode;
+  /** The accessible name. A marker without one is decorative. */
+  label?: string;
+  onPress?: () => void;
+  onDrag?: (position: Coordinates) => void;
+  /** Makes the marker draggable. */
+  onDragEnd?: (position: Coordinates) => void;
+}
+
+/** Drawn in this order, and each list from first to last. */
+export interface MapScene {
+  polygons: MapPolygon[];
+  polylines: MapPolyline[];
+  circles: MapCircle[];
+  markers: MapMarker[];
+}
+
+export interface MapRendererProps extends MapScene {
+  /** Its size is zero until the first onResize. */
+  region: MapRegion;
+  /** The scene extends this far beyond each edge of region, for a pan to reveal. */
+  overscan: number;
+  isInteractive: boolean;
+  onResize: (size: Size) => void;
+  /** Called when a pan or a pinch ends. */
+  onCameraChange: (camera: MapCamera) => void;
+  onPress?: (position: Coordinates) => void;
+}
+
+/** Fills its parent and only draws: fitting, clustering, editing and controls are in MapView. */
+export type MapRenderer = ComponentType<MapRendererProps>;
+
+export interface MapAdapters {
+  Renderer: MapRenderer;
+}

@@ -14,6 +14,10 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
+export function toCoordinates([lat, lng]: Vertex): Coordinates {
+  return { lat, lng };
+}
+
 export function computeHaversineDistanceM(start: Coordinates, end: Coordinates): number {
   const latTerm = Math.sin(toRadians(end.lat - start.lat) / 2) ** 2;
   const lngTerm = Math.sin(toRadians(end.lng - start.lng) / 2) ** 2;

@@ -1,2 +1,7 @@
-// SCAFFOLD
-export const map = {} as const;
+export const map = {
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  reset: 'Recentre the map',
+  cluster: '{{count}} providers here',
+  providerMap: 'Map around {{name}}',
+} as const;

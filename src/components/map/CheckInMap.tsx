@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDistance } from '@i18n/format';
+import { computeHaversineDistanceM, offsetCoordinates } from '@models/geometry';
+import type { Provider } from '@models/provider';
+import { GEOFENCE_RADIUS_M } from '@models/visit';
+import type { MapLine, MapPin } from './mapContent';
+import { MapView, type MapViewProps } from './MapView';
+
+const MAX_NEIGHBOR_COUNT = 6;
+
+type MappedProvider = Pick<Provider, 'businessName' | 'lat' | 'lng'>;
+type Neighbor = MappedProvider & Pick<Provider, 'id' | 'status'>;
+
+interface CheckInMapProps extends Pick<
+  MapViewProps,
+  'device' | 'territory' | 'edgePadding' | 'isInteractive' | 'style'
+> {
+  provider: MappedProvider;
+  /** Other providers. The nearest few outside the geofence are shown as landmarks. */
+  neighbors?: Neighbor[];
+}
+
+function buildNeighborPins(provider: MappedProvider, neighbors: Neighbor[]): MapPin[] {
+  return neighbors
+    .map((neighbor) => ({ neighbor, distanceM: computeHaversineDistanceM(provider, neighbor) }))
+    .filter(({ distanceM }) => distanceM > GEOFENCE_RADIUS_M)
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(0, MAX_NEIGHBOR_COUNT)
+    .map(({ neighbor }) => ({
+      id: neighbor.id,
+      position: neighbor,
+      name: neighbor.businessName,
+      status: neighbor.status,
+      hasLabel: true,
+    }));
+}
+
+/** A provider's pin and geofence, with the distance to where the phone is or was. */
+export function CheckInMap({
+  provider,
+  neighbors = [],
+  device,
+  isInteractive = false,
+  ...mapProps
+}: CheckInMapProps): ReactNode {
+  const { t } = useTranslation('map');
+  const geofenceCorners = [-GEOFENCE_RADIUS_M, GEOFENCE_RADIUS_M].map((offsetM) =>
+    offsetCoordinates(provider, offsetM, offsetM),
+  );
+  const distanceM = device ? computeHaversineDistanceM(device, provider) : 0;
+  const lines: MapLine[] =
+    device && distanceM > GEOFENCE_RADIUS_M
+      ? [{ points: [device, provider], color: 'warning', label: formatDistance(distanceM) }]
+      : [];
+  return (
+    <MapView
+      label={t('providerMap', { name: provider.businessName })}
+      fitPoints={device ? [...geofenceCorners, device] : geofenceCorners}
+      pins={[
+        ...buildNeighborPins(provider, neighbors),
+        { id: 'provider', position: provider, name: provider.businessName, isSelected: true },
+      ]}
+      rings={[
+        { center: provider, radiusM: GEOFENCE_RADIUS_M, label: formatDistance(GEOFENCE_RADIUS_M) },
+      ]}
+      lines={lines}
+      device={device}
+      isInteractive={isInteractive}
+      {...mapProps}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import { type ReactNode, useMemo } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useViews } from '@hooks/useServices';
+import type { Coordinates } from '@models/geometry';
+import { type EdgePadding, expandRegion, transformCamera } from '@models/mapRegion';
+import { mapColors } from '@theme/mapColors';
+import { useTheme } from '@theme/theme';
+import { buildContentLayers } from './layers/contentLayers';
+import { buildDistanceRingLayer, buildGridLayer } from './layers/gridLayer';
+import { composeScene, type MapLayer } from './layers/mapLayer';
+import type { MapContent } from './mapContent';
+import { MapControls } from './MapControls';
+import { MapFooter } from './MapFooter';
+import { useMapRegion } from './useMapRegion';
+
+const PAN_OVERSCAN = 160;
+// The top margin leaves room for a pin, which rises above its position.
+const FIT_MARGIN = { top: 44, side: 32, bottom: 28 };
+
+export interface MapViewProps extends MapContent {
+  /** The accessible name. */
+  label: string;
+  /** The map shows all of these until the user moves it. Without any, it shows Nigeria. */
+  fitPoints: Coordinates[];
+  /** A change of this value returns a moved map to fitPoints. */
+  fitKey?: unknown;
+  /** The parts of the map that other views cover. The fit and the controls stay clear of them. */
+  edgePadding?: Partial<EdgePadding>;
+  /** False inside a scrolling screen: no pan, pinch or zoom buttons. */
+  isInteractive?: boolean;
+  /** Drawn above the content. */
+  layers?: MapLayer[];
+  onPress?: (position: Coordinates) => void;
+  /** By default the map fills its parent. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MapView({
+  label,
+  fitPoints,
+  fitKey,
+  edgePadding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
+  isInteractive = true,
+  layers = [],
+  onPress,
+  style = styles.fill,
+  ...content
+}: MapViewProps): ReactNode {
+  const { Renderer } = useViews().map;
+  const theme = useTheme();
+  const colors = mapColors[theme.name];
+  const { region, isMoved, setSize, moveCamera, zoomToPoints, resetCamera } = useMapRegion(
+    fitPoints,
+    fitKey,
+    {
+      top: top + FIT_MARGIN.top,
+      right: right + FIT_MARGIN.side,
+      bottom: bottom + FIT_MARGIN.bottom,
+      left: left + FIT_MARGIN.side,
+    },
+  );
+  const overscan = isInteractive ? PAN_OVERSCAN : 0;
+  const canvas = useMemo(() => expandRegion(region, overscan), [region, overscan]);
+  const isMeasured = region.width > 0;
+  const buildLayers = () => [
+    buildGridLayer(canvas, colors),
+    content.device && !content.rings ? buildDistanceRingLayer(content.device, canvas, colors) : {},
+    ...buildContentLayers(content, region.zoom, theme, isInteractive ? zoomToPoints : undefined),
+    ...layers,
+  ];
+  // Scales about the centre of the part that is not covered.
+  const scaleMap = (scale: number) =>
+    moveCamera(
+      transformCamera(region, scale, {
+        x: ((left - right) / 2) * (1 - scale),
+        y: ((top - bottom) / 2) * (1 - scale),
+      }),
+    );
+
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.map, { backgroundColor: colors.land }, style]}
+    >
+      <Renderer
+        region={region}
+        overscan={overscan}
+        isInteractive={isInteractive}
+        onResize={setSize}
+        onCameraChange={moveCamera}
+        onPress={onPress}
+        {...composeScene(isMeasured ? buildLayers() : [], canvas)}
+      />
+      {isMeasured && (
+        <View style={[styles.overlay, { top, right, bottom, left }]}>
+          <MapFooter camera={region} />
+          {isInteractive && (
+            <MapControls
+              zoom={region.zoom}
+              onScale={scaleMap}
+              onReset={isMoved ? resetCamera : undefined}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,74 @@
+import { buildLabel } from '@components/map/labels';
+import type { CheckInPoint, DevicePosition, MapLine, MapRing } from '@components/map/mapContent';
+import { CheckInGlyph, DeviceGlyph } from '@components/map/MarkerGlyphs';
+import { offsetCoordinates, type Polygon, toCoordinates } from '@models/geometry';
+import { computeBounds } from '@models/mapRegion';
+import type { Colors } from '@theme/colors';
+import type { MapColors } from '@theme/mapColors';
+import type { MapLayer } from './mapLayer';
+
+const DOT_FRAME = { width: 28, height: 24, anchorY: 0.5 };
+
+export function buildTerritoryLayer(polygon: Polygon, colors: Colors): MapLayer {
+  const ring = polygon.map(toCoordinates);
+  const stroke = { color: colors.primaryForeground, width: 1.5 };
+  return {
+    polygons: [{ id: 'territory', rings: [ring], fillColor: `${colors.primary}12` }],
+    polylines: [{ id: 'territory', paths: [[...ring, ...ring.slice(0, 1)]], stroke }],
+  };
+}
+
+export function buildRingLayer(
+  { center, radiusM, label }: MapRing,
+  id: string,
+  colors: Colors,
+): MapLayer {
+  const position = offsetCoordinates(center, -0.68 * radiusM, 0);
+  return {
+    circles: [
+      {
+        id,
+        center,
+        radiusM,
+        fillColor: `${colors.primary}29`,
+        stroke: { color: colors.primaryForeground, width: 1.5, dashPattern: [4, 5] },
+      },
+    ],
+    labels: label ? [buildLabel({ id, position, text: label, color: 'primaryForeground' })] : [],
+  };
+}
+
+export function buildLineLayer(
+  { points, color = 'primaryForeground', label }: MapLine,
+  id: string,
+  colors: Colors,
+): MapLayer {
+  const { south, west, north, east } = computeBounds(points);
+  const position = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  return {
+    polylines: [
+      { id, paths: [points], stroke: { color: colors[color], width: 2.5, dashPattern: [2, 7] } },
+    ],
+    labels: label ? [buildLabel({ id, position, text: label, isPill: true })] : [],
+  };
+}
+
+export function buildCheckInLayer(checkIns: CheckInPoint[]): MapLayer {
+  return {
+    markers: checkIns.map((checkIn) => ({
+      ...DOT_FRAME,
+      id: `checkIn/${checkIn.id}`,
+      position: checkIn,
+      content: <CheckInGlyph isFlagged={checkIn.flagged} />,
+    })),
+  };
+}
+
+export function buildDeviceLayer(device: DevicePosition, colors: MapColors): MapLayer {
+  return {
+    circles: [
+      { id: 'device', center: device, radiusM: device.accuracyM, fillColor: `${colors.device}33` },
+    ],
+    markers: [{ ...DOT_FRAME, id: 'device', position: device, content: <DeviceGlyph /> }],
+  };
+}

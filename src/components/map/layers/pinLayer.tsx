@@ -1,0 +1,64 @@
+import { buildLabel } from '@components/map/labels';
+import type { MapPin } from '@components/map/mapContent';
+import { ClusterGlyph } from '@components/map/MarkerGlyphs';
+import { PinGlyph } from '@components/map/PinGlyph';
+import type { MapMarker } from '@device/map';
+import { i18n } from '@i18n/i18n';
+import { type Cluster, clusterItems, spreadItems } from '@models/clustering';
+import type { Coordinates } from '@models/geometry';
+import { MAX_ZOOM } from '@models/mapRegion';
+import { MIN_TOUCH_TARGET } from '@theme/layout';
+import type { MapLayer } from './mapLayer';
+
+const TOUCH_TARGET = { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET };
+
+function buildPinMarker(pin: MapPin): MapMarker {
+  const { id, position, name, onPress, onDragEnd } = pin;
+  const content = <PinGlyph pin={pin} />;
+  return { ...TOUCH_TARGET, id, position, anchorY: 1, content, label: name, onPress, onDragEnd };
+}
+
+function buildClusterMarker(
+  { position, items }: Cluster<MapPin>,
+  onExpand?: (positions: Coordinates[]) => void,
+): MapMarker {
+  return {
+    ...TOUCH_TARGET,
+    id: `cluster/${items[0].id}`,
+    position,
+    anchorY: 0.85,
+    content: <ClusterGlyph count={items.length} />,
+    label: i18n.t('map:cluster', { count: items.length }),
+    onPress: onExpand && (() => onExpand(items.map((pin) => pin.position))),
+  };
+}
+
+export function buildPinLayer(pins: MapPin[]): MapLayer {
+  return {
+    markers: pins.map(buildPinMarker),
+    labels: pins
+      .filter((pin) => pin.hasLabel)
+      .map(({ id, position, name, isSelected }) =>
+        buildLabel({ id, position, text: name, isPill: isSelected, isBelowPosition: true }),
+      ),
+  };
+}
+
+/** At MAX_ZOOM no cluster can be zoomed into, so its pins are spread out instead. */
+export function buildClusteredPinLayers(
+  pins: MapPin[],
+  zoom: number,
+  onExpand?: (positions: Coordinates[]) => void,
+): MapLayer[] {
+  // A fixed order keeps the clusters still when the caller sorts by distance from a moving phone.
+  const sortedPins = [...pins].sort((first, second) => (first.id < second.id ? -1 : 1));
+  const clusters = clusterItems(sortedPins, zoom);
+  if (zoom >= MAX_ZOOM) {
+    return [buildPinLayer(clusters.flatMap(({ items }) => spreadItems(items, zoom)))];
+  }
+  const singlePins = clusters.flatMap(({ items }) => (items.length === 1 ? items : []));
+  const markers = clusters
+    .filter(({ items }) => items.length > 1)
+    .map((cluster) => buildClusterMarker(cluster, onExpand));
+  return [buildPinLayer(singlePins), { markers }];
+}
