@@ -36,6 +36,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_category_name")),
     )
     op.create_table(
+        "failure_counter",
+        sa.Column("agent_code_hash", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("agent_code_hash", name=op.f("pk_failure_counter")),
+    )
+    op.create_table(
         "sync_epoch",
         sa.Column("value", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("value", name=op.f("pk_sync_epoch")),

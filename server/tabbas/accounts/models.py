@@ -40,6 +40,18 @@ class AuthSession(UuidKeyed, Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+class FailureCounter(Base):
+    """The consecutive wrong passwords for one agent code, whether or not an account has it."""
+
+    __tablename__ = "failure_counter"
+
+    # A keyed hash, because a password is sometimes typed into the agent code field.
+    agent_code_hash: Mapped[str] = mapped_column(primary_key=True)
+    failure_count: Mapped[int] = mapped_column(default=0)
+    locked_until: Mapped[datetime | None]
+    attempted_at: Mapped[datetime]
+
+
 class AgentActivity(Base):
     """Separate from Account, where each write would be a change for the device to pull."""
 

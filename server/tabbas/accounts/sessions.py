@@ -12,6 +12,7 @@ from tabbas.accounts.models import Account, AuthSession
 from tabbas.accounts.schemas import TokenPair
 from tabbas.errors import UnauthorizedError
 from tabbas.extensions import db
+from tabbas.notifications.live import notify_account
 
 TokenType = Literal["access", "refresh"]
 
@@ -33,6 +34,16 @@ def issue_tokens(session_id: UUID) -> TokenPair:
 
 def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(AuthSession).filter_by(id=session_id))
+
+
+def revoke_account_sessions(account: Account, kept_session_id: UUID | None = None) -> None:
+    db.session.execute(
+        delete(AuthSession).where(
+            AuthSession.account_id == account.id, AuthSession.id != kept_session_id
+        )
+    )
+    # A connected device responds with a request, whose 401 returns it to sign-in.
+    notify_account(account.id)
 
 
 def decode_session_id(token: str, token_type: TokenType) -> UUID:
