@@ -1,3 +1,4 @@
+import { pbkdf2 } from '@noble/hashes/pbkdf2';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils';
 import { AxiosError } from 'axios';
@@ -16,6 +17,8 @@ export const fakeCrypto: Crypto = {
   generateUuid: () => crypto.randomUUID(),
   generateRandomBytes: randomBytes,
   computeSha256: async (content) => bytesToHex(sha256(content)),
+  // One iteration keeps sign-in fast in tests.
+  derivePasswordKey: async (password, salt) => bytesToHex(pbkdf2(sha256, password, salt, { c: 1 })),
 };
 
 export function createFakeNetwork(controls: DeviceControls): NetworkMonitor {

@@ -7,7 +7,10 @@ export interface LifecycleState {
 }
 
 export interface AppLifecycle {
-  /** Emits the current value on subscription, then each change. A system dialog is no change. */
+  /**
+   * Emits the current value on subscription, then each change. Android, unlike iOS, reports the
+   * background while a permission dialog or the photo picker is open.
+   */
   state$: Observable<LifecycleState>;
 }
 
@@ -16,6 +19,8 @@ export interface Crypto {
   generateRandomBytes(byteCount: number): Uint8Array;
   /** Resolves the digest in lower-case hexadecimal. */
   computeSha256(content: Uint8Array): Promise<string>;
+  /** Resolves 32 bytes of PBKDF2-HMAC-SHA256 in lower-case hexadecimal. */
+  derivePasswordKey(password: string, salt: Uint8Array, iterationCount: number): Promise<string>;
 }
 
 export type HapticKind = 'selection' | 'impact' | 'success' | 'warning';
