@@ -32,6 +32,34 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-vision-camera',
 ];
 
+// Jest or the browser preview defines these globals, and Hermes does not.
+const NON_HERMES_GLOBALS = [
+  '__dirname',
+  'Buffer',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'sessionStorage',
+  'window',
+];
+
+const NON_HERMES_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'DurationFormat' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+];
+
 const TEST_FILES = ['*.test.ts', '*.test.tsx'];
 
 function restrictImports(files, layerIndex, otherPatterns) {
@@ -42,6 +70,7 @@ function restrictImports(files, layerIndex, otherPatterns) {
     ...higherLayers,
     '@dev/*',
     '../../*',
+    'node:*',
     'react-dom',
     'react-native-web',
     ...otherPatterns,
@@ -67,6 +96,22 @@ const layerOverrides = LAYERS.flatMap((layers, layerIndex) =>
   ),
 );
 const deviceLayerIndex = LAYERS.findIndex((layers) => layers.includes('device'));
+
+const NON_HERMES_MESSAGE = 'The app runs on Hermes, where it is not available.';
+const hermesOverride = {
+  files: 'src/**',
+  excludedFiles: TEST_FILES,
+  rules: {
+    'no-restricted-globals': [
+      'error',
+      ...NON_HERMES_GLOBALS.map((name) => ({ name, message: NON_HERMES_MESSAGE })),
+    ],
+    'no-restricted-properties': [
+      'error',
+      ...NON_HERMES_PROPERTIES.map((entry) => ({ ...entry, message: NON_HERMES_MESSAGE })),
+    ],
+  },
+};
 
 module.exports = {
   root: true,
@@ -101,6 +146,7 @@ module.exports = {
       rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
     },
     { files: ['jest.setup.js'], env: { jest: true } },
+    hermesOverride,
     ...layerOverrides,
     restrictImports('src/device/native/**', deviceLayerIndex, []),
   ],
