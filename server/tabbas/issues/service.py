@@ -2,12 +2,15 @@ from uuid import UUID
 
 from tabbas.accounts.models import Account
 from tabbas.accounts.ownership import find_owned_row
+from tabbas.audit.service import record_audit_event
 from tabbas.clock import get_current_time
+from tabbas.errors import ConflictError, InvalidInputError, NotFoundError
 from tabbas.extensions import db
-from tabbas.issues.models import Issue
+from tabbas.issues.models import Issue, IssueState
 from tabbas.issues.schemas import IssueUpsert
+from tabbas.media.models import MediaKind
 from tabbas.media.service import register_media
-from tabbas.notifications.live import notify_reviewers
+from tabbas.notifications.live import notify_account, notify_reviewers
 from tabbas.providers.service import get_agent_provider
 
 
@@ -18,6 +21,10 @@ def save_issue(agent: Account, issue_id: UUID, upsert: IssueUpsert) -> Issue:
     if existing_issue := find_owned_row(Issue, issue_id, agent):
         return existing_issue
     if upsert.photo:
+        if upsert.photo.kind != MediaKind.ISSUE:
+            raise InvalidInputError(
+                f"photo.kind is {upsert.photo.kind}; expected issue", field="photo.kind"
+            )
         register_media(agent, upsert.photo, upsert.provider_id)
         db.session.flush()
     issue = Issue(
@@ -32,3 +39,36 @@ def save_issue(agent: Account, issue_id: UUID, upsert: IssueUpsert) -> Issue:
     db.session.add(issue)
     notify_reviewers()
     return issue
+
+
+def lock_issue(issue_id: UUID) -> Issue:
+    issue = db.session.get(Issue, issue_id, with_for_update=True)
+    if issue is None:
+        raise NotFoundError(f"issue {issue_id} does not exist")
+    return issue
+
+
+def change_state(reviewer: Account, issue: Issue, state: IssueState) -> None:
+    if issue.state == IssueState.RESOLVED:
+        raise ConflictError(f"issue {issue.id} is already resolved", code="already_resolved")
+    issue.state = state
+    record_audit_event(f"issue_{state}", reviewer.id, issue.id)
+    notify_account(issue.agent_id)
+    notify_reviewers()
+
+
+def acknowledge_issue(reviewer: Account, issue_id: UUID) -> None:
+    """A repeated call keeps the first acknowledged_at."""
+    issue = lock_issue(issue_id)
+    if issue.state != IssueState.ACKNOWLEDGED:
+        change_state(reviewer, issue, IssueState.ACKNOWLEDGED)
+        issue.acknowledged_at = get_current_time()
+
+
+def resolve_issue(reviewer: Account, issue_id: UUID, note: str) -> None:
+    """A repeated call with the same note succeeds, so a lost response can be retried."""
+    issue = lock_issue(issue_id)
+    if issue.resolution_note != note:
+        change_state(reviewer, issue, IssueState.RESOLVED)
+        issue.resolved_at = get_current_time()
+        issue.resolution_note = note
