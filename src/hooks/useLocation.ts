@@ -1,17 +1,114 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { distinctUntilChanged } from 'rxjs';
 
 import type { LocationEvent } from '@device/location';
+import type { PermissionStatus } from '@device/permissions';
+import { computeHaversineDistanceM, type Coordinates } from '@models/geometry';
+import type { LocationFix } from '@models/visit';
+import { observeLiveLocation } from '@services/location/observeLiveLocation';
 import { useIsScreenActive } from './useIsScreenActive';
+import { usePermission } from './usePermission';
 import { useDevice } from './useServices';
 
-/** Returns the receiver's latest event. It runs only while isEnabled and the screen is visible. */
-export function useLocation(isEnabled: boolean): LocationEvent | null {
+const MIN_POSITION_CHANGE_M = 5;
+
+/** Why the receiver cannot run: a permission status, or location services being off. */
+export type LocationBlocker = Exclude<PermissionStatus, 'granted' | 'unavailable'> | 'location_off';
+
+export interface LocationAccess {
+  blocker: LocationBlocker | null;
+  /** Shows the permission dialog if it can be shown, and restarts the receiver. */
+  retry: () => void;
+}
+
+export interface LiveLocation extends LocationAccess {
+  /** Never a cached fix. Null while there is none and while the screen is not visible. */
+  fix: LocationFix | null;
+}
+
+interface LocationOptions {
+  /** Shows the system's permission dialog once, unless the permission is blocked. */
+  requestsPermission?: boolean;
+  /** Skips a fix, and its render, that is closer than this to the current one. */
+  minChangeM?: number;
+}
+
+/** Runs the receiver while the screen is visible. */
+export function useLocation({
+  requestsPermission = false,
+  minChangeM = 0,
+}: LocationOptions = {}): LiveLocation {
   const { location } = useDevice();
-  const isActive = useIsScreenActive() && isEnabled;
+  const { status, request } = usePermission('location');
+  const isActive = useIsScreenActive() && status === 'granted';
+  const hasRequestedPermission = useRef(false);
   const [event, setEvent] = useState<LocationEvent | null>(null);
+  const [retryCount, setRetryCount] = useState(0);
+
   useEffect(() => {
-    const subscription = isActive ? location.events$.subscribe(setEvent) : null;
-    return () => subscription?.unsubscribe();
-  }, [isActive, location]);
-  return event;
+    if (requestsPermission && status === 'denied' && !hasRequestedPermission.current) {
+      hasRequestedPermission.current = true;
+      void request();
+    }
+  }, [request, requestsPermission, status]);
+
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    const subscription = observeLiveLocation(location)
+      .pipe(distinctUntilChanged((previous, next) => computeChangeM(previous, next) < minChangeM))
+      .subscribe(setEvent);
+    return () => {
+      subscription.unsubscribe();
+      setEvent(null);
+    };
+  }, [isActive, location, minChangeM, retryCount]);
+
+  return {
+    fix: event && 'fix' in event ? event.fix : null,
+    blocker: deriveBlocker(status, event),
+    retry() {
+      setRetryCount((count) => count + 1);
+      if (status !== 'granted') {
+        void request();
+      }
+    },
+  };
+}
+
+/** For distances in lists: keeps the last position while the receiver is paused or has no fix. */
+export function usePosition({
+  requestsPermission,
+}: Pick<LocationOptions, 'requestsPermission'> = {}): LocationAccess & {
+  position: Coordinates | null;
+} {
+  const { fix, ...access } = useLocation({ requestsPermission, minChangeM: MIN_POSITION_CHANGE_M });
+  const [lastFix, setLastFix] = useState(fix);
+  const position = access.blocker ? null : (fix ?? lastFix);
+  if (position !== lastFix) {
+    setLastFix(position);
+  }
+  return { ...access, position };
+}
+
+function computeChangeM(previous: LocationEvent, next: LocationEvent): number {
+  return 'fix' in previous && 'fix' in next
+    ? computeHaversineDistanceM(previous.fix, next.fix)
+    : Infinity;
+}
+
+function deriveBlocker(
+  status: PermissionStatus | null,
+  event: LocationEvent | null,
+): LocationBlocker | null {
+  const failure = event && 'failure' in event ? event.failure : null;
+  // iOS reports the permission as unavailable while Location Services is off.
+  if (status === 'unavailable' || failure === 'location_off') {
+    return 'location_off';
+  }
+  if (failure === 'permission_denied') {
+    return 'blocked';
+  }
+  return status === 'granted' ? null : status;
 }

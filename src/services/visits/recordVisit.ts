@@ -3,6 +3,8 @@ import { getProvider } from '@db/repositories/providerRepository';
 import { insertVisit } from '@db/repositories/visitRepository';
 import { deriveFlagReason, evaluateCheckIn, type LocationFix, type Visit } from '@models/visit';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
+import { writeProviderChanges } from '@services/providers/saveProvider';
+import { completeDueRevisits } from '@services/revisits/editRevisit';
 import { enqueueVisit } from '@sync/recordPayloads';
 import { getCurrentTimestamp } from '@utils/time';
 
@@ -11,11 +13,13 @@ export interface CheckInRequest {
   fix: LocationFix;
   /** Required outside the geofence or the territory. */
   reason: string | null;
+  /** Moves the provider's pin to fix. The visit keeps the earlier pin, and its distance and flag. */
+  movesPin?: boolean;
 }
 
 export function recordVisit(
   context: AgentContext,
-  { providerId, fix, reason }: CheckInRequest,
+  { providerId, fix, reason, movesPin }: CheckInRequest,
 ): Promise<Visit> {
   return commitAndSync(context, async (writer) => {
     const provider = await getProvider(writer.transaction, providerId);
@@ -48,8 +52,17 @@ export function recordVisit(
       flagReason,
       at: getCurrentTimestamp(),
     };
+    if (movesPin) {
+      await writeProviderChanges(writer, providerId, {
+        lat: fix.lat,
+        lng: fix.lng,
+        pinSource: 'check_in',
+        pinMovedAt: visit.at,
+      });
+    }
     await insertVisit(writer.transaction, visit);
     await enqueueVisit(writer, visit);
+    await completeDueRevisits(writer, providerId);
     return visit;
   });
 }
