@@ -32,6 +32,7 @@ export function buildPushedRecord(
         ...storedRow,
         ...changes,
         ...activeAgent,
+        updatedAt: getCurrentTimestamp(),
       };
     }
     case 'visit': {

@@ -5,11 +5,10 @@ import sharp from 'sharp';
 import type { Schemas } from '@models/apiTypes';
 import type { MediaKind, NewPhoto } from '@models/media';
 import type { AgentContext } from '@services/agentContext';
-import { submitPackage } from '@services/packages/packageLifecycle';
 import { signIn } from '@services/session/sessionLifecycle';
 import { buildPhoto } from './builders';
 import { createTestPhone, type TestPhone } from './testPhone';
-import { createDraft, REQUIRED_MEDIA_KINDS } from './workflows';
+import { createSubmission, REQUIRED_MEDIA_KINDS } from './workflows';
 
 /** Signs in and, for an agent, completes the first sync. */
 export async function connectPhone(
@@ -37,11 +36,10 @@ export async function buildJpegPhoto(kind: MediaKind, edgeLength = 64): Promise<
 /** Adds a provider, submits a complete package for it, and waits until the queue is sent. */
 export async function sendPackage(
   agent: AgentContext,
-  options: Parameters<typeof createDraft>[1] = {},
-): ReturnType<typeof createDraft> {
+  options: Parameters<typeof createSubmission>[1] = {},
+): ReturnType<typeof createSubmission> {
   const photos = await Promise.all(REQUIRED_MEDIA_KINDS.map((kind) => buildJpegPhoto(kind)));
-  const ids = await createDraft(agent, { photos, ...options });
-  await submitPackage(agent, ids.packageId);
+  const ids = await createSubmission(agent, { photos, ...options });
   await agent.syncEngine.sync();
   return ids;
 }

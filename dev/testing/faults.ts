@@ -14,17 +14,25 @@ export const dropResponse: FakeHandler = async (_request, respond) => {
   return failWithTimeout();
 };
 
-/** Refuses each pushed item of entity. Returns a function that removes the stub. */
+const DEPENDENCY_ORDER: Schemas['PushEntity'][] = ['provider', 'visit', 'package'];
+
+/**
+ * Refuses each pushed item of entity and, as the server would, of the entities that depend on it.
+ * Returns a function that removes the stub.
+ */
 export function refuseEntity(
   backend: FakeBackend,
   entity: Schemas['PushEntity'],
   code: string,
 ): () => void {
+  const refusedEntities = DEPENDENCY_ORDER.includes(entity)
+    ? DEPENDENCY_ORDER.slice(DEPENDENCY_ORDER.indexOf(entity))
+    : [entity];
   return backend.stub('POST /sync/push', ({ body }) => {
     const request = body as Schemas['PushRequest'];
     const { epoch, results } = backend.store.push({
       ...request,
-      items: request.items.filter((item) => item.entity !== entity),
+      items: request.items.filter((item) => !refusedEntities.includes(item.entity)),
     });
     const refusal = { status: 'refused', error: { code, message: code, fields: [] }, current: {} };
     return {

@@ -3,7 +3,7 @@ import type { MediaKind, NewPhoto } from '@models/media';
 import type { PackageFields } from '@models/package';
 import type { AgentContext } from '@services/agentContext';
 import { addPackagePhoto, updatePackageFields } from '@services/packages/editPackage';
-import { startPackage } from '@services/packages/packageLifecycle';
+import { startPackage, submitPackage } from '@services/packages/packageLifecycle';
 import { createProvider, type NewProvider } from '@services/providers/saveProvider';
 import { recordVisit } from '@services/visits/recordVisit';
 import { buildFix, buildPackageFields, buildPhoto, buildProvider } from './builders';
@@ -49,4 +49,13 @@ export async function createDraft(
     await addPackagePhoto(agent, packageId, photo);
   }
   return { providerId, packageId };
+}
+
+export async function createSubmission(
+  agent: AgentContext,
+  options?: DraftOptions,
+): ReturnType<typeof createDraft> {
+  const ids = await createDraft(agent, options);
+  await submitPackage(agent, ids.packageId);
+  return ids;
 }

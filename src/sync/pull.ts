@@ -1,49 +1,73 @@
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { fetchPullPage } from '@api/endpoints/sync';
-import type { Executor } from '@db/database';
 import { storedLastSyncAt, storedOperator } from '@db/repositories/profileRepository';
-import { issues } from '@db/schema/issues';
-import { messages } from '@db/schema/messages';
-import { packages } from '@db/schema/packages';
 import { providers } from '@db/schema/providers';
-import { unconfirmedRows } from '@db/schema/queue';
-import { revisits } from '@db/schema/revisits';
-import { visits } from '@db/schema/visits';
 import type { Schemas } from '@models/apiTypes';
 import { applyChanges } from './applyChanges';
 import { type PullPosition, storedPullPosition } from './pullPosition';
 import { dropUnreferencedProviders } from './removals';
-import type { SyncContext } from './syncContext';
+import { requeueMissingRows, requeueOutdatedRows } from './restoreRecovery';
+import type { QueueWriter, SyncContext } from './syncContext';
+import {
+  clearUnconfirmedRows,
+  confirmRows,
+  isUnconfirmed,
+  listRowIds,
+  markAllRowsUnconfirmed,
+} from './unconfirmedRows';
 
 type PullPage = Schemas['PullResponse'];
-
-const SYNCED_TABLES = { providers, visits, packages, revisits, issues, messages };
+type RestartCause = PullPosition['restartCause'];
 
 /** Fetches one page, and commits it together with its cursor. Resolves whether more follow. */
-export async function pullNextPage({ api, database, sizes }: SyncContext): Promise<boolean> {
+export async function pullNextPage({
+  accountId,
+  api,
+  crypto,
+  database,
+  sizes,
+}: SyncContext): Promise<boolean> {
   const position = await storedPullPosition.read(database.reader);
   const page = await sizes.pullRows.measure(
     () => fetchPullPage(api, position.cursor, sizes.pullRows.value),
     ({ changes }) => listRowIds(changes).length,
   );
-  await database.transact((transaction) => applyPage(transaction, position, page));
-  return page.hasMore;
+  return database.transact(async (transaction) => {
+    // Discarding a refused item resets the cursor, which this page must not undo.
+    if ((await storedPullPosition.read(transaction)).cursor !== position.cursor) {
+      return true;
+    }
+    const restartCause = getRestartCause(position, page);
+    await applyPage({ transaction, crypto }, page, restartCause);
+    if (!page.hasMore) {
+      await completePull({ transaction, crypto }, accountId, restartCause);
+    }
+    return page.hasMore;
+  });
+}
+
+function getRestartCause(position: PullPosition, page: PullPage): RestartCause {
+  if (position.epoch !== null && position.epoch !== page.epoch) {
+    return 'server_restored';
+  }
+  return position.restartCause ?? (page.isRestart ? 'scope_changed' : null);
 }
 
 async function applyPage(
-  transaction: Executor,
-  position: PullPosition,
+  writer: QueueWriter,
   page: PullPage,
+  restartCause: RestartCause,
 ): Promise<void> {
-  const restartCause = page.isRestart ? 'scope_changed' : position.restartCause;
+  const { transaction } = writer;
   if (page.isRestart) {
-    await markRowsUnconfirmed(transaction);
+    await markAllRowsUnconfirmed(transaction);
   }
   if (restartCause) {
-    await transaction
-      .delete(unconfirmedRows)
-      .where(inArray(unconfirmedRows.id, listRowIds(page.changes)));
+    await confirmRows(transaction, page.changes);
+  }
+  if (restartCause === 'server_restored') {
+    await requeueOutdatedRows(writer, page.changes);
   }
   if (page.operator) {
     await storedOperator.write(transaction, page.operator);
@@ -54,26 +78,21 @@ async function applyPage(
     epoch: page.epoch,
     restartCause: page.hasMore ? restartCause : null,
   });
-  if (!page.hasMore) {
-    if (restartCause) {
-      await dropUnreferencedProviders(transaction, transaction.select().from(unconfirmedRows));
-      await transaction.delete(unconfirmedRows);
-    }
-    await storedLastSyncAt.write(transaction, Date.now());
-    await transaction.run(sql`PRAGMA incremental_vacuum`);
-  }
 }
 
-async function markRowsUnconfirmed(transaction: Executor): Promise<void> {
-  await transaction.delete(unconfirmedRows);
-  for (const table of Object.values(SYNCED_TABLES)) {
-    await transaction
-      .insert(unconfirmedRows)
-      .select(transaction.select({ id: table.id }).from(table));
+async function completePull(
+  writer: QueueWriter,
+  accountId: string,
+  restartCause: RestartCause,
+): Promise<void> {
+  const { transaction } = writer;
+  if (restartCause === 'server_restored') {
+    await requeueMissingRows(writer, accountId);
+  } else if (restartCause === 'scope_changed') {
+    await dropUnreferencedProviders(transaction, isUnconfirmed(transaction, providers.id));
   }
-}
-
-function listRowIds(changes: Schemas['ChangeSet']): string[] {
-  const names = Object.keys(SYNCED_TABLES) as (keyof typeof SYNCED_TABLES)[];
-  return names.flatMap((name) => (changes[name] ?? []).map((row) => row.id));
+  await clearUnconfirmedRows(transaction);
+  await storedLastSyncAt.write(transaction, Date.now());
+  // Returns the pages of deleted photos to the file system.
+  await transaction.run(sql`PRAGMA incremental_vacuum`);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, notInArray, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, notInArray, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '@db/database';
 import { deleteMediaWhere } from '@db/repositories/mediaRepository';
@@ -24,7 +24,7 @@ export async function applyTombstones(
     } else if (queuedIds.has(entityId)) {
       continue;
     } else if (kind === 'provider_moved') {
-      await dropUnreferencedProviders(transaction, [entityId]);
+      await dropUnreferencedProviders(transaction, eq(providers.id, entityId));
     } else if (kind === 'revisit_deleted') {
       await transaction.delete(revisits).where(eq(revisits.id, entityId));
     } else {
@@ -67,10 +67,10 @@ export async function eraseProvider(transaction: Executor, providerId: string): 
   await transaction.delete(providers).where(eq(providers.id, providerId));
 }
 
-/** Drops the given providers, with their visits, unless the agent's own rows refer to them. */
+/** Drops the matching providers, with their visits, unless the agent's own rows refer to them. */
 export async function dropUnreferencedProviders(
   transaction: Executor,
-  providerIds: string[] | SQLWrapper,
+  isCandidate: SQL,
 ): Promise<void> {
   const isUnreferenced = [queueItems, packages, revisits, issues].map((table) =>
     notInArray(
@@ -78,7 +78,7 @@ export async function dropUnreferencedProviders(
       transaction.select({ id: table.providerId }).from(table).where(isNotNull(table.providerId)),
     ),
   );
-  const condition = and(inArray(providers.id, providerIds), ...isUnreferenced);
+  const condition = and(isCandidate, ...isUnreferenced);
   const droppedIds = transaction.select({ id: providers.id }).from(providers).where(condition);
   await transaction.delete(visits).where(inArray(visits.providerId, droppedIds));
   await transaction.delete(providers).where(condition);

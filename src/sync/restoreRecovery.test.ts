@@ -1,0 +1,107 @@
+import { buildProvider } from '@dev/testing/builders';
+import { disconnectPhone, reconnectAndSync } from '@dev/testing/connectivity';
+import { listPushedItems, readPackage, readProviderNames } from '@dev/testing/inspection';
+import { setUpPhone } from '@dev/testing/setUpPhone';
+import { createDraft, createSubmission } from '@dev/testing/workflows';
+import { requestVerification, submitPackage } from '@services/packages/packageLifecycle';
+import { updateProvider } from '@services/providers/saveProvider';
+
+describe('a restore from a backup older than a submission', () => {
+  async function setUpRestore() {
+    const fixture = await setUpPhone();
+    const restoreBackup = fixture.backend.store.createBackup();
+    const ids = await createSubmission(fixture.phone.agent);
+    await disconnectPhone(fixture.phone);
+    restoreBackup();
+    fixture.receivedBytesById.clear();
+    return { ...fixture, ...ids };
+  }
+
+  it('makes the phone send the submission again', async () => {
+    const { phone, backend, packageId } = await setUpRestore();
+
+    await reconnectAndSync(phone);
+
+    expect(backend.store.listRows('packages')).toMatchObject([
+      { id: packageId, state: 'submitted' },
+    ]);
+  });
+
+  it('makes the phone upload the photos again', async () => {
+    const { phone, receivedBytesById } = await setUpRestore();
+
+    await reconnectAndSync(phone);
+
+    expect(receivedBytesById.size).toBe(4);
+  });
+
+  it('does not hide a later change whose sequence number the phone had passed', async () => {
+    const { phone, backend } = await setUpRestore();
+    backend.store.save({ providers: [buildProvider({ businessName: 'After restore' })] });
+
+    await reconnectAndSync(phone);
+
+    expect(await readProviderNames(phone)).toContain('After restore');
+  });
+});
+
+it('submits again a package that the backup holds as a draft', async () => {
+  const { phone, backend } = await setUpPhone();
+  const { packageId } = await createDraft(phone.agent);
+  await requestVerification(phone.agent, packageId);
+  await phone.agent.syncEngine.sync();
+  const restoreBackup = backend.store.createBackup();
+  await submitPackage(phone.agent, packageId);
+  await phone.agent.syncEngine.sync();
+
+  restoreBackup();
+  await phone.agent.syncEngine.sync();
+
+  expect(backend.store.listRows('packages')).toMatchObject([{ state: 'submitted' }]);
+});
+
+it('sends a provider edit that the backup lacks', async () => {
+  const provider = buildProvider({ updatedAt: '2020-01-01T00:00:00.000Z' });
+  const { phone, backend } = await setUpPhone({ serverRows: { providers: [provider] } });
+  const restoreBackup = backend.store.createBackup();
+  await updateProvider(phone.agent, provider.id, { businessName: 'Edited' });
+  await phone.agent.syncEngine.sync();
+
+  restoreBackup();
+  await phone.agent.syncEngine.sync();
+
+  expect(backend.store.listRows('providers')).toMatchObject([{ businessName: 'Edited' }]);
+});
+
+it('sends a lost provider and visit ahead of the queued package that needs them', async () => {
+  const { phone, backend } = await setUpPhone();
+  const restoreBackup = backend.store.createBackup();
+  const { packageId } = await createDraft(phone.agent);
+  await disconnectPhone(phone);
+  await submitPackage(phone.agent, packageId);
+
+  restoreBackup();
+  await reconnectAndSync(phone);
+
+  expect(
+    listPushedItems(backend)
+      .slice(-3)
+      .map((item) => item.entity),
+  ).toEqual(['provider', 'visit', 'package']);
+});
+
+it('turns a lost package whose photos were deleted at approval into a draft', async () => {
+  const { phone, backend } = await setUpPhone();
+  const restoreBackup = backend.store.createBackup();
+  const { packageId } = await createSubmission(phone.agent);
+  await phone.agent.syncEngine.sync();
+  const [record] = backend.store.listRows('packages');
+  const media = record.media.map((photo) => ({ ...photo, isUploaded: true }));
+  backend.store.save({ packages: [{ ...record, state: 'approved', version: 3, media }] });
+  await phone.agent.syncEngine.sync();
+
+  restoreBackup();
+  await phone.agent.syncEngine.sync();
+
+  expect(await readPackage(phone, packageId)).toMatchObject({ state: 'draft', media: [] });
+});

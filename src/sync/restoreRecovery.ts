@@ -1,0 +1,144 @@
+/** After the server was restored from a backup, queues again whatever the backup lacks. */
+import { and, eq } from 'drizzle-orm';
+
+import { findMedia } from '@db/repositories/mediaRepository';
+import { findPackage } from '@db/repositories/packageRepository';
+import { findProvider } from '@db/repositories/providerRepository';
+import {
+  deleteQueueItems,
+  insertQueueItem,
+  listEntityItems,
+  listQueueItems,
+} from '@db/repositories/queueRepository';
+import { issues } from '@db/schema/issues';
+import { messages } from '@db/schema/messages';
+import { packages } from '@db/schema/packages';
+import { providers } from '@db/schema/providers';
+import { revisits } from '@db/schema/revisits';
+import { visits } from '@db/schema/visits';
+import type { Schemas } from '@models/apiTypes';
+import type { Provider, ProviderChanges } from '@models/provider';
+import { enqueueProvider } from './enqueue';
+import { enqueueIssue, enqueueMessage, enqueueRevisit, enqueueVisit } from './recordPayloads';
+import { requeuePackage, requeueStoredPhotos } from './restorePackages';
+import type { QueueWriter } from './syncContext';
+import { isUnconfirmed } from './unconfirmedRows';
+
+/** Queues the local rows that are newer than their copies in changes, before those are applied. */
+export async function requeueOutdatedRows(
+  writer: QueueWriter,
+  changes: Schemas['ChangeSet'],
+): Promise<void> {
+  const { transaction } = writer;
+  for (const record of changes.providers ?? []) {
+    const provider = await findProvider(transaction, record.id);
+    if (provider && provider.updatedAt > record.updatedAt) {
+      await enqueueProvider(writer, provider.id, {
+        territoryId: record.territoryId,
+        changes: selectAgentFields(provider),
+      });
+    }
+  }
+  for (const record of changes.revisits ?? []) {
+    const [revisit] = await transaction.select().from(revisits).where(eq(revisits.id, record.id));
+    if (
+      revisit &&
+      (revisit.dueAt !== record.dueAt ||
+        revisit.reason !== record.reason ||
+        revisit.done !== record.done)
+    ) {
+      await enqueueRevisit(writer, revisit);
+    }
+  }
+  for (const record of changes.packages ?? []) {
+    const localCopy = await findPackage(transaction, record.id);
+    if (localCopy && localCopy.baseVersion > record.version) {
+      const isQueued = (await listEntityItems(transaction, record.id)).length > 0;
+      await requeuePackage(writer, localCopy, record, isQueued);
+    }
+  }
+}
+
+/** Queues the rows that the pull did not deliver, ahead of the unsent work that depends on them. */
+export async function requeueMissingRows(writer: QueueWriter, accountId: string): Promise<void> {
+  const { transaction } = writer;
+  const unsentItems = await listQueueItems(transaction);
+  await deleteQueueItems(transaction, unsentItems);
+
+  for (const provider of await transaction
+    .select()
+    .from(providers)
+    .where(isUnconfirmed(transaction, providers.id))) {
+    // A colleague may have sent the provider again already, and edited it since.
+    await enqueueProvider(writer, provider.id, {
+      territoryId: provider.territoryId,
+      initial: selectAgentFields(provider),
+      changes: {},
+    });
+  }
+  const isMissingVisit = and(isUnconfirmed(transaction, visits.id), eq(visits.agentId, accountId));
+  for (const visit of await transaction.select().from(visits).where(isMissingVisit)) {
+    await enqueueVisit(writer, visit);
+  }
+  for (const localCopy of await transaction
+    .select()
+    .from(packages)
+    .where(isUnconfirmed(transaction, packages.id))) {
+    await requeuePackage(
+      writer,
+      localCopy,
+      null,
+      unsentItems.some((item) => item.entityId === localCopy.id),
+    );
+  }
+  for (const revisit of await transaction
+    .select()
+    .from(revisits)
+    .where(isUnconfirmed(transaction, revisits.id))) {
+    await enqueueRevisit(writer, revisit);
+  }
+  for (const issue of await transaction
+    .select()
+    .from(issues)
+    .where(isUnconfirmed(transaction, issues.id))) {
+    await enqueueIssue(
+      writer,
+      issue,
+      issue.mediaId ? await findMedia(transaction, issue.mediaId) : null,
+    );
+  }
+  const isMissingMessage = and(
+    isUnconfirmed(transaction, messages.id),
+    eq(messages.senderId, accountId),
+  );
+  for (const message of await transaction
+    .select()
+    .from(messages)
+    .where(isMissingMessage)
+    .orderBy(messages.sequence)) {
+    if (message.sequence !== null) {
+      await enqueueMessage(writer, message);
+    }
+  }
+
+  for (const item of unsentItems) {
+    await insertQueueItem(transaction, { ...item, sequence: undefined });
+  }
+  await requeueStoredPhotos(writer);
+}
+
+function selectAgentFields(provider: Provider): ProviderChanges {
+  const { businessName, contactName, address, lat, lng, pinSource, categoryIds } = provider;
+  return {
+    businessName,
+    contactName,
+    address,
+    lat,
+    lng,
+    pinSource,
+    categoryIds,
+    phone: provider.phone ?? undefined,
+    pinMovedAt: provider.pinMovedAt ?? undefined,
+    externalPlaceId: provider.externalPlaceId ?? undefined,
+  };
+}
