@@ -42,12 +42,12 @@ type AgentStackParams = {
 type ReviewerStackParams = {
   ReviewerTabs: NavigatorScreenParams<ReviewerTabParams> | undefined;
   ReviewPackage: { packageId: string };
-  Search: undefined;
+  Search: { text?: string } | undefined;
   ReviewerProvider: { providerId: string };
   TerritoryDetail: { territoryId: string };
   TerritoryEditor: { territoryId?: string } | undefined;
-  Targets: { territoryId?: string } | undefined;
-  AgentPerformance: { agentId: string };
+  Targets: { territoryId?: string; month?: string } | undefined;
+  AgentPerformance: { agentId: string; month?: string };
   ReviewerIssueDetail: { issueId: string };
   Thread: { agentId: string };
   DeletionRequests: undefined;

@@ -45,7 +45,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', paddingVertical: 10 },
-  cell: { flex: 1, minHeight: 48, alignItems: 'center', paddingHorizontal: 2 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: 10 },
+  cell: { flexGrow: 1, minWidth: 48, minHeight: 48, alignItems: 'center', paddingHorizontal: 2 },
   divider: { borderLeftWidth: 1, borderColor: colors.border },
 }));
