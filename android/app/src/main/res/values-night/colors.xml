@@ -1,0 +1,3 @@
+<resources>
+  <color name="accent">#F0CB7E</color>
+</resources>
