@@ -1,10 +1,17 @@
 """Exceptions that services raise, and their conversion to the JSON error shape."""
 
+import logging
+
 from flask import Flask, Response, current_app
 from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
+from tabbas.connections import ServiceConnectionError
 from tabbas.schemas import ErrorResponse, FieldError
+
+logger = logging.getLogger(__name__)
 
 
 class ApiError(Exception):
@@ -89,6 +96,20 @@ def handle_http_exception(error: HTTPException) -> Response:
     return handle_api_error(api_error)
 
 
+def handle_connection_error(error: ServiceConnectionError) -> Response:
+    logger.error(error.message)
+    return handle_api_error(UnavailableError("the database is unavailable; retry later"))
+
+
+def handle_transient_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+    """Answer 503 after a lost connection, a deadlock or an exhausted connection pool."""
+    logger.error("transient database error", exc_info=error)
+    return handle_api_error(UnavailableError("the database is busy; retry later"))
+
+
 def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(ServiceConnectionError, handle_connection_error)
+    app.register_error_handler(OperationalError, handle_transient_database_error)
+    app.register_error_handler(PoolTimeoutError, handle_transient_database_error)
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
