@@ -65,6 +65,9 @@ def create_app(settings: Settings | None = None) -> ApiApplication:
         JWT_SECRET_KEY=settings.jwt_secret_key.get_secret_value(),
         JWT_ACCESS_TOKEN_EXPIRES=timedelta(minutes=15),
         JWT_REFRESH_TOKEN_EXPIRES=timedelta(days=60),
+        # Tokens are never cookies or postdated, and each claim lengthens every request.
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
         COMPRESS_ALGORITHM="gzip",
     )
 
