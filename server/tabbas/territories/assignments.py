@@ -2,15 +2,31 @@
 
 from uuid import UUID
 
+from blinker import Signal
 from sqlalchemy import exists, select, update
 
-from tabbas.accounts.models import Account
+from tabbas.accounts.models import Account, Role
 from tabbas.audit.service import record_audit_event
 from tabbas.clock import get_current_time
-from tabbas.errors import ForbiddenError
+from tabbas.errors import ForbiddenError, NotFoundError
 from tabbas.extensions import db
 from tabbas.notifications.live import notify_account
 from tabbas.territories.models import TerritoryAssignment
+
+# Sent with the Account after its territory changed.
+agent_assigned = Signal()
+
+
+def lock_active_agent(agent_id: UUID) -> Account:
+    """The lock keeps two concurrent moves from each opening an assignment."""
+    agent = db.session.scalar(
+        select(Account)
+        .filter_by(id=agent_id, role=Role.AGENT, is_active=True)
+        .with_for_update(key_share=True)
+    )
+    if agent is None:
+        raise NotFoundError(f"no active agent has id {agent_id}")
+    return agent
 
 
 def assign_agent(agent: Account, territory_id: UUID | None, reviewer_id: UUID) -> None:
@@ -24,6 +40,7 @@ def assign_agent(agent: Account, territory_id: UUID | None, reviewer_id: UUID) -
     if territory_id:
         db.session.add(TerritoryAssignment(agent_id=agent.id, territory_id=territory_id))
     agent.territory_id = territory_id
+    agent_assigned.send(agent)
     record_audit_event(
         "agent.assigned",
         reviewer_id,
