@@ -15,6 +15,7 @@ class Target(UuidKeyed, Synced, Base):
     territory_id: Mapped[UUID] = mapped_column(ForeignKey("territory.id"))
     agent_id: Mapped[UUID] = mapped_column(ForeignKey("account.id"))
     month: Mapped[str] = mapped_column(index=True)
+    # 0 means no target. The row stays, because a device cannot pull a deleted row.
     target_count: Mapped[int]
 
 
@@ -37,11 +38,13 @@ class ProgressEvent(UuidKeyed, Synced, Base):
             None, "provider_id", "kind", unique=True, postgresql_where=text("kind <> 'returned'")
         ),
         Index(None, "agent_id", "change_seq"),
+        # A month's totals are read from this index alone.
+        Index(None, "kind", "day", postgresql_include=["agent_id", "territory_id"]),
     )
 
     kind: Mapped[ProgressKind]
     agent_id: Mapped[UUID] = mapped_column(ForeignKey("account.id"))
     territory_id: Mapped[UUID] = mapped_column(ForeignKey("territory.id"))
     provider_id: Mapped[UUID]
-    day: Mapped[date] = mapped_column(index=True)
+    day: Mapped[date]
     reason_code: Mapped[str | None]

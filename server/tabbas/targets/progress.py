@@ -38,7 +38,7 @@ def list_agent_progress(agent_id: UUID) -> list[MonthProgress]:
     today = get_lagos_date(get_current_time())
     month_starts = [get_month_start(today, offset) for offset in MONTH_OFFSETS]
     targets = db.session.scalars(select(Target).filter_by(agent_id=agent_id))
-    target_counts = {target.month: target.target_count for target in targets}
+    target_counts = {target.month: target.target_count or None for target in targets}
     events = (
         select(ProgressEvent)
         .filter_by(agent_id=agent_id)

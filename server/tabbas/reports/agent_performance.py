@@ -1,0 +1,51 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from tabbas.accounts.models import AgentActivity
+from tabbas.extensions import db
+from tabbas.packages.models import Package
+from tabbas.providers.models import Provider
+from tabbas.reports.package_list import IS_PROVIDER_VISIBLE, select_visible_package_ids
+from tabbas.reports.review_queue import IS_AWAITING_REVIEW
+from tabbas.reports.schemas import AgentPerformance, RecentVisit
+from tabbas.targets.progress import list_agent_progress
+from tabbas.targets.service import get_agent
+from tabbas.territories.models import Territory
+from tabbas.visits.models import Visit
+
+RECENT_VISIT_COUNT = 10
+
+
+def list_recent_visits(agent_id: UUID) -> list[RecentVisit]:
+    rows = db.session.execute(
+        select(*Visit.__table__.columns, Provider.business_name)
+        .join(Provider, Provider.id == Visit.provider_id)
+        .where(Visit.agent_id == agent_id, IS_PROVIDER_VISIBLE)
+        .order_by(Visit.at.desc())
+        .limit(RECENT_VISIT_COUNT)
+    )
+    return [RecentVisit.model_validate(row) for row in rows]
+
+
+def count_awaiting_review(agent_id: UUID) -> int:
+    package_ids = select_visible_package_ids().where(
+        Package.agent_id == agent_id, IS_AWAITING_REVIEW
+    )
+    return db.session.scalars(select(func.count()).select_from(package_ids.subquery())).one()
+
+
+def build_agent_performance(agent_id: UUID) -> AgentPerformance:
+    agent = get_agent(agent_id)
+    return AgentPerformance.model_validate(
+        {
+            "agent": agent,
+            "territory": db.session.scalar(select(Territory).filter_by(id=agent.territory_id)),
+            "last_sync_at": db.session.scalar(
+                select(AgentActivity.last_sync_at).filter_by(agent_id=agent.id)
+            ),
+            "awaiting_review_count": count_awaiting_review(agent.id),
+            "months": list_agent_progress(agent.id),
+            "recent_visits": list_recent_visits(agent.id),
+        }
+    )

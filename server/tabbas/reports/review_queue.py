@@ -1,0 +1,47 @@
+"""The packages that wait for a decision."""
+
+from sqlalchemy import func, select
+
+from tabbas.extensions import db
+from tabbas.packages.models import Package, PackageState
+from tabbas.providers.models import Provider
+from tabbas.reports.package_list import (
+    IS_PROVIDER_VISIBLE,
+    select_package_items,
+    select_visible_package_ids,
+)
+from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
+from tabbas.territories.models import Territory
+
+IS_AWAITING_REVIEW = Package.state.in_([PackageState.SUBMITTED, PackageState.IN_REVIEW])
+HAS_RISK_SIGNALS = Package.risk_signal_count > 0
+OLDEST_FIRST = (Package.submitted_at, Package.id)
+
+
+def list_review_queue(query: ReviewQueueQuery) -> PackageListPage:
+    package_ids = select_visible_package_ids().where(IS_AWAITING_REVIEW).order_by(*OLDEST_FIRST)
+    if query.territory_id:
+        package_ids = package_ids.where(Provider.territory_id == query.territory_id)
+    if query.has_risk_signals is not None:
+        package_ids = package_ids.where(
+            HAS_RISK_SIGNALS if query.has_risk_signals else ~HAS_RISK_SIGNALS
+        )
+    items = select_package_items(query.limit_statement(package_ids)).order_by(*OLDEST_FIRST)
+    return PackageListPage(**query.build_page(db.session.execute(items).all()))
+
+
+def count_review_queue() -> ReviewQueueCounts:
+    statement = (
+        select(
+            Territory.id,
+            Territory.name,
+            func.count().label("package_count"),
+            func.count().filter(HAS_RISK_SIGNALS).label("risk_package_count"),
+        )
+        .join(Provider, Provider.territory_id == Territory.id)
+        .join(Package, Package.provider_id == Provider.id)
+        .where(IS_AWAITING_REVIEW, IS_PROVIDER_VISIBLE)
+        .group_by(Territory.id)
+        .order_by(Territory.name)
+    )
+    return ReviewQueueCounts.model_validate({"territories": db.session.execute(statement).all()})

@@ -1,0 +1,108 @@
+"""Search of all packages and providers, newest first."""
+
+import re
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, select, true, union
+from sqlalchemy.orm import InstrumentedAttribute
+
+from tabbas.accounts.models import Account, Role
+from tabbas.extensions import db
+from tabbas.packages.models import Package
+from tabbas.providers.models import Provider
+from tabbas.reports.package_list import (
+    IS_PROVIDER_VISIBLE,
+    select_package_items,
+    select_visible_package_ids,
+)
+from tabbas.reports.schemas import (
+    PackageListPage,
+    PackageSearchQuery,
+    ProviderSearchPage,
+    ProviderSearchQuery,
+)
+from tabbas.territories.models import Territory
+from tabbas.text import fold_text
+
+PHONE_PATTERN = re.compile(r"[+(]*[0-9][0-9 ()-]{3,}")
+
+
+def split_search_terms(text: str) -> list[str]:
+    """Return folded words. A phone number is one term, without the 0 that +234 replaces."""
+    if PHONE_PATTERN.fullmatch(text):
+        return [re.sub(r"[^0-9]", "", text).removeprefix("0")]
+    return fold_text(text).split()
+
+
+def build_provider_filter(terms: list[str]) -> ColumnElement[bool]:
+    return and_(true(), *(Provider.search_text.contains(term, autoescape=True) for term in terms))
+
+
+def find_agent_ids(terms: list[str]) -> list[UUID]:
+    """Match in Python, because accounts store no folded name."""
+    agents = db.session.execute(
+        select(Account.id, Account.display_name, Account.agent_code).filter_by(role=Role.AGENT)
+    )
+    search_texts = {agent_id: fold_text(f"{name} {code}") for agent_id, name, code in agents}
+    return [
+        agent_id for agent_id, text in search_texts.items() if all(term in text for term in terms)
+    ]
+
+
+def select_page_ids(
+    sorted_ids: Select[UUID],
+    agent_column: InstrumentedAttribute[UUID],
+    query: PackageSearchQuery | ProviderSearchQuery,
+) -> Select[UUID]:
+    """Select one page of sorted_ids whose provider or agent matches every term of query.text."""
+    terms = split_search_terms(query.text)
+    provider_matches = sorted_ids.where(build_provider_filter(terms))
+    agent_ids = find_agent_ids(terms) if terms else []
+    if not agent_ids:
+        return query.limit_statement(provider_matches)
+    agent_matches = sorted_ids.where(agent_column.in_(agent_ids))
+    # Each side of a UNION uses its own index; an OR across two tables would use none.
+    row_limit = query.offset + query.limit + 1
+    candidate_ids = union(
+        provider_matches.limit(row_limit).correlate(None),
+        agent_matches.limit(row_limit).correlate(None),
+    )
+    return query.limit_statement(
+        sorted_ids.where(sorted_ids.selected_columns.id.in_(candidate_ids))
+    )
+
+
+def search_packages(query: PackageSearchQuery) -> PackageListPage:
+    """A draft that was only verified still belongs to its agent and is not listed."""
+    newest_first = (Package.submitted_at.desc(), Package.id)
+    package_ids = select_visible_package_ids().where(Package.submitted_at.is_not(None))
+    if query.state:
+        package_ids = package_ids.where(Package.state == query.state)
+    page_ids = select_page_ids(package_ids.order_by(*newest_first), Package.agent_id, query)
+    rows = db.session.execute(select_package_items(page_ids).order_by(*newest_first)).all()
+    return PackageListPage(**query.build_page(rows))
+
+
+def search_providers(query: ProviderSearchQuery) -> ProviderSearchPage:
+    newest_first = (Provider.updated_at.desc(), Provider.id)
+    provider_ids = select(Provider.id).where(IS_PROVIDER_VISIBLE)
+    if query.status:
+        provider_ids = provider_ids.where(Provider.status == query.status)
+    page_ids = select_page_ids(provider_ids.order_by(*newest_first), Provider.created_by, query)
+    items = (
+        select(
+            Provider.id,
+            Provider.status,
+            Provider.business_name,
+            Provider.phone,
+            Provider.category_ids,
+            Territory.name.label("territory_name"),
+            Account.display_name.label("agent_name"),
+        )
+        .select_from(Provider)
+        .join(Territory, Territory.id == Provider.territory_id)
+        .join(Account, Account.id == Provider.created_by)
+        .where(Provider.id.in_(page_ids.correlate(None)))
+        .order_by(*newest_first)
+    )
+    return ProviderSearchPage(**query.build_page(db.session.execute(items).all()))

@@ -1,0 +1,22 @@
+"""How far approvals are from the straight line to the target. The app applies the same rule."""
+
+from datetime import date
+
+from tabbas.clock import get_month_start
+
+
+def parse_month(month: str) -> date:
+    """Return the first day of month, which is YYYY-MM."""
+    return date.fromisoformat(f"{month}-01")
+
+
+def compute_target_variance(
+    approved_count: int, target_count: int | None, month: str, today: date
+) -> int | None:
+    """Return None without a target. All of a past month has elapsed, and none of a later one."""
+    if target_count is None:
+        return None
+    month_start = parse_month(month)
+    day_count = (get_month_start(month_start, 1) - month_start).days
+    elapsed_day_count = min(max((today - month_start).days + 1, 0), day_count)
+    return approved_count - target_count * elapsed_day_count // day_count
