@@ -1,2 +1,31 @@
-// SCAFFOLD
-export const home = {} as const;
+export const home = {
+  greeting: 'Hello, {{name}}',
+  settings: 'Settings',
+  firstSync: {
+    title: 'Your figures are not here yet',
+    message: 'Your territory and target arrive when this phone has signal.',
+  },
+  noTerritory: {
+    title: 'No territory yet',
+    message: 'Operations will assign you one. You can add providers after that.',
+  },
+  counts: {
+    draft: 'Drafts',
+    queued: 'Queued',
+    submitted: 'Submitted',
+    in_review: 'In review',
+    returned: 'Returned',
+    approved: 'Approved',
+    rejected: 'Rejected',
+    allTime: 'All time',
+  },
+  actions: {
+    returned: 'Returned: {{reason}}',
+    reopened: 'Not sent again yet: {{reason}}',
+    refused: 'Not accepted: {{reason}}',
+    conflict: '{{reason}}',
+    visit_expiring: '{{reason}}',
+    showAll: 'Show {{count}} more',
+    showFewer: 'Show fewer',
+  },
+} as const;

@@ -1,2 +1,45 @@
-// SCAFFOLD
-export const reviewQueue = {} as const;
+export const reviewQueue = {
+  title: 'Review queue',
+  subtitle: '{{count}} waiting · oldest first',
+  nothingWaiting: 'Nothing waiting',
+  settings: 'Settings',
+  counters: {
+    issues_one: 'Open issue',
+    issues_other: 'Open issues',
+    unread: 'Unread',
+    deletions_one: 'Deletion request',
+    deletions_other: 'Deletion requests',
+  },
+  filters: {
+    all: 'All {{count}}',
+    withRiskSignals: 'Needs a look {{count}}',
+    withoutRiskSignals: 'All clear {{count}}',
+    territory: 'Territory',
+    allTerritories: 'All territories',
+    waiting: '{{count}} waiting',
+  },
+  riskSignals_one: '{{count}} flag',
+  riskSignals_other: '{{count}} flags',
+  photoProgress: '{{uploadedCount}} of {{count}} photos here',
+  openedBy: 'Opened by {{name}}',
+  empty: {
+    title: 'The queue is clear',
+    message: 'New packages appear here as agents submit them.',
+  },
+  noResults: {
+    title: 'Nothing matches these filters',
+    message: 'Other packages may still be waiting.',
+    action: 'Show all',
+  },
+  search: {
+    title: 'Search',
+    subtitle: 'Decided packages too',
+    placeholder: 'Name, phone or agent',
+    packages: 'Packages',
+    providers: 'Providers',
+    anyState: 'All',
+    noPackages: 'No packages found',
+    noProviders: 'No providers found',
+    hint: 'Try part of a name, a phone number or an agent ID, or choose All.',
+  },
+} as const;

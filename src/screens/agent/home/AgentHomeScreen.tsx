@@ -1,28 +1,57 @@
-// SCAFFOLD
+import { useNavigation } from '@react-navigation/native';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@components/ui/IconButton';
+import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
-import { useTerritory } from '@hooks/queries/useProfile';
+import { useLastSyncAt, useTerritory } from '@hooks/queries/useProfile';
+import { useNow } from '@hooks/useNow';
 import { useSession } from '@hooks/useServices';
+import { OperationsLinks } from '@screens/agent/issues/OperationsLinks';
+import { TodaysRevisits } from '@screens/agent/revisits/TodaysRevisits';
 import { SyncBadge } from '@screens/agent/syncStatus/SyncBadge';
 import { SyncWarnings } from '@screens/agent/syncStatus/SyncWarnings';
+import { joinDetails } from '@utils/text';
+import { formatInLagos } from '@utils/time';
+import { CurrentMonthCard } from './CurrentMonthCard';
+import { PackageCountsCard } from './PackageCountsCard';
+import { RequiredActions } from './RequiredActions';
 
 export function AgentHomeScreen(): ReactNode {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const now = useNow();
   const { account } = useSession();
   const { data: territory } = useTerritory();
-  return (
-    <Screen
-      header={
-        <TabHeader
-          title={account.displayName}
-          isUserText
-          subtitle={territory?.name}
-          trailing={<SyncBadge />}
-        />
+  const { data: lastSyncAt } = useLastSyncAt();
+  const header = (
+    <TabHeader
+      title={t('greeting', { name: account.displayName.split(' ')[0] })}
+      isUserText
+      subtitle={joinDetails(territory?.name, formatInLagos(now, 'EEE d MMM'))}
+      trailing={
+        <>
+          <SyncBadge />
+          <IconButton icon={Settings} label={t('settings')} onPress={() => navigation.navigate('Settings')} />
+        </>
       }
-    >
+    />
+  );
+  return (
+    <Screen header={header}>
       <SyncWarnings />
+      {Boolean(lastSyncAt) && territory === null && (
+        <Notice icon={MapPinOff} title={t('noTerritory.title')} message={t('noTerritory.message')} />
+      )}
+      <CurrentMonthCard now={now} />
+      <PackageCountsCard />
+      <RequiredActions />
+      <TodaysRevisits />
+      <OperationsLinks />
     </Screen>
   );
 }

@@ -1,6 +1,77 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PackagesScreen(): ReactNode {
-  return null;
+import { IconButton } from '@components/ui/IconButton';
+import { Screen } from '@components/ui/Screen';
+import { TabHeader } from '@components/ui/ScreenHeader';
+import { SearchField } from '@components/ui/SearchField';
+import { useActionablePackages, usePackageCounts } from '@hooks/queries/usePackageSummaries';
+import type { AgentTabParams } from '@navigation/routes';
+import { sumBy } from '@utils/collections';
+import { joinDetails } from '@utils/text';
+import { PackageList } from './PackageList';
+import { StateFilter } from './StateFilter';
+
+export function PackagesScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<AgentTabParams, 'Packages'>): ReactNode {
+  const { t } = useTranslation('packages');
+  // Null while the search field is closed.
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const { data: counts = {} } = usePackageCounts();
+  const actionablePackages = useActionablePackages();
+  const state = route.params?.state;
+  const totalCount = sumBy(Object.values(counts), (count) => count);
+  const isSearching = searchText !== null;
+
+  function clearFilter(): void {
+    setSearchText(null);
+    navigation.setParams({ state: undefined });
+  }
+
+  const header = (
+    <TabHeader
+      title={t('title')}
+      subtitle={joinDetails(
+        totalCount > 0 && t('total', { count: totalCount }),
+        actionablePackages.length > 0 && t('actionCount', { count: actionablePackages.length }),
+      )}
+      trailing={
+        totalCount > 0 && (
+          <IconButton
+            icon={isSearching ? X : Search}
+            label={t(isSearching ? 'closeSearch' : 'search')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        )
+      }
+    />
+  );
+  const toolbar = (
+    <>
+      {isSearching && (
+        <SearchField autoFocus placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+      )}
+      <StateFilter
+        counts={counts}
+        totalCount={totalCount}
+        selectedState={state}
+        onSelect={(selectedState) => navigation.setParams({ state: selectedState })}
+      />
+    </>
+  );
+  return (
+    <Screen header={header} toolbar={totalCount > 0 && toolbar} isScrollable={false}>
+      <PackageList
+        key={state}
+        filter={{ state, text: searchText ?? '' }}
+        actionablePackages={actionablePackages}
+        onClearFilter={totalCount > 0 ? clearFilter : undefined}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ProviderTile } from '@components/domain/ProviderTile';
+import { PackageStateBadge } from '@components/domain/StatusBadges';
+import { ListRow } from '@components/ui/ListRow';
+import { Notice } from '@components/ui/Notice';
+import { Column, Row } from '@components/ui/Stack';
+import { Text } from '@components/ui/Text';
+import { useSendBlocker } from '@hooks/queries/useSyncStatus';
+import { formatDayAndTime } from '@i18n/format';
+import { derivePackageState, evaluateChecklist } from '@models/checklist';
+import type { PackageDetails } from '@models/package';
+import { hasPendingUploads, type PackageListEntry, type RequiredAction } from '@models/packageSummary';
+import { spacing } from '@theme/layout';
+import { DraftProgress, PhotoProgress } from './PackageProgress';
+import { ACTION_APPEARANCES, describeRequiredAction, RequiredActionButton } from './RequiredActionButton';
+
+interface PackageRowProps {
+  entry: PackageListEntry;
+  action: RequiredAction | undefined;
+  now: number;
+  onDiscard: (draft: PackageDetails) => void;
+}
+
+export function PackageRow({ entry, action, now, onDiscard }: PackageRowProps): ReactNode {
+  const navigation = useNavigation();
+  const { id: packageId, draft, provider, hasConflict } = entry;
+  return (
+    <>
+      <ListRow
+        title={provider.businessName}
+        subtitle={<PackageSubtitle entry={entry} now={now} />}
+        leading={<ProviderTile provider={provider} />}
+        trailing={<PackageStateBadge state={draft ? derivePackageState(draft, now) : entry.state} />}
+        onPress={() => navigation.navigate(draft || hasConflict ? 'PackageEditor' : 'PackageDetail', { packageId })}
+      />
+      {action && (
+        <Row gap={10} style={styles.detail}>
+          <Column fills>
+            <Notice {...ACTION_APPEARANCES[action.kind]} message={describeRequiredAction(action, entry)} />
+          </Column>
+          {action.kind === 'returned' && <RequiredActionButton packageId={packageId} kind="returned" icon={Pencil} />}
+          {action.kind === 'refused' && <RequiredActionButton packageId={packageId} kind="refused" />}
+        </Row>
+      )}
+      {draft && !hasConflict && <DraftProgress draft={draft} now={now} onDiscard={() => onDiscard(draft)} />}
+      {hasPendingUploads(entry) && (
+        <Column style={styles.detail}>
+          <PhotoProgress uploads={entry} />
+        </Column>
+      )}
+    </>
+  );
+}
+
+function PackageSubtitle({ entry, now }: Pick<PackageRowProps, 'entry' | 'now'>): ReactNode {
+  const { t } = useTranslation(['packages', 'sync']);
+  const sendBlocker = useSendBlocker();
+  if (entry.draft && !entry.hasConflict) {
+    const [nextStep] = evaluateChecklist(entry.draft, now).incompleteSteps;
+    return t(`nextStep.${nextStep ?? 'submit'}`);
+  }
+  if (entry.state === 'queued') {
+    return sendBlocker ? t(`sync:blockers.${sendBlocker}.short`) : t('sending');
+  }
+  return (
+    <>
+      {entry.hasUnseenDecision && (
+        <>
+          <Text variant="labelSemiBold" color="info">
+            {t('unseen')}
+          </Text>
+          {' · '}
+        </>
+      )}
+      {formatDayAndTime(entry.decidedAt ?? entry.submittedAt ?? entry.updatedAt, now)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { paddingHorizontal: spacing.cardPadding, paddingBottom: spacing.gap },
+});
