@@ -72,7 +72,11 @@ export function countUploads({ state, media }: PackageDetails): UploadCounts {
   return { state, photoCount: media.length, uploadedPhotoCount: uploadedPhotos.length };
 }
 
-export function hasPendingUploads({ state, photoCount, uploadedPhotoCount }: UploadCounts): boolean {
+export function hasPendingUploads({
+  state,
+  photoCount,
+  uploadedPhotoCount,
+}: UploadCounts): boolean {
   return ['queued', 'submitted', 'in_review'].includes(state) && uploadedPhotoCount < photoCount;
 }
 
@@ -88,7 +92,9 @@ export function findRefusal(packageId: string, queueGroups: QueueGroup[]): SyncF
     .map((item) => [item.entityId, ...item.dependencyIds])
     .filter((ids) => ids.includes(packageId))
     .flat();
-  return items.find((item) => item.isRefused && requiredIds.includes(item.entityId))?.lastError ?? null;
+  return (
+    items.find((item) => item.isRefused && requiredIds.includes(item.entityId))?.lastError ?? null
+  );
 }
 
 /** Returns the most urgent reason why the package needs the agent, or null. */

@@ -109,7 +109,11 @@ export function computeRemainingTarget(
   const span = getMonthSpan(month, now);
   const approvalCount = targetCount - approvedCount;
   const dayCount = span.dayCount - span.elapsedDayCount + 1;
-  return { approvalCount, dayCount, approvalsPerDay: Math.ceil((approvalCount * 10) / dayCount) / 10 };
+  return {
+    approvalCount,
+    dayCount,
+    approvalsPerDay: Math.ceil((approvalCount * 10) / dayCount) / 10,
+  };
 }
 
 /** Returns the percentage of approvals that were never returned, or null without an approval. */
@@ -119,8 +123,6 @@ export function computeFirstTimeApprovalRate(progress: MonthProgress): number | 
     : Math.round((100 * progress.approvedFirstTimeCount) / progress.approvedCount);
 }
 
-/** Returns null unless text is a whole number from 1 to MAX_TARGET_COUNT. */
-export function parseTargetCount(text: string): number | null {
-  const count = Number(text);
-  return /^\d+$/.test(text.trim()) && count >= 1 && count <= MAX_TARGET_COUNT ? count : null;
+export function isValidTargetCount(text: string): boolean {
+  return /^\d+$/.test(text.trim()) && Number(text) >= 1 && Number(text) <= MAX_TARGET_COUNT;
 }

@@ -208,7 +208,13 @@ def upgrade() -> None:
         ["agent_id", "change_seq"],
         unique=False,
     )
-    op.create_index(op.f("ix_progress_event_day"), "progress_event", ["day"], unique=False)
+    op.create_index(
+        op.f("ix_progress_event_kind_day"),
+        "progress_event",
+        ["kind", "day"],
+        unique=False,
+        postgresql_include=["agent_id", "territory_id"],
+    )
     op.create_index(
         op.f("ix_progress_event_provider_id_kind"),
         "progress_event",
@@ -268,6 +274,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_provider")),
     )
+    op.create_index(op.f("ix_provider_created_by"), "provider", ["created_by"], unique=False)
     op.create_index(
         op.f("ix_provider_external_place_id"), "provider", ["external_place_id"], unique=False
     )
@@ -286,6 +293,7 @@ def upgrade() -> None:
         ["territory_id", "change_seq"],
         unique=False,
     )
+    op.create_index(op.f("ix_provider_updated_at"), "provider", ["updated_at"], unique=False)
     op.create_table(
         "push_receipt",
         sa.Column("agent_id", sa.Uuid(), nullable=False),
@@ -522,6 +530,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_package_state_submitted_at"), "package", ["state", "submitted_at"], unique=False
     )
+    op.create_index(op.f("ix_package_submitted_at"), "package", ["submitted_at"], unique=False)
     op.create_index(
         "uq_package_submitted_provider_id",
         "package",

@@ -79,6 +79,7 @@ class RecentVisit(ResponseModel):
     lat: float
     lng: float
     distance_m: float
+    flagged: bool
     flag_reason: str | None
     at: Timestamp
 

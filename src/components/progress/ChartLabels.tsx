@@ -64,7 +64,9 @@ export function DayAxis({ month, now, scale, width, selectedDay }: DayAxisProps)
     </Text>
   );
   const overhang = DAY_LABEL_WIDTH / 5;
-  const position = { left: Math.max(-overhang, Math.min(left, width - DAY_LABEL_WIDTH + overhang)) };
+  const position = {
+    left: Math.max(-overhang, Math.min(left, width - DAY_LABEL_WIDTH + overhang)),
+  };
   return (
     <Row justify="space-between">
       {renderEdgeLabel(1, isNearStart)}

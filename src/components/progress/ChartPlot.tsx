@@ -49,7 +49,13 @@ export function ChartPlot({
       <Path d={`${buildPath('approvedCount')}V${bottom}Z`} fill={`url(#${gradientId})`} />
       {progress.targetCount !== null && (
         <G stroke={colors.textTertiary} strokeWidth={1.25}>
-          <Line x1={left} y1={bottom} x2={right} y2={getY(progress.targetCount)} strokeDasharray="3 5" />
+          <Line
+            x1={left}
+            y1={bottom}
+            x2={right}
+            y2={getY(progress.targetCount)}
+            strokeDasharray="3 5"
+          />
           <Circle cx={right} cy={getY(progress.targetCount)} r={3.5} fill={colors.surface} />
         </G>
       )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Chip, ChipBar } from '@components/ui/Chip';
+import { ChoiceChips } from '@components/ui/ChoiceChips';
 import { formatMonth } from '@i18n/format';
 import { HISTORY_MONTH_COUNT, offsetMonth } from '@models/progress';
 import { getMonthKey } from '@utils/time';
@@ -13,19 +13,9 @@ interface MonthChipsProps {
 
 /** The months that the server reports, latest first. */
 export function MonthChips({ selectedMonth, now, onSelect }: MonthChipsProps): ReactNode {
-  const months = Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) =>
-    offsetMonth(getMonthKey(now), -index),
-  );
-  return (
-    <ChipBar>
-      {months.map((month) => (
-        <Chip
-          key={month}
-          label={formatMonth(month)}
-          isSelected={month === selectedMonth}
-          onPress={() => onSelect(month)}
-        />
-      ))}
-    </ChipBar>
-  );
+  const choices = Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) => {
+    const month = offsetMonth(getMonthKey(now), -index);
+    return { value: month, label: formatMonth(month) };
+  });
+  return <ChoiceChips choices={choices} selectedValue={selectedMonth} onSelect={onSelect} />;
 }

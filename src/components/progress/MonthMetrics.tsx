@@ -28,7 +28,11 @@ export function MonthMetrics({ progress, now }: MonthMetricsProps): ReactNode {
       <MetricCard
         label={t('firstTime.label')}
         value={rate === null ? NO_VALUE : t('percentage', { value: rate })}
-        detail={rate === null ? t('firstTime.none') : t('firstTime.detail', { firstTimeCount, approvedCount })}
+        detail={
+          rate === null
+            ? t('firstTime.none')
+            : t('firstTime.detail', { firstTimeCount, approvedCount })
+        }
       />
     </Row>
   );
@@ -44,12 +48,17 @@ function TargetMetric({ progress, now }: MonthMetricsProps): ReactNode {
       <MetricCard
         label={t('remaining.label')}
         value={String(remaining.approvalsPerDay)}
-        detail={t('remaining.detail', { approvalCount: remaining.approvalCount, count: remaining.dayCount })}
+        detail={t('remaining.detail', {
+          approvalCount: remaining.approvalCount,
+          count: remaining.dayCount,
+        })}
       />
     );
   }
   if (targetCount === null) {
-    return <MetricCard label={t('attainment.label')} value={NO_VALUE} detail={t('attainment.none')} />;
+    return (
+      <MetricCard label={t('attainment.label')} value={NO_VALUE} detail={t('attainment.none')} />
+    );
   }
   return (
     <MetricCard
@@ -60,7 +69,11 @@ function TargetMetric({ progress, now }: MonthMetricsProps): ReactNode {
   );
 }
 
-function MetricCard({ label, value, detail }: Record<'label' | 'value' | 'detail', string>): ReactNode {
+function MetricCard({
+  label,
+  value,
+  detail,
+}: Record<'label' | 'value' | 'detail', string>): ReactNode {
   return (
     <Card accessible style={styles.card}>
       <Text variant="title">{value}</Text>

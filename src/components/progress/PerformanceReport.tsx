@@ -8,10 +8,10 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { Text } from '@components/ui/Text';
 import { formatMonth } from '@i18n/format';
 import { common } from '@i18n/locales/en/common';
+import type { PendingCounts } from '@models/packageSummary';
 import type { MonthProgress } from '@models/progress';
 import { BarList } from './BarList';
 import { MonthMetrics } from './MonthMetrics';
-import type { PendingCounts } from '@models/packageSummary';
 import { TargetCard } from './TargetCard';
 
 const FUNNEL_STEPS = [
@@ -28,7 +28,11 @@ interface PerformanceReportProps {
 }
 
 /** One agent's month. The agent and the reviewer see the same report. */
-export function PerformanceReport({ progress, pendingCounts, now }: PerformanceReportProps): ReactNode {
+export function PerformanceReport({
+  progress,
+  pendingCounts,
+  now,
+}: PerformanceReportProps): ReactNode {
   const { t } = useTranslation('performance');
   const funnelBars = FUNNEL_STEPS.map(({ name, color }) => ({
     label: t(`funnel.${name}`),

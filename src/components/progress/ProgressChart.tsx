@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@components/ui/Stack';
+import { formatMonth } from '@i18n/format';
 import {
   computeCumulativeCounts,
   computeProratedTarget,
   getLastReportedDay,
   type MonthProgress,
 } from '@models/progress';
-import { formatMonth } from '@i18n/format';
 import { SECOND_MS } from '@utils/time';
 import { DayAxis, formatMonthDay, LegendItem } from './ChartLabels';
 import { ChartPlot } from './ChartPlot';
@@ -19,7 +19,13 @@ import { createChartScale } from './chartScale';
 export const SELECTION_TIMEOUT_MS = 4 * SECOND_MS;
 
 /** Cumulative submissions and approvals against the target line. A touch selects a day. */
-export function ProgressChart({ progress, now }: { progress: MonthProgress; now: number }): ReactNode {
+export function ProgressChart({
+  progress,
+  now,
+}: {
+  progress: MonthProgress;
+  now: number;
+}): ReactNode {
   const { t } = useTranslation('performance');
   const [width, setWidth] = useState(0);
   const [touchedDay, setTouchedDay] = useState<number | null>(null);
@@ -68,7 +74,10 @@ export function ProgressChart({ progress, now }: { progress: MonthProgress; now:
     >
       <Column gap={4} style={styles.content}>
         <Row wraps style={styles.legend}>
-          <LegendItem color="primaryForeground" label={t('chart.approved', { count: approvedCount })} />
+          <LegendItem
+            color="primaryForeground"
+            label={t('chart.approved', { count: approvedCount })}
+          />
           <LegendItem color="info" label={t('chart.submitted', { count: submittedCount })} />
           {targetCount !== null && (
             <LegendItem
@@ -78,7 +87,13 @@ export function ProgressChart({ progress, now }: { progress: MonthProgress; now:
             />
           )}
         </Row>
-        <ChartPlot progress={progress} scale={scale} width={width} lastDay={lastDay} selectedDay={selectedDay} />
+        <ChartPlot
+          progress={progress}
+          scale={scale}
+          width={width}
+          lastDay={lastDay}
+          selectedDay={selectedDay}
+        />
         <DayAxis month={month} now={now} scale={scale} width={width} selectedDay={selectedDay} />
       </Column>
     </View>

@@ -3,21 +3,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@components/ui/Icon';
+import { Skeleton } from '@components/ui/Skeleton';
 import { Column, Row } from '@components/ui/Stack';
 import { SummaryCard } from '@components/ui/SummaryCard';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { formatMonth } from '@i18n/format';
+import type { PendingCounts } from '@models/packageSummary';
 import { computeTargetVariance, type MonthProgress } from '@models/progress';
 import { deriveTargetStatus } from '@models/targetStatus';
-import type { PendingCounts } from '@models/packageSummary';
-import { Skeleton } from '@components/ui/Skeleton';
-import { CHART_HEIGHT } from './chartScale';
 import { MIN_TOUCH_TARGET, spacing } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 import { joinDetails } from '@utils/text';
 import { getMonthKey } from '@utils/time';
 import { ApprovedHeadline } from './ApprovedHeadline';
+import { CHART_HEIGHT } from './chartScale';
 import { ProgressChart } from './ProgressChart';
 import { TargetVarianceBadge } from './TargetVarianceBadge';
 
@@ -38,7 +38,9 @@ export function TargetCard(props: TargetCardProps): ReactNode {
       <Column gap={2}>
         <Row justify="space-between" gap={4} wraps>
           <Text variant="bodySmall" color="textSecondary">
-            {targetCount === null ? formatMonth(month) : t('monthTarget', { month: formatMonth(month) })}
+            {targetCount === null
+              ? formatMonth(month)
+              : t('monthTarget', { month: formatMonth(month) })}
           </Text>
           <TargetVarianceBadge status={status} />
         </Row>

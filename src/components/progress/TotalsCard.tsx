@@ -1,58 +1,71 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ProgressBar } from '@components/ui/ProgressBar';
+import { Skeleton } from '@components/ui/Skeleton';
 import { Column, Row } from '@components/ui/Stack';
 import { SummaryCard } from '@components/ui/SummaryCard';
 import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
 import { formatMonth } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
-import type { TargetProgress } from '@models/progress';
 import { joinDetails } from '@utils/text';
 import { getMonthKey } from '@utils/time';
 import { ApprovedHeadline } from './ApprovedHeadline';
-
-export const TOTALS_CARD_HEIGHT = 150;
-
-/** Approvals in front of submissions. Without a target, the larger count fills the bar. */
-export function TargetBar({ label, progress }: { label: string; progress: TargetProgress }): ReactNode {
-  const { targetCount, submittedCount, approvedCount } = progress;
-  const fullCount = targetCount ?? Math.max(1, submittedCount, approvedCount);
-  return (
-    <ProgressBar
-      label={label}
-      fraction={approvedCount / fullCount}
-      secondaryFraction={submittedCount / fullCount}
-    />
-  );
-}
+import { TargetBar } from './TargetBar';
 
 interface TotalsCardProps {
   month: string;
-  totals: Schemas['ProgressTotals'];
+  query: UseQueryResult<Schemas['ProgressTotals']>;
   now: number;
   trailing?: ReactNode;
 }
 
-/** One month's total for all agents, or for those of one territory. */
-export function TotalsCard({ month, totals, now, trailing }: TotalsCardProps): ReactNode {
+/** One month's total for all territories, or for one. */
+export function TotalsCard({ month, query, now, trailing }: TotalsCardProps): ReactNode {
   const { t } = useTranslation('targets');
-  const title = joinDetails(formatMonth(month), totals.territoryName ?? t('allTerritories'));
-  const varianceKey = month < getMonthKey(now) ? 'missedTarget' : 'negativeVariance';
+  const scopeName = query.data && (query.data.territoryName ?? t('allTerritories'));
   return (
     <SummaryCard>
-      <Column gap={2}>
+      <Column gap={4}>
         <Row>
           <Column fills>
             <Text variant="bodySmall" color="textSecondary">
-              {title}
+              {joinDetails(formatMonth(month), scopeName)}
             </Text>
           </Column>
           {trailing}
         </Row>
-        <ApprovedHeadline progress={totals} />
-        <TargetBar label={title} progress={totals} />
+        <TotalsContent month={month} query={query} now={now} />
       </Column>
+    </SummaryCard>
+  );
+}
+
+function TotalsContent({ month, query, now }: TotalsCardProps): ReactNode {
+  const { t } = useTranslation('targets');
+  const totals = query.data;
+  if (query.isLoadingError) {
+    return (
+      <Touchable hitSlop={13} onPress={() => query.refetch()}>
+        <Text>{t('totalsUnavailable')}</Text>
+      </Touchable>
+    );
+  }
+  if (!totals) {
+    return (
+      <Column gap={8}>
+        <Skeleton width="60%" height={44} />
+        <Skeleton height={6} />
+        <Skeleton width="35%" height={16} />
+      </Column>
+    );
+  }
+  const varianceKey = month < getMonthKey(now) ? 'missedTarget' : 'negativeVariance';
+  return (
+    <Column gap={8}>
+      <ApprovedHeadline progress={totals} />
+      <TargetBar label={formatMonth(month)} progress={totals} />
       <Row justify="space-between" gap={4} wraps>
         <Text variant="caption" color="info">
           {t('submitted', { count: totals.submittedCount })}
@@ -63,6 +76,6 @@ export function TotalsCard({ month, totals, now, trailing }: TotalsCardProps): R
             : t(varianceKey, { count: totals.negativeVarianceCount })}
         </Text>
       </Row>
-    </SummaryCard>
+    </Column>
   );
 }

@@ -24,7 +24,8 @@ export const performance = {
     proratedTarget: 'Pace {{count}}',
     description:
       'Chart for {{month}}. By {{day}}: {{submittedCount}} submitted, {{approvedCount}} approved.',
-    targetDescription: 'The pace for that day is {{proratedCount}} of the target of {{targetCount}}.',
+    targetDescription:
+      'The pace for that day is {{proratedCount}} of the target of {{targetCount}}.',
   },
   remaining: {
     label: 'Approvals needed a day',

@@ -1,7 +1,10 @@
 export const reviewQueue = {
   title: 'Review queue',
-  subtitle: '{{count}} waiting · oldest first',
-  nothingWaiting: 'Nothing waiting',
+  subtitle_zero: 'Nothing waiting',
+  subtitle_one: '{{count}} waiting',
+  subtitle_other: '{{count}} waiting · oldest first',
+  sortOrder: 'Oldest first',
+  updatedAt: 'Last updated at {{time}}',
   settings: 'Settings',
   counters: {
     issues_one: 'Open issue',
@@ -20,7 +23,7 @@ export const reviewQueue = {
   },
   riskSignals_one: '{{count}} flag',
   riskSignals_other: '{{count}} flags',
-  photoProgress: '{{uploadedCount}} of {{count}} photos here',
+  photoProgress: '{{uploadedCount}} of {{count}} photos arrived',
   openedBy: 'Opened by {{name}}',
   empty: {
     title: 'The queue is clear',
@@ -33,13 +36,14 @@ export const reviewQueue = {
   },
   search: {
     title: 'Search',
-    subtitle: 'Decided packages too',
+    subtitle: 'All territories · latest first',
     placeholder: 'Name, phone or agent',
     packages: 'Packages',
     providers: 'Providers',
     anyState: 'All',
     noPackages: 'No packages found',
     noProviders: 'No providers found',
+    noPhone: 'No phone number',
     hint: 'Try part of a name, a phone number or an agent ID, or choose All.',
   },
 } as const;

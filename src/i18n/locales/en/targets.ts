@@ -1,7 +1,7 @@
 export const targets = {
   title: 'Targets',
   allTerritories: 'all territories',
-  subtitle: 'Furthest behind pace first',
+  totalsUnavailable: 'The total did not load. Tap to try again.',
   previousMonth: 'Previous month',
   nextMonth: 'Next month',
   submitted: '{{count}} submitted',
@@ -38,7 +38,8 @@ export const targets = {
     openForTerritory: 'Set for every agent',
     openForAgent: 'Set {{month}} target',
     agentsMessage: 'Target for {{month}}',
-    territoriesMessage: 'Each agent in this territory gets this target for {{month}}, in place of their own.',
+    territoriesMessage:
+      'Each agent in this territory gets this target for {{month}}, in place of their own.',
     agentsLabel: 'Approved packages',
     territoriesLabel: 'Approved packages for each agent',
     invalid: 'Enter a whole number from 1 to {{max}}.',
@@ -60,6 +61,6 @@ export const targets = {
     visitsMap: 'Map of recent check-ins',
     noVisits: 'This agent has not checked in yet.',
     distance: '{{distance}} from the pin',
-    flagged: 'Flagged',
+    flagged: 'Flagged: {{reason}}',
   },
 } as const;

@@ -25,18 +25,22 @@ export function AgentHomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const now = useNow();
-  const { account } = useSession();
+  const [firstName = ''] = useSession().account.displayName.split(' ');
   const { data: territory } = useTerritory();
   const { data: lastSyncAt } = useLastSyncAt();
   const header = (
     <TabHeader
-      title={t('greeting', { name: account.displayName.split(' ')[0] })}
+      title={t('greeting', { name: firstName })}
       isUserText
       subtitle={joinDetails(territory?.name, formatInLagos(now, 'EEE d MMM'))}
       trailing={
         <>
           <SyncBadge />
-          <IconButton icon={Settings} label={t('settings')} onPress={() => navigation.navigate('Settings')} />
+          <IconButton
+            icon={Settings}
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
         </>
       }
     />
@@ -45,7 +49,11 @@ export function AgentHomeScreen(): ReactNode {
     <Screen header={header}>
       <SyncWarnings />
       {Boolean(lastSyncAt) && territory === null && (
-        <Notice icon={MapPinOff} title={t('noTerritory.title')} message={t('noTerritory.message')} />
+        <Notice
+          icon={MapPinOff}
+          title={t('noTerritory.title')}
+          message={t('noTerritory.message')}
+        />
       )}
       <CurrentMonthCard now={now} />
       <PackageCountsCard />

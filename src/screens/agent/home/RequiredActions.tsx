@@ -36,7 +36,9 @@ export function RequiredActions(): ReactNode {
         <Button
           variant="link"
           isCompact
-          label={isExpanded ? t('actions.showFewer') : t('actions.showAll', { count: overflowCount })}
+          label={
+            isExpanded ? t('actions.showFewer') : t('actions.showAll', { count: overflowCount })
+          }
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

@@ -1,6 +1,83 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PackageDetailScreen(): ReactNode {
-  return null;
+import { PackageStateBadge } from '@components/domain/StatusBadges';
+import { EmptyState } from '@components/ui/EmptyState';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { SectionHeader } from '@components/ui/SectionHeader';
+import { Timeline } from '@components/ui/Timeline';
+import { useCategoryFormatter } from '@hooks/queries/useCategories';
+import { useLocalMutation } from '@hooks/queries/useMutations';
+import { usePackageDetails } from '@hooks/queries/usePackageDetails';
+import { useIsScreenActive } from '@hooks/useIsScreenActive';
+import { isDraftState, type PackageDetails } from '@models/package';
+import type { StackScreenProps } from '@navigation/routes';
+import { markPackageSeen } from '@services/packages/decisions';
+import { PackageActions } from './detail/PackageActions';
+import { PackageIdentity } from './detail/PackageIdentity';
+import { PackagePhotos } from './detail/PackagePhotos';
+import { PackageStatus } from './detail/PackageStatus';
+import { ProviderLink } from './detail/ProviderLink';
+import { buildTimelineEntries } from './detail/timelineEntries';
+
+export function PackageDetailScreen({ route }: StackScreenProps<'PackageDetail'>): ReactNode {
+  const { t } = useTranslation('packages');
+  const detailsQuery = usePackageDetails(route.params.packageId);
+  if (detailsQuery.data) {
+    return <LoadedPackage details={detailsQuery.data} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title={t('detail.title')} />}>
+      <QueryView query={detailsQuery}>
+        {() => (
+          <EmptyState
+            icon={FolderX}
+            title={t('detail.missingTitle')}
+            message={t('detail.missing')}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function useMarkAsSeen({ id, baseVersion, seenVersion }: PackageDetails): void {
+  const isActive = useIsScreenActive();
+  const { mutate: markSeen } = useLocalMutation(markPackageSeen);
+  useEffect(() => {
+    if (isActive && seenVersion < baseVersion) {
+      markSeen({ id, baseVersion });
+    }
+  }, [baseVersion, id, isActive, markSeen, seenVersion]);
+}
+
+function LoadedPackage({ details }: { details: PackageDetails }): ReactNode {
+  const { t } = useTranslation('packages');
+  const formatCategories = useCategoryFormatter();
+  useMarkAsSeen(details);
+  const { state, provider, categoryIds } = details;
+  const isEditable = isDraftState(state) || state === 'returned';
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={provider.businessName}
+          isUserText
+          subtitle={formatCategories(categoryIds)}
+          trailing={<PackageStateBadge state={state} />}
+        />
+      }
+      footer={isEditable && <PackageActions details={details} />}
+    >
+      <PackageStatus details={details} />
+      <SectionHeader title={t('detail.progress')} />
+      <Timeline entries={buildTimelineEntries(details)} />
+      <PackageIdentity details={details} />
+      <PackagePhotos details={details} />
+      <ProviderLink provider={provider} />
+    </Screen>
+  );
 }

@@ -26,13 +26,19 @@ interface PackageListProps {
   onClearFilter?: () => void;
 }
 
-export function PackageList({ filter, actionablePackages, onClearFilter }: PackageListProps): ReactNode {
+export function PackageList({
+  filter,
+  actionablePackages,
+  onClearFilter,
+}: PackageListProps): ReactNode {
   const now = useNow();
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const [draftToDiscard, setDraftToDiscard] = useState<PackageDetails | null>(null);
   const entriesQuery = usePackageEntries(filter, rowLimit);
   const entries = entriesQuery.data ?? [];
-  const actionsById = new Map(actionablePackages.map(({ summary, action }) => [summary.id, action]));
+  const actionsById = new Map(
+    actionablePackages.map(({ summary, action }) => [summary.id, action]),
+  );
   return (
     <>
       <CardList
@@ -40,12 +46,23 @@ export function PackageList({ filter, actionablePackages, onClearFilter }: Packa
         getKey={(entry) => entry.id}
         getGroupKey={(entry) => (entry.draft || entry.state === 'returned' ? entry.id : 'sent')}
         renderItem={(entry) => (
-          <PackageRow entry={entry} action={actionsById.get(entry.id)} now={now} onDiscard={setDraftToDiscard} />
+          <PackageRow
+            entry={entry}
+            action={actionsById.get(entry.id)}
+            now={now}
+            onDiscard={setDraftToDiscard}
+          />
         )}
         onEndReached={() => entries.length === rowLimit && setRowLimit(rowLimit + PAGE_SIZE)}
-        empty={<QueryView query={entriesQuery}>{() => <EmptyList onClearFilter={onClearFilter} />}</QueryView>}
+        empty={
+          <QueryView query={entriesQuery}>
+            {() => <EmptyList onClearFilter={onClearFilter} />}
+          </QueryView>
+        }
       />
-      {draftToDiscard && <DiscardPackageSheet draft={draftToDiscard} onClose={() => setDraftToDiscard(null)} />}
+      {draftToDiscard && (
+        <DiscardPackageSheet draft={draftToDiscard} onClose={() => setDraftToDiscard(null)} />
+      )}
     </>
   );
 }
@@ -68,7 +85,14 @@ function EmptyList({ onClearFilter }: Pick<PackageListProps, 'onClearFilter'>): 
     case 'running':
       return <ListSkeleton />;
     case 'blocked':
-      return <EmptyState icon={CloudOff} color="textSecondary" title={t('notSynced.title')} message={t('notSynced.message')} />;
+      return (
+        <EmptyState
+          icon={CloudOff}
+          color="textSecondary"
+          title={t('notSynced.title')}
+          message={t('notSynced.message')}
+        />
+      );
     case 'complete':
       return (
         <EmptyState

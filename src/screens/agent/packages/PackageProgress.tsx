@@ -59,7 +59,11 @@ export function DraftProgress({ draft, now, onDiscard }: DraftProgressProps): Re
           color="primary"
         />
       </Column>
-      <Touchable aria-label={t(`${getDiscardKind(draft)}.action`)} onPress={onDiscard} style={styles.discardButton}>
+      <Touchable
+        aria-label={t(`${getDiscardKind(draft)}.action`)}
+        onPress={onDiscard}
+        style={styles.discardButton}
+      >
         <Icon icon={Trash2} size={18} color="textTertiary" />
       </Touchable>
     </Row>

@@ -14,10 +14,18 @@ import { useSendBlocker } from '@hooks/queries/useSyncStatus';
 import { formatDayAndTime } from '@i18n/format';
 import { derivePackageState, evaluateChecklist } from '@models/checklist';
 import type { PackageDetails } from '@models/package';
-import { hasPendingUploads, type PackageListEntry, type RequiredAction } from '@models/packageSummary';
+import {
+  hasPendingUploads,
+  type PackageListEntry,
+  type RequiredAction,
+} from '@models/packageSummary';
 import { spacing } from '@theme/layout';
 import { DraftProgress, PhotoProgress } from './PackageProgress';
-import { ACTION_APPEARANCES, describeRequiredAction, RequiredActionButton } from './RequiredActionButton';
+import {
+  ACTION_APPEARANCES,
+  describeRequiredAction,
+  RequiredActionButton,
+} from './RequiredActionButton';
 
 interface PackageRowProps {
   entry: PackageListEntry;
@@ -35,19 +43,34 @@ export function PackageRow({ entry, action, now, onDiscard }: PackageRowProps): 
         title={provider.businessName}
         subtitle={<PackageSubtitle entry={entry} now={now} />}
         leading={<ProviderTile provider={provider} />}
-        trailing={<PackageStateBadge state={draft ? derivePackageState(draft, now) : entry.state} />}
-        onPress={() => navigation.navigate(draft || hasConflict ? 'PackageEditor' : 'PackageDetail', { packageId })}
+        trailing={
+          <PackageStateBadge state={draft ? derivePackageState(draft, now) : entry.state} />
+        }
+        onPress={() =>
+          navigation.navigate(draft || hasConflict ? 'PackageEditor' : 'PackageDetail', {
+            packageId,
+          })
+        }
       />
       {action && (
         <Row gap={10} style={styles.detail}>
           <Column fills>
-            <Notice {...ACTION_APPEARANCES[action.kind]} message={describeRequiredAction(action, entry)} />
+            <Notice
+              {...ACTION_APPEARANCES[action.kind]}
+              message={describeRequiredAction(action, entry)}
+            />
           </Column>
-          {action.kind === 'returned' && <RequiredActionButton packageId={packageId} kind="returned" icon={Pencil} />}
-          {action.kind === 'refused' && <RequiredActionButton packageId={packageId} kind="refused" />}
+          {action.kind === 'returned' && (
+            <RequiredActionButton packageId={packageId} kind="returned" icon={Pencil} />
+          )}
+          {action.kind === 'refused' && (
+            <RequiredActionButton packageId={packageId} kind="refused" />
+          )}
         </Row>
       )}
-      {draft && !hasConflict && <DraftProgress draft={draft} now={now} onDiscard={() => onDiscard(draft)} />}
+      {draft && !hasConflict && (
+        <DraftProgress draft={draft} now={now} onDiscard={() => onDiscard(draft)} />
+      )}
       {hasPendingUploads(entry) && (
         <Column style={styles.detail}>
           <PhotoProgress uploads={entry} />

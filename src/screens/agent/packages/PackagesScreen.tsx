@@ -54,7 +54,12 @@ export function PackagesScreen({
   const toolbar = (
     <>
       {isSearching && (
-        <SearchField autoFocus placeholder={t('searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          autoFocus
+          placeholder={t('searchPlaceholder')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       <StateFilter
         counts={counts}

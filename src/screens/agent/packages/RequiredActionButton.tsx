@@ -30,7 +30,10 @@ export function describeRequiredAction(action: RequiredAction, summary: PackageS
     case 'refused':
       return describeSyncFailure(action.failure, true);
     case 'visit_expiring':
-      return i18n.t('visitExpiring', { ns: 'packages', duration: formatDuration(action.remainingMs) });
+      return i18n.t('visitExpiring', {
+        ns: 'packages',
+        duration: formatDuration(action.remainingMs),
+      });
     case 'returned':
     case 'reopened':
       return summary.reviewReason ?? '';

@@ -22,7 +22,12 @@ interface StateFilterProps {
   onSelect: (state: PackageState | undefined) => void;
 }
 
-export function StateFilter({ counts, totalCount, selectedState, onSelect }: StateFilterProps): ReactNode {
+export function StateFilter({
+  counts,
+  totalCount,
+  selectedState,
+  onSelect,
+}: StateFilterProps): ReactNode {
   const { t } = useTranslation(['packages', 'common']);
   const choices = [
     { value: undefined, label: `${t('all')} ${totalCount}` },

@@ -23,7 +23,9 @@ export function PerformanceScreen(): ReactNode {
   const { data: lastSyncAt } = useLastSyncAt();
   const { data: counts = {} } = usePackageCounts();
   const progressQuery = useOwnProgress();
-  const subtitle = lastSyncAt ? t('updated', { timeAgo: formatTimeAgo(lastSyncAt, now) }) : undefined;
+  const subtitle = lastSyncAt
+    ? t('updated', { timeAgo: formatTimeAgo(lastSyncAt, now) })
+    : undefined;
   return (
     <Screen
       header={<ScreenHeader title={t('title')} subtitle={subtitle} />}

@@ -1,6 +1,90 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReviewQueueFilter } from '@api/endpoints/reports';
+import { EmptyState } from '@components/ui/EmptyState';
+import { IconButton } from '@components/ui/IconButton';
+import { PagedCardList } from '@components/ui/PagedCardList';
+import { Screen } from '@components/ui/Screen';
+import { TabHeader } from '@components/ui/ScreenHeader';
+import { Column } from '@components/ui/Stack';
+import { StaleDataNotice } from '@components/ui/StaleDataNotice';
+import { useReviewQueue, useReviewQueueCounts } from '@hooks/queries/useReports';
+import { useNow } from '@hooks/useNow';
+import { sumBy } from '@utils/collections';
+import { MonthTotals } from './MonthTotals';
+import { OperationsCounters } from './OperationsCounters';
+import { QueueFilters } from './QueueFilters';
+import { QueueRow } from './QueueRow';
 
 export function ReviewerHomeScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation('reviewQueue');
+  const navigation = useNavigation();
+  const now = useNow();
+  const [filter, setFilter] = useState<ReviewQueueFilter>({});
+  const queueQuery = useReviewQueue(filter);
+  const territories = useReviewQueueCounts().data?.territories;
+  const waitingCount = sumBy(territories ?? [], (territory) => territory.packageCount);
+  const isFiltered = filter.territoryId !== undefined || filter.hasRiskSignals !== undefined;
+
+  const header = (
+    <TabHeader
+      title={t('title')}
+      subtitle={territories ? t('subtitle', { count: waitingCount }) : t('sortOrder')}
+      trailing={
+        <>
+          <IconButton
+            icon={Search}
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+          />
+          <IconButton
+            icon={Settings}
+            label={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+    />
+  );
+  const listHeader = (
+    <Column>
+      <StaleDataNotice query={queueQuery} />
+      <MonthTotals now={now} />
+      {!queueQuery.isLoadingError && <OperationsCounters />}
+      {territories && waitingCount > 0 && (
+        <QueueFilters territories={territories} filter={filter} onChange={setFilter} />
+      )}
+    </Column>
+  );
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon={ListFilter}
+      title={t('noResults.title')}
+      message={t('noResults.message')}
+      action={{ label: t('noResults.action'), onPress: () => setFilter({}) }}
+    />
+  ) : (
+    <EmptyState
+      icon={CircleCheckBig}
+      color="success"
+      title={t('empty.title')}
+      message={t('empty.message')}
+    />
+  );
+  return (
+    <Screen header={header} isScrollable={false}>
+      <PagedCardList
+        query={queueQuery}
+        renderItem={(item) => <QueueRow item={item} now={now} />}
+        header={listHeader}
+        empty={emptyState}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,86 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function SearchScreen(): ReactNode {
-  return null;
+import { ChoiceChips } from '@components/ui/ChoiceChips';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { SearchField } from '@components/ui/SearchField';
+import { SegmentedControl } from '@components/ui/SegmentedControl';
+import { useDebounce } from '@hooks/useDebounce';
+import type { PackageState } from '@models/package';
+import type { ProviderStatus } from '@models/provider';
+import type { StackScreenProps } from '@navigation/routes';
+import { PackageResults, ProviderResults } from './SearchResults';
+
+const TYPING_DELAY_MS = 250;
+const COLLECTIONS = ['packages', 'providers'] as const;
+const PACKAGE_STATES: PackageState[] = [
+  'submitted',
+  'in_review',
+  'returned',
+  'approved',
+  'rejected',
+];
+const PROVIDER_STATUSES: ProviderStatus[] = ['prospect', 'in_progress', 'onboarded', 'rejected'];
+
+export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
+  const { t } = useTranslation(['reviewQueue', 'common']);
+  const initialText = route.params?.text ?? '';
+  const [text, setText] = useState(initialText);
+  const [collection, setCollection] = useState<(typeof COLLECTIONS)[number]>('packages');
+  const [state, setState] = useState<PackageState>();
+  const [status, setStatus] = useState<ProviderStatus>();
+  const searchText = useDebounce(text.trim(), TYPING_DELAY_MS);
+
+  const anyChoice = { value: undefined, label: t('search.anyState') };
+  const stateChoices = PACKAGE_STATES.map((value) => ({
+    value,
+    label: t(`common:packageState.${value}`),
+  }));
+  const statusChoices = PROVIDER_STATUSES.map((value) => ({
+    value,
+    label: t(`common:providerStatus.${value}`),
+  }));
+  const toolbar = (
+    <>
+      <SearchField
+        autoFocus={initialText === ''}
+        placeholder={t('search.placeholder')}
+        value={text}
+        onChangeText={setText}
+      />
+      <SegmentedControl
+        choices={COLLECTIONS.map((value) => ({ value, label: t(`search.${value}`) }))}
+        selectedValue={collection}
+        onSelect={setCollection}
+      />
+      {collection === 'packages' && (
+        <ChoiceChips
+          choices={[anyChoice, ...stateChoices]}
+          selectedValue={state}
+          onSelect={setState}
+        />
+      )}
+      {collection === 'providers' && (
+        <ChoiceChips
+          choices={[anyChoice, ...statusChoices]}
+          selectedValue={status}
+          onSelect={setStatus}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={t('search.title')} subtitle={t('search.subtitle')} />}
+      toolbar={toolbar}
+      isScrollable={false}
+    >
+      {collection === 'packages' ? (
+        <PackageResults text={searchText} state={state} />
+      ) : (
+        <ProviderResults text={searchText} status={status} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,44 @@
+import { useQueryClient } from '@tanstack/react-query';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NetworkError } from '@api/errors';
+import { queryKeys } from '@hooks/queries/queryKeys';
+import { formatTime } from '@i18n/format';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Column, Row } from './Stack';
+
+interface StaleDataNoticeProps {
+  query: { isRefetchError: boolean; isFetching: boolean; error: unknown; dataUpdatedAt: number };
+}
+
+/** Says that a remote query shows earlier data because its refetch failed. Retry refetches all. */
+export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactNode {
+  const { t } = useTranslation(['common', 'reviewQueue']);
+  const queryClient = useQueryClient();
+  if (!query.isRefetchError) {
+    return null;
+  }
+  return (
+    <Row gap={10}>
+      <Column fills>
+        <Notice
+          icon={CloudOff}
+          title={t(
+            query.error instanceof NetworkError ? 'errors.offlineTitle' : 'errors.loadTitle',
+          )}
+          message={t('reviewQueue:updatedAt', { time: formatTime(query.dataUpdatedAt) })}
+        />
+      </Column>
+      <Button
+        variant="secondary"
+        isCompact
+        label={t('actions.retry')}
+        isLoading={query.isFetching}
+        onPress={() => queryClient.invalidateQueries({ queryKey: queryKeys.remote() })}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/ui/Button';
+import { Column, Row } from '@components/ui/Stack';
+import type { PackageDetails } from '@models/package';
+import { DiscardPackageSheet, getDiscardKind } from '../DiscardPackageSheet';
+import { RequiredActionButton } from '../RequiredActionButton';
+
+/** The footer of a returned package or a draft. */
+export function PackageActions({ details }: { details: PackageDetails }): ReactNode {
+  const { t } = useTranslation('packages');
+  const navigation = useNavigation();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const { id: packageId, providerId, serverCopy } = details;
+
+  if (details.hasConflict) {
+    return <RequiredActionButton packageId={packageId} kind="conflict" isCompact={false} />;
+  }
+  if (details.state === 'returned') {
+    const reason = serverCopy?.reviewReason ?? undefined;
+    return (
+      <Row gap={10}>
+        <Button
+          variant="secondary"
+          icon={CalendarPlus}
+          label={t('detail.scheduleRevisit')}
+          onPress={() => navigation.navigate('RevisitForm', { providerId, reason })}
+        />
+        <Column fills>
+          <RequiredActionButton
+            packageId={packageId}
+            kind="returned"
+            icon={Pencil}
+            isCompact={false}
+          />
+        </Column>
+      </Row>
+    );
+  }
+  return (
+    <Row gap={10}>
+      <Button
+        variant="secondary"
+        label={t(`${getDiscardKind(details)}.action`)}
+        onPress={() => setIsDiscarding(true)}
+        fills
+      />
+      <Button
+        label={t('actions.continue')}
+        onPress={() => navigation.navigate('PackageEditor', { packageId })}
+        fills
+      />
+      {isDiscarding && (
+        <DiscardPackageSheet draft={details} onClose={() => setIsDiscarding(false)} />
+      )}
+    </Row>
+  );
+}
