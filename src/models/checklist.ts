@@ -1,6 +1,6 @@
 import { MAX_CATEGORY_COUNT } from './category';
 import { isIdentityComplete } from './identity';
-import type { MediaKind } from './media';
+import { findPhoto, hasCaption, listPortfolioPhotos, type MediaKind } from './media';
 import {
   isDraftState,
   PACKAGE_STEPS,
@@ -19,24 +19,24 @@ export interface Checklist {
   isComplete: boolean;
 }
 
-const CHECKLIST_STEPS: ChecklistStep[] = ['visit', 'phone', ...PACKAGE_STEPS];
+export const CHECKLIST_STEPS: ChecklistStep[] = ['visit', 'phone', ...PACKAGE_STEPS];
 
 /** The server repeats these rules when it receives the submission. */
 export function evaluateChecklist(details: PackageDetails, now: number): Checklist {
   const { categoryIds, latestVisit, media } = details;
   const hasMedia = (kind: MediaKind) => media.some((item) => item.kind === kind);
-  const portfolio = media.filter((item) => item.kind === 'portfolio');
+  const portfolio = listPortfolioPhotos(media);
   const results: Record<ChecklistStep, boolean> = {
     visit: latestVisit !== null && isVisitValid(latestVisit, now),
     phone: details.provider.phone !== null,
     identity: isIdentityComplete(details, now),
     documents: hasMedia('bvn_slip') || hasMedia('nin_card'),
-    profile: hasMedia('profile'),
+    profile: findPhoto(media, 'profile')?.source === 'camera',
     categories: categoryIds.length >= 1 && categoryIds.length <= MAX_CATEGORY_COUNT,
     portfolio:
       portfolio.length >= 1 &&
       portfolio.length <= MAX_PORTFOLIO_COUNT &&
-      portfolio.every((item) => item.caption?.trim()),
+      portfolio.every(hasCaption),
     consent: details.consentAt !== null && hasMedia('signature'),
   };
   const incompleteSteps = CHECKLIST_STEPS.filter((step) => !results[step]);

@@ -5,6 +5,12 @@ export type MediaSource = Schemas['MediaSource'];
 export type QualityDefect = Schemas['QualityDefect'];
 export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
 
+export const PHOTO_LONG_EDGE_PX = 1600;
+export const MAX_CAPTION_LENGTH = 120;
+export const DOCUMENT_KINDS = ['nin_card', 'bvn_slip', 'cac_doc'] as const;
+
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
 export interface Media {
   id: string;
   packageId: string | null;
@@ -34,4 +40,17 @@ export interface NewPhoto extends EncodedPhoto {
   source: MediaSource;
   caption?: string | null;
   qualityDefect?: QualityDefect | null;
+}
+
+/** For a kind of which a package holds at most one photo. */
+export function findPhoto(media: Media[], kind: MediaKind): Media | undefined {
+  return media.find((item) => item.kind === kind);
+}
+
+export function listPortfolioPhotos(media: Media[]): Media[] {
+  return media.filter((item) => item.kind === 'portfolio');
+}
+
+export function hasCaption({ caption }: Media): boolean {
+  return Boolean(caption?.trim());
 }

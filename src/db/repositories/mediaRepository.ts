@@ -1,4 +1,4 @@
-import { eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, ne, notExists, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '@db/database';
 import { media, mediaBlobs } from '@db/schema/media';
@@ -35,13 +35,17 @@ export async function listStoredProfilePhotoIds(
   return Object.fromEntries(rows.map((row) => [row.providerId, row.id]));
 }
 
+/** photo is null when its bytes are only on the server. */
 export async function insertMedia(
   transaction: Executor,
   row: Media,
-  { content, thumbnail }: EncodedPhoto,
+  photo: EncodedPhoto | null,
 ): Promise<void> {
   await transaction.insert(media).values(row);
-  await transaction.insert(mediaBlobs).values({ mediaId: row.id, content, thumbnail });
+  if (photo) {
+    const { content, thumbnail } = photo;
+    await transaction.insert(mediaBlobs).values({ mediaId: row.id, content, thumbnail });
+  }
 }
 
 export async function updateMedia(
@@ -64,4 +68,16 @@ export async function deleteMediaWhere(
 
 export function deleteMedia(transaction: Executor, mediaIds: string[]): Promise<void> {
   return deleteMediaWhere(transaction, inArray(media.id, mediaIds));
+}
+
+/** Deletes the package's photos whose bytes are neither on this device nor on the server. */
+export function deleteUnavailableMedia(transaction: Executor, packageId: string): Promise<void> {
+  const blob = transaction
+    .select({ mediaId: mediaBlobs.mediaId })
+    .from(mediaBlobs)
+    .where(eq(mediaBlobs.mediaId, media.id));
+  return deleteMediaWhere(
+    transaction,
+    and(eq(media.packageId, packageId), ne(media.uploadState, 'uploaded'), notExists(blob)),
+  );
 }

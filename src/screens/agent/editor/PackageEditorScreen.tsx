@@ -1,6 +1,58 @@
-// SCAFFOLD
+import FileX from 'lucide-react-native/icons/file-x';
+import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function PackageEditorScreen(): ReactNode {
-  return null;
+import { EmptyState } from '@components/ui/EmptyState';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { usePackageDetails } from '@hooks/queries/usePackageDetails';
+import { isDraftState } from '@models/package';
+import type { StackScreenProps } from '@navigation/routes';
+import { ConflictView } from './ConflictView';
+import { EditorSteps } from './EditorSteps';
+import { PrivacyIntro } from './PrivacyIntro';
+
+export function PackageEditorScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PackageEditor'>): ReactNode {
+  const { t } = useTranslation('editor');
+  const { packageId, step } = route.params;
+  const query = usePackageDetails(packageId);
+  const details = query.data;
+
+  if (details?.hasConflict && details.serverCopy) {
+    return <ConflictView details={details} serverCopy={details.serverCopy} />;
+  }
+  if (details && (isDraftState(details.state) || details.state === 'returned')) {
+    return details.noticeReadAt ? (
+      <EditorSteps key={packageId} storedDetails={details} requestedStep={step} />
+    ) : (
+      <PrivacyIntro details={details} />
+    );
+  }
+  const viewPackage = {
+    label: t('viewPackage'),
+    onPress: () => navigation.popTo('PackageDetail', { packageId }),
+  };
+  return (
+    <Screen header={<ScreenHeader title={t('title')} subtitle={details?.provider.businessName} />}>
+      <QueryView query={query}>
+        {(submittedPackage) =>
+          submittedPackage ? (
+            <EmptyState
+              icon={Send}
+              title={t('locked.title')}
+              message={t('locked.message')}
+              action={viewPackage}
+            />
+          ) : (
+            <EmptyState icon={FileX} title={t('missing.title')} message={t('missing.message')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

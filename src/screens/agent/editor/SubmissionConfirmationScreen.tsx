@@ -1,6 +1,93 @@
-// SCAFFOLD
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function SubmissionConfirmationScreen(): ReactNode {
-  return null;
+import type { StatusAppearance } from '@components/ui/Badge';
+import { Button } from '@components/ui/Button';
+import { EmptyState } from '@components/ui/EmptyState';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { Row } from '@components/ui/Stack';
+import { usePackageDetails } from '@hooks/queries/usePackageDetails';
+import { useSendBlocker } from '@hooks/queries/useSyncStatus';
+import { isDraftState, type PackageDetails } from '@models/package';
+import type { StackScreenProps } from '@navigation/routes';
+import { RefusalNotice } from './RefusalNotice';
+import { SubmissionProgress } from './SubmissionProgress';
+
+const APPEARANCES = {
+  queued: { icon: CloudUpload, color: 'primaryForeground' },
+  submitted: { icon: CircleCheck, color: 'success' },
+  refused: { icon: CircleAlert, color: 'error' },
+} satisfies Record<string, StatusAppearance>;
+
+function getOutcome({ state }: PackageDetails): keyof typeof APPEARANCES {
+  // A submission that the server refuses goes back to draft.
+  if (isDraftState(state)) {
+    return 'refused';
+  }
+  return state === 'queued' ? 'queued' : 'submitted';
+}
+
+function SubmissionOutcome({ details }: { details: PackageDetails }): ReactNode {
+  const { t } = useTranslation('editor');
+  const sendBlocker = useSendBlocker();
+  const outcome = getOutcome(details);
+  const messageKey = outcome === 'queued' && sendBlocker ? sendBlocker : outcome;
+  return (
+    <>
+      <EmptyState
+        {...APPEARANCES[outcome]}
+        title={t(`confirmation.titles.${outcome}`)}
+        message={t(`confirmation.messages.${messageKey}`)}
+      />
+      <RefusalNotice packageId={details.id} />
+      {outcome !== 'refused' && <SubmissionProgress details={details} />}
+    </>
+  );
+}
+
+export function SubmissionConfirmationScreen({
+  navigation,
+  route,
+}: StackScreenProps<'SubmissionConfirmation'>): ReactNode {
+  const { t } = useTranslation(['editor', 'common']);
+  const { packageId } = route.params;
+  const query = usePackageDetails(packageId);
+  const packageButton =
+    query.data && getOutcome(query.data) === 'refused'
+      ? {
+          label: t('confirmation.fix'),
+          onPress: () => navigation.replace('PackageEditor', { packageId, step: 'review' }),
+        }
+      : {
+          label: t('viewPackage'),
+          onPress: () => navigation.popTo('PackageDetail', { packageId }),
+        };
+  const footer = (
+    <Row gap={10}>
+      {query.data !== null && <Button variant="secondary" fills {...packageButton} />}
+      <Button
+        label={t('common:actions.done')}
+        onPress={() => navigation.popTo('AgentTabs', { screen: 'AgentHome' })}
+        fills
+      />
+    </Row>
+  );
+  return (
+    <Screen footer={footer}>
+      <QueryView query={query}>
+        {(details) =>
+          details ? (
+            <SubmissionOutcome details={details} />
+          ) : (
+            <EmptyState icon={FileX} title={t('missing.title')} message={t('missing.message')} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,56 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonProps } from '@components/ui/Button';
+import { EmptyState } from '@components/ui/EmptyState';
+import { usePermission } from '@hooks/usePermission';
+import { useDevice } from '@hooks/useServices';
+import { ThemeContext, themes } from '@theme/theme';
+import { CameraLayout } from './CameraLayout';
+import { LiveCamera } from './LiveCamera';
+import type { CameraOptions } from './useCameraSession';
+
+type CameraProblem = 'denied' | 'blocked' | 'unavailable' | 'failed';
+
+/** The full-screen camera: permission, viewfinder and photo review. It is dark in both themes. */
+export function CameraCapture(options: CameraOptions): ReactNode {
+  const { t } = useTranslation(['capture', 'common']);
+  const { permissions } = useDevice();
+  const { status, request } = usePermission('camera');
+  const hasRequestedRef = useRef(false);
+  const [cameraError, setCameraError] = useState<Error | null>(null);
+
+  useEffect(() => {
+    if (status === 'denied' && !hasRequestedRef.current) {
+      hasRequestedRef.current = true;
+      void request();
+    }
+  }, [request, status]);
+
+  const actions: Partial<Record<CameraProblem, ButtonProps>> = {
+    denied: { label: t('allowCamera'), onPress: request },
+    blocked: { label: t('common:actions.openSettings'), onPress: permissions.openSettings },
+    failed: { label: t('common:actions.retry'), onPress: () => setCameraError(null) },
+  };
+  const isGranted = status === 'granted' || status === 'approximate';
+  const problem = isGranted ? 'failed' : status;
+  return (
+    <ThemeContext value={themes.dark}>
+      {isGranted && !cameraError ? (
+        <LiveCamera options={options} onError={setCameraError} />
+      ) : (
+        <CameraLayout title={t(`common:mediaKind.${options.kind}`)} onClose={options.onClose}>
+          {problem && (
+            <EmptyState
+              icon={CameraOff}
+              title={t(`problems.${problem}.title`)}
+              message={t(`problems.${problem}.message`)}
+              action={actions[problem]}
+            />
+          )}
+        </CameraLayout>
+      )}
+    </ThemeContext>
+  );
+}

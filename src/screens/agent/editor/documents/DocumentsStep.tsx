@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DOCUMENT_KINDS, findPhoto } from '@models/media';
+import { CameraBlockedNotice } from '../CameraBlockedNotice';
+import { StepHeading } from '../StepHeading';
+import { StepLayout } from '../StepLayout';
+import { usePackageCamera } from '../usePackageCamera';
+import type { StepProps } from '../usePackageEditor';
+import { usePhotoRemoval } from '../usePhotoRemoval';
+import { DocumentCard } from './DocumentCard';
+import { EmptyDocumentCard } from './EmptyDocumentCard';
+
+export function DocumentsStep({ editor }: StepProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const { id, media } = editor.details;
+  const camera = usePackageCamera(id);
+  const removePhoto = usePhotoRemoval(id);
+  return (
+    <StepLayout editor={editor}>
+      <StepHeading title={t('documents.heading')} message={t('documents.message')} />
+      {camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />}
+      {DOCUMENT_KINDS.map((kind) => {
+        const photo = findPhoto(media, kind);
+        const cameraProps = {
+          isCameraBlocked: camera.blocker !== null,
+          onOpenCamera: () => camera.open(kind),
+        };
+        return photo ? (
+          <DocumentCard
+            key={kind}
+            photo={photo}
+            onRemove={() => removePhoto(photo.id)}
+            {...cameraProps}
+          />
+        ) : (
+          <EmptyDocumentCard key={kind} kind={kind} {...cameraProps} />
+        );
+      })}
+    </StepLayout>
+  );
+}

@@ -1,0 +1,89 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/ui/Button';
+import { EmptyState } from '@components/ui/EmptyState';
+import { Row } from '@components/ui/Stack';
+import { useLocalMutation } from '@hooks/queries/useMutations';
+import { useViews } from '@hooks/useServices';
+import { useToast } from '@hooks/useToast';
+import { MAX_PORTFOLIO_COUNT } from '@models/checklist';
+import { listPortfolioPhotos } from '@models/media';
+import { importPortfolioPhotos } from '@services/packages/portfolio';
+import { CameraBlockedNotice } from '../CameraBlockedNotice';
+import { StepHeading } from '../StepHeading';
+import { StepLayout } from '../StepLayout';
+import { usePackageCamera } from '../usePackageCamera';
+import type { StepProps } from '../usePackageEditor';
+import { usePhotoRemoval } from '../usePhotoRemoval';
+import { PortfolioCard } from './PortfolioCard';
+
+export function PortfolioStep({ editor }: StepProps): ReactNode {
+  const { t } = useTranslation('editor');
+  const { pickPhotos } = useViews().capture;
+  const showToast = useToast();
+  const packageId = editor.details.id;
+  const camera = usePackageCamera(packageId);
+  const removePhoto = usePhotoRemoval(packageId);
+  const photos = listPortfolioPhotos(editor.details.media);
+  const counts = { count: photos.length, maxCount: MAX_PORTFOLIO_COUNT };
+  const remainingCount = MAX_PORTFOLIO_COUNT - photos.length;
+  const isFull = remainingCount <= 0;
+
+  const photoImport = useLocalMutation(async (context) => {
+    const count = await importPortfolioPhotos(context, packageId, await pickPhotos(remainingCount));
+    if (count > 0) {
+      showToast({ kind: 'error', message: t('portfolio.unreadable', { count }) });
+    }
+  });
+
+  return (
+    <StepLayout editor={editor}>
+      {camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />}
+      {photos.length === 0 ? (
+        <EmptyState
+          icon={Images}
+          title={t('portfolio.heading')}
+          message={t('portfolio.emptyMessage', counts)}
+        />
+      ) : (
+        <StepHeading
+          title={t('portfolio.heading')}
+          message={t(isFull ? 'portfolio.full' : 'portfolio.count', counts)}
+        />
+      )}
+      <Row gap={10} wraps>
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t('portfolio.takePhotos')}
+          isDisabled={isFull || camera.blocker !== null || photoImport.isPending}
+          onPress={() => camera.open('portfolio')}
+          fills
+        />
+        <Button
+          variant="secondary"
+          icon={ImagePlus}
+          label={t('portfolio.pickPhotos')}
+          isDisabled={isFull}
+          isLoading={photoImport.isPending}
+          onPress={photoImport.mutate}
+          fills
+        />
+      </Row>
+      {photos.map((photo, index) => (
+        <PortfolioCard
+          key={photo.id}
+          editor={editor}
+          photo={photo}
+          index={index}
+          isLast={index === photos.length - 1}
+          onRemove={() => removePhoto(photo.id)}
+        />
+      ))}
+    </StepLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import { updatePackage } from '@db/repositories/packageRepository';
+import { PROVIDER_NOTICE_VERSION } from '@i18n/locales/en/editor';
+import type { EncodedPhoto, NewPhoto } from '@models/media';
+import type { AgentContext } from '@services/agentContext';
+import { buildMediaRow } from '@services/media/photos';
+import { getCurrentTimestamp } from '@utils/time';
+import { commitPackageEdit, updatePackageFields, writePackagePhoto } from './editPackage';
+
+function buildConsentFields() {
+  return { consentAt: getCurrentTimestamp(), consentNoticeVersion: PROVIDER_NOTICE_VERSION };
+}
+
+export function recordNoticeRead(context: AgentContext, packageId: string): Promise<void> {
+  return updatePackageFields(context, packageId, { noticeReadAt: getCurrentTimestamp() });
+}
+
+/** Stores the state of the consent box. */
+export function setConsent(
+  context: AgentContext,
+  packageId: string,
+  isGiven: boolean,
+): Promise<void> {
+  return updatePackageFields(
+    context,
+    packageId,
+    isGiven ? buildConsentFields() : { consentAt: null, consentNoticeVersion: null },
+  );
+}
+
+/** Stores the signature, and dates the consent to it. */
+export async function signConsent(
+  context: AgentContext,
+  packageId: string,
+  signature: EncodedPhoto,
+): Promise<void> {
+  const photo: NewPhoto = { ...signature, kind: 'signature', source: 'signature_pad' };
+  const row = await buildMediaRow(context.device.crypto, photo);
+  await commitPackageEdit(context, packageId, async (transaction, details) => {
+    await writePackagePhoto(transaction, details, row, photo);
+    await updatePackage(transaction, packageId, buildConsentFields());
+  });
+}
