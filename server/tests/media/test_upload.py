@@ -2,7 +2,9 @@ from uuid import UUID
 
 import pytest
 
+from tabbas.clock import get_current_time
 from tabbas.media.storage import get_media_path
+from tests.factories import create_provider
 from tests.payloads import build_jpeg, build_media_identity
 
 
@@ -68,3 +70,21 @@ def test_partial_upload_is_encrypted_on_disk(agent_client, identity, content):
     put_part(agent_client, identity, content[:100], 0)
 
     assert content[:20] not in get_media_path(UUID(identity["id"])).read_bytes()
+
+
+def test_interrupted_request_keeps_the_bytes_that_arrived(agent_client, identity, content):
+    agent_client.put(
+        f"/media/{identity['id']}",
+        data=content[:120],
+        environ_overrides={"CONTENT_LENGTH": str(len(content))},
+    )
+
+    assert agent_client.post("/media", json=identity).json["receivedBytes"] == 120
+
+
+def test_photo_for_an_erased_provider_is_refused(agent_client, agent):
+    provider = create_provider(agent)
+    provider.erased_at = get_current_time()
+    registration = build_media_identity("profile") | {"providerId": str(provider.id)}
+
+    assert agent_client.post("/media", json=registration).json["code"] == "erased"

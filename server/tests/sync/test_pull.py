@@ -74,3 +74,20 @@ def test_colleagues_package_is_outside_the_scope(agent_client, territory):
 
 def test_malformed_cursor_names_the_field(agent_client):
     assert pull_page(agent_client, "yesterday")["fields"][0]["field"] == "since"
+
+
+def test_new_epoch_restarts_the_pull(app, agent_client):
+    cursor = pull_page(agent_client)["cursor"]
+
+    app.test_cli_runner().invoke(args=["sync", "rotate-epoch"])
+
+    assert pull_page(agent_client, cursor)["isRestart"] is True
+
+
+def test_provider_of_an_own_package_stays_in_scope_after_reassignment(agent_client, agent):
+    create_package(agent)
+    create_provider(agent, businessName="No package")
+
+    assign_agent(agent, create_territory("Surulere").id, uuid4())
+
+    assert get_provider_names(pull_page(agent_client)) == ["Kings Cut Barbers"]

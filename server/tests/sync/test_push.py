@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from tabbas.clock import get_current_time
 from tabbas.extensions import db
 from tabbas.providers.models import Provider
+from tabbas.territories.assignments import assign_agent
 from tests.factories import (
     create_agent,
     create_package,
@@ -113,3 +114,10 @@ def test_push_from_an_earlier_epoch_applies_nothing(agent_client, territory):
     push_items(agent_client, item, epoch=uuid4().hex)
 
     assert db.session.scalar(select(func.count(Provider.id))) == 0
+
+
+def test_work_saved_before_a_reassignment_is_accepted(agent_client, agent, territory):
+    item = build_push_item("provider", build_provider_payload(territory.id))
+    assign_agent(agent, create_territory("Surulere").id, uuid4())
+
+    assert get_statuses(push_items(agent_client, item)) == ["applied"]
