@@ -106,3 +106,8 @@ body.workbench {
   padding-right: 10px;
   vertical-align: top;
 }
+
+/* On a phone, a multiline field grows with its text. */
+textarea {
+  field-sizing: content;
+}

@@ -10,9 +10,12 @@ import {
 } from '@dev/testing/inspection';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { addProvider, createSubmission } from '@dev/testing/workflows';
+import { MIN_BACKOFF_MS } from '@models/queue';
+import { commitAndSync } from '@services/agentContext';
 import { describeError } from '@services/describeError';
 import { updateProvider } from '@services/providers/saveProvider';
 import { discardRefusedItem } from '@services/queue/refusedItems';
+import { enqueueMessage } from './recordPayloads';
 
 const OFFLINE = { deviceState: { connectionType: 'none' } };
 
@@ -180,4 +183,17 @@ it('keeps an item queued with its error after a 5xx response', async () => {
   expect(await readQueue(phone)).toMatchObject([
     { isRefused: false, lastError: { code: 'unavailable' } },
   ]);
+});
+
+it('does not send a message ahead of an earlier one that is backing off', async () => {
+  const { phone, backend } = await setUpPhone();
+  const removeFault = backend.stub('POST /sync/push', () => buildErrorResponse(503, 'unavailable'));
+  await commitAndSync(phone.agent, (writer) => enqueueMessage(writer, { id: '1', body: 'First' }));
+  await phone.agent.syncEngine.sync();
+  removeFault();
+
+  await commitAndSync(phone.agent, (writer) => enqueueMessage(writer, { id: '2', body: 'Second' }));
+  await jest.advanceTimersByTimeAsync(MIN_BACKOFF_MS);
+
+  expect(backend.store.listRows('messages').map(({ body }) => body)).toEqual(['First', 'Second']);
 });

@@ -7,14 +7,18 @@ const MAX_BATCH_ITEM_COUNT = 50;
 export function selectPushBatch(queue: QueueItem[], now: number, maxBytes: number): QueueItem[] {
   const batch: QueueItem[] = [];
   const blockedIds = new Set<string>();
+  let isMessageWaiting = false;
   let batchBytes = 0;
   for (const item of queue.filter(({ op }) => op !== 'upload')) {
     const isBlocked =
       !isDue(item, now) ||
+      // The server orders a thread by arrival, so no message may overtake an earlier one.
+      (item.entity === 'message' && isMessageWaiting) ||
       [item.entityId, ...item.dependencyIds].some((id) => blockedIds.has(id)) ||
       batch.some(({ entityId }) => entityId === item.entityId);
     if (isBlocked) {
       blockedIds.add(item.entityId);
+      isMessageWaiting ||= item.entity === 'message' && !item.isRefused;
       continue;
     }
     batchBytes += item.sizeBytes;

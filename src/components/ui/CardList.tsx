@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { radii, spacing } from '@theme/layout';
@@ -17,6 +17,8 @@ interface CardListProps<Item> {
   footer?: ReactElement;
   empty?: ReactElement;
   onEndReached?: () => void;
+  /** A change scrolls to the top, as after a new search or filter. */
+  scrollResetKey?: string;
 }
 
 // Rows that are added above the first one must appear instead of staying scrolled out of view.
@@ -33,12 +35,18 @@ export function CardList<Item>({
   footer,
   empty,
   onEndReached,
+  scrollResetKey,
 }: CardListProps<Item>): ReactNode {
   const styles = useStyles();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
   const isSameGroup = (item: Item, neighbor: Item | undefined) =>
     neighbor !== undefined && getGroupKey?.(neighbor) === getGroupKey?.(item);
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { radii, spacing } from '@theme/layout';
@@ -44,10 +44,17 @@ export function Chip({
 }
 
 /** One scrolling line of chips that extends through the screen margin. */
-export function ChipBar({ children }: { children: ReactNode }): ReactNode {
+export function ChipBar({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
