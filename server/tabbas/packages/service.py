@@ -15,6 +15,8 @@ from tabbas.extensions import db
 from tabbas.media.service import delete_media
 from tabbas.notifications.live import notify_reviewers
 from tabbas.packages.checklist import has_signature, list_incomplete_steps
+from tabbas.packages.checks import reset_checks
+from tabbas.packages.tasks import enqueue_verification
 from tabbas.packages.content import apply_fields, attach_media, delete_unlisted_media
 from tabbas.packages.models import Package, PackageEvent, PackageEventKind, PackageState
 from tabbas.packages.schemas import PackageUpsert
@@ -45,6 +47,7 @@ def save_package(
     check_upsert(package, upsert, version)
     package.version = version
     apply_fields(package, upsert)
+    reset_checks(package, provider)
     db.session.add(package)
     attach_media(agent, package, upsert.media)
     if upsert.queued_at:
@@ -58,6 +61,7 @@ def save_package(
         check_submission(package, provider, visit, upsert, upsert.queued_at)
         delete_unlisted_media(package, upsert.media)
         submit_package(package, provider, visit, clock_skew)
+    enqueue_verification(package, provider)
     return package
 
 

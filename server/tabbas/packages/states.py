@@ -14,6 +14,8 @@ ALLOWED_TRANSITIONS: dict[PackageState, set[PackageState]] = {
 }
 
 EDITABLE_STATES = {PackageState.DRAFT, PackageState.READY, PackageState.RETURNED}
+WAITING_STATES = {PackageState.SUBMITTED, PackageState.IN_REVIEW}
+UNDECIDED_STATES = EDITABLE_STATES | WAITING_STATES
 
 
 def can_transition(from_state: PackageState, to_state: PackageState) -> bool:
