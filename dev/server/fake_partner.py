@@ -14,13 +14,14 @@ from flask.typing import ResponseReturnValue
 from sqlalchemy import ColumnElement, select
 
 from dev_environment import PROJECT_DIRECTORY, load_dev_settings
-from tabbas.config import Settings, get_settings
+from tabbas.config import Settings
 from tabbas.encryption import compute_keyed_hash
 from tabbas.extensions import db
 from tabbas.packages.check_runner import run_checks
 from tabbas.packages.models import Package
 from tabbas.providers.models import Provider
 from tabbas.verification.http_partner import HttpPartner
+from tabbas.verification.name_tokens import split_record_field
 
 OUTCOMES = json.loads((PROJECT_DIRECTORY / "dev" / "partnerNumbers.json").read_text())
 OUTCOMES_BY_NUMBER: dict[str, dict[str, Any]] = {
@@ -40,7 +41,7 @@ def find_submitted_person(condition: ColumnElement[bool]) -> dict[str, str] | No
     row = db.session.execute(statement.order_by(Package.updated_at.desc()).limit(1)).first()
     if row is None:
         return None
-    names = row.full_name.upper().split()
+    names = [name.upper() for name in split_record_field(row.full_name)] or [row.full_name]
     return {
         "first_name": names[0],
         "middle_name": " ".join(names[1:-1]),

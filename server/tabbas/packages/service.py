@@ -16,11 +16,11 @@ from tabbas.media.service import delete_media
 from tabbas.notifications.live import notify_reviewers
 from tabbas.packages.checklist import has_signature, list_incomplete_steps
 from tabbas.packages.checks import reset_checks
-from tabbas.packages.tasks import enqueue_verification
 from tabbas.packages.content import apply_fields, attach_media, delete_unlisted_media
 from tabbas.packages.models import Package, PackageEvent, PackageEventKind, PackageState
 from tabbas.packages.schemas import PackageUpsert
 from tabbas.packages.states import EDITABLE_STATES
+from tabbas.packages.tasks import enqueue_verification
 from tabbas.providers.models import Provider, ProviderStatus
 from tabbas.providers.service import get_agent_provider
 from tabbas.targets.models import ProgressKind

@@ -16,6 +16,7 @@ from tabbas.packages.models import (
 )
 from tabbas.packages.states import can_transition
 from tabbas.providers.models import Provider, ProviderStatus
+from tabbas.reviews.changes import store_returned_content
 from tabbas.reviews.schemas import PackageDecision
 from tabbas.reviews.service import change_state, lock_submitted_package
 from tabbas.targets.models import ProgressKind
@@ -75,6 +76,8 @@ def store_decision(package: Package, request: PackageDecision) -> None:
             steps=package.review_steps,
         )
     )
+    if is_return:
+        store_returned_content(package)
 
 
 def update_provider(provider: Provider, package: Package) -> None:

@@ -1,3 +1,4 @@
+from datetime import date
 from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
@@ -5,7 +6,12 @@ from uuid import UUID
 from pydantic import Field
 
 from tabbas.packages.models import PackageState, PackageStep
-from tabbas.schemas import Reason, RequestModel, ResponseModel
+from tabbas.packages.schemas import PackageEventRecord, UnmaskedPackage
+from tabbas.providers.schemas import ProviderRecord
+from tabbas.reviews.signal_schemas import RiskSignal
+from tabbas.schemas import Reason, RequestModel, ResponseModel, Timestamp
+from tabbas.verification.schemas import CheckKind
+from tabbas.visits.schemas import VisitRecord
 
 
 class ReturnReasonCode(StrEnum):
@@ -39,3 +45,70 @@ class PackageViewers(ResponseModel):
     """The other reviewers who have the package open."""
 
     names: list[str]
+
+
+class RegistryValues(ResponseModel):
+    """A BVN or NIN record has dob; a CAC record has status."""
+
+    kind: CheckKind
+    name: str
+    dob: date | None
+    status: str | None
+
+
+class IdentityField(StrEnum):
+    """Each value names an attribute of Package."""
+
+    BVN = "bvn"
+    NIN = "nin"
+    FULL_NAME = "full_name"
+    DOB = "dob"
+    CAC_NUMBER = "cac_number"
+
+
+class IdentityChange(ResponseModel):
+    field: IdentityField
+    previous: str | None
+    current: str | None
+
+
+class ResubmissionChanges(ResponseModel):
+    steps: list[PackageStep]
+    identity: list[IdentityChange]
+    added_category_ids: list[str]
+    removed_category_ids: list[str]
+    added_media_ids: list[UUID]
+
+
+class ReviewEvent(PackageEventRecord):
+    actor_name: str | None
+
+
+class QueuePosition(ResponseModel):
+    # 0 for the oldest waiting package.
+    index: int
+    total_count: int
+
+
+class PackageReview(ResponseModel):
+    package: UnmaskedPackage
+    provider: ProviderRecord
+    agent_name: str
+    territory_name: str
+    # The onboarding visit, then the visit of the resubmission if that is another.
+    visits: list[VisitRecord]
+    registry_values: list[RegistryValues]
+    risk_signals: list[RiskSignal]
+    changes: ResubmissionChanges | None
+    history: list[ReviewEvent]
+    queue_position: QueuePosition | None
+
+
+class NextPackage(ResponseModel):
+    id: UUID
+    business_name: str
+    submitted_at: Timestamp
+
+
+class NextPackageResponse(ResponseModel):
+    package: NextPackage | None

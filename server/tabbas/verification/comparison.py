@@ -45,7 +45,9 @@ def check_business_status(status: str) -> CheckReason | None:
     return None if status.strip().casefold() == "active" else CheckReason.BUSINESS_INACTIVE
 
 
-def list_mismatch_reasons(submitted: CheckInput, record: RegistryRecord | None) -> list[CheckReason]:
+def list_mismatch_reasons(
+    submitted: CheckInput, record: RegistryRecord | None
+) -> list[CheckReason]:
     """An empty list means a match."""
     if record is None:
         return [CheckReason.NOT_FOUND]

@@ -16,7 +16,9 @@ MAX_DAILY_LOOKUP_COUNT = 100
 
 
 def find_reached_limit(agent_id: UUID, package_id: UUID, kind: CheckKind) -> CheckReason | None:
-    package_count = select(func.count(RegistryLookup.id)).filter_by(package_id=package_id, kind=kind)
+    package_count = select(func.count(RegistryLookup.id)).filter_by(
+        package_id=package_id, kind=kind
+    )
     if db.session.scalars(package_count).one() >= MAX_PACKAGE_LOOKUP_COUNT:
         return CheckReason.PACKAGE_LIMIT_REACHED
     today = get_lagos_date(get_current_time())
