@@ -43,6 +43,10 @@ def save_package(
         agent_id=agent.id,
         state=PackageState.DRAFT,
         version=0,
+        checks=[],
+        # Set here so that neither relationship is loaded with a query after a flush.
+        media=[],
+        events=[],
     )
     check_upsert(package, upsert, version)
     package.version = version

@@ -5,9 +5,10 @@ import pytest
 from tabbas.clock import get_current_time, get_lagos_date
 from tabbas.packages.check_runner import run_checks
 from tabbas.packages.service import delete_package
+from tabbas.providers.service import get_provider
 from tabbas.verification.limits import MAX_DAILY_LOOKUP_COUNT
 from tabbas.verification.models import LookupUsage
-from tests.factories import commit_row, create_package, upload_package_media
+from tests.factories import commit_row, create_package, create_visit, upload_package_media
 from tests.verification_support import (
     ScriptedPartner,
     create_consented_draft,
@@ -47,10 +48,11 @@ def test_earlier_bvn_still_gives_its_result_at_the_limit(draft_at_limit):
     assert verify_bvn(draft_at_limit) == ("match", [])
 
 
-def test_submission_is_verified_beyond_the_package_limit(draft_at_limit):
+def test_submission_is_verified_beyond_the_package_limit(agent, draft_at_limit):
+    visit = create_visit(agent, get_provider(draft_at_limit.provider_id))
     verify_bvn(update_package(draft_at_limit, bvn="22000001009"))
 
-    assert verify_bvn(submit_again(draft_at_limit)) == ("match", [])
+    assert verify_bvn(submit_again(draft_at_limit, visit_id=visit.id)) == ("match", [])
 
 
 def test_lookups_of_a_deleted_draft_count_towards_the_daily_limit(agent):

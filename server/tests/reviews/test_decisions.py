@@ -9,6 +9,7 @@ from tabbas.providers.service import get_provider
 from tabbas.targets.models import ProgressEvent
 from tests.factories import create_package, create_reviewer
 from tests.review_factories import review_package
+from tests.verification_support import submit_again
 
 APPROVAL = {"decision": "approved"}
 REJECTION = {"decision": "rejected", "reason": "Not a real business"}
@@ -101,7 +102,9 @@ def test_decision_waits_for_a_pending_deletion_request(reviewer_client, package_
     assert (response.status_code, response.json["code"]) == (409, "deletion_requested")
 
 
-def test_only_one_of_two_concurrent_decisions_is_stored(app, create_client, package_in_review):
+def test_scenario_17_only_one_of_two_concurrent_decisions_is_stored(
+    app, create_client, package_in_review
+):
     clients = [create_client(create_reviewer()) for _ in range(2)]
     path = f"/packages/{package_in_review.id}/decision"
 
@@ -120,6 +123,14 @@ def test_approval_without_a_return_counts_as_first_time(reviewer_client, package
     post_decision(reviewer_client, package_in_review, APPROVAL)
 
     assert list_progress_kinds() >= {"approved", "approved_first_time"}
+
+
+def test_approval_after_a_return_does_not_count_as_first_time(reviewer, package_in_review):
+    submit_again(review_package(reviewer, package_in_review, "returned"))
+
+    review_package(reviewer, package_in_review, "approved")
+
+    assert list_progress_kinds() & {"approved", "approved_first_time"} == {"approved"}
 
 
 def test_return_is_counted_under_its_reason_code(reviewer_client, package_in_review):
