@@ -44,6 +44,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("agent_code_hash", name=op.f("pk_failure_counter")),
     )
     op.create_table(
+        "partner_alert",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_partner_alert")),
+    )
+    op.create_table(
         "sync_epoch",
         sa.Column("value", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("value", name=op.f("pk_sync_epoch")),
@@ -148,6 +154,16 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_auth_session_account_id"), "auth_session", ["account_id"], unique=False
+    )
+    op.create_table(
+        "lookup_usage",
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("lookup_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["account.id"], name=op.f("fk_lookup_usage_agent_id")
+        ),
+        sa.PrimaryKeyConstraint("agent_id", "day", name=op.f("pk_lookup_usage")),
     )
     op.create_table(
         "message",
@@ -643,6 +659,42 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_package_event_package_id"), "package_event", ["package_id"], unique=False
+    )
+    op.create_table(
+        "registry_lookup",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("bvn", "nin", "cac", name="checkkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("number_hash", sa.Text(), nullable=False),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("record", sa.LargeBinary(), nullable=True),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("failed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["package.id"],
+            name=op.f("fk_registry_lookup_package_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_registry_lookup")),
+        sa.UniqueConstraint(
+            "package_id",
+            "kind",
+            "number_hash",
+            name=op.f("uq_registry_lookup_package_id_kind_number_hash"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_registry_lookup_kind_answered_at"),
+        "registry_lookup",
+        ["kind", "answered_at"],
+        unique=False,
     )
     op.create_table(
         "returned_content",

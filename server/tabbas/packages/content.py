@@ -1,7 +1,11 @@
 """Copies the fields and the media list of an upsert to the stored package."""
 
+from sqlalchemy import select
+
 from tabbas.accounts.models import Account
 from tabbas.encryption import compute_keyed_hash
+from tabbas.extensions import db
+from tabbas.media.models import Media
 from tabbas.media.service import delete_media, register_media
 from tabbas.packages.models import Package
 from tabbas.packages.schemas import PackageMedia, PackageUpsert
@@ -22,8 +26,14 @@ def apply_fields(package: Package, upsert: PackageUpsert) -> None:
 
 
 def attach_media(agent: Account, package: Package, items: list[PackageMedia]) -> None:
+    # One query finds the registered items, so that the others are inserted in one statement.
+    registered = select(Media).where(Media.id.in_([item.id for item in items]))
+    registered_by_id = {media.id: media for media in db.session.scalars(registered)}
     for index, item in enumerate(items):
-        media = register_media(agent, item, package.provider_id)
+        if item.id in registered_by_id:
+            media = register_media(agent, item, package.provider_id)
+        else:
+            media = Media(**item.model_dump(), agent_id=agent.id, provider_id=package.provider_id)
         media.caption = item.caption
         media.source = item.source
         media.quality_defect = item.quality_defect
