@@ -71,6 +71,8 @@ function OpenSheet({
     <ActionSheet
       ref={sheetRef}
       isModal={false}
+      // The Modal handles Back. The library's listener outlives an unmount and would swallow it.
+      closeOnPressBack={false}
       onClose={() => onClose()}
       gestureEnabled
       disableElevation

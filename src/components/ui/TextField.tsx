@@ -79,7 +79,7 @@ export function TextField({
 export function FieldMessage({ error, hint }: Pick<TextFieldProps, 'error' | 'hint'>): ReactNode {
   if (error) {
     return (
-      <Text role="alert" variant="bodySmall" color="error">
+      <Text role="alert" aria-live="polite" variant="bodySmall" color="error">
         {error}
       </Text>
     );
