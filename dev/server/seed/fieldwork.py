@@ -6,6 +6,7 @@ from datetime import datetime, timedelta
 from random import Random
 from uuid import uuid4
 
+from fake_partner import verify_with_fake_partner
 from seed.businesses import Business
 from seed.photos import Photo
 from seed.timeline import commit_at
@@ -122,4 +123,6 @@ class Fieldwork:
             package = save_package(self.agent, uuid4(), upsert, 1, timedelta())
             for media, photo in zip(package.media, photos, strict=True):
                 append_part(media, 0, photo.content)
+        with commit_at(sent_at + timedelta(minutes=1)):
+            verify_with_fake_partner(package.id)
         return package

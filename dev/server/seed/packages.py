@@ -1,8 +1,9 @@
 """Packages in every state."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 
+from fake_partner import OUTCOMES
 from seed.fieldwork import Fieldwork
 from seed.photos import draw_package_photos, draw_signature_photo
 from seed.timeline import commit_at, get_time_ago, get_time_of_day
@@ -33,7 +34,8 @@ class PackagePlan:
     state: PackageState
     checked_in_at: datetime
     flag_reason: str | None = None
-    has_mismatch: bool = False
+    # A key of dev/partnerNumbers.json.
+    nin_outcome: str | None = None
 
 
 def plan_approvals(approvals_per_day: float) -> list[PackagePlan]:
@@ -56,7 +58,7 @@ def plan_main_agent_packages() -> list[PackagePlan]:
         PackagePlan(PackageState.SUBMITTED, get_time_ago(3)),
         PackagePlan(PackageState.IN_REVIEW, get_time_ago(5)),
         PackagePlan(PackageState.DRAFT, get_time_ago(6.2 * 24)),
-        PackagePlan(PackageState.REJECTED, get_time_of_day(-3, 15), has_mismatch=True),
+        PackagePlan(PackageState.REJECTED, get_time_of_day(-3, 15), nin_outcome="nameMismatch"),
         *plan_approvals(1.1),
     ]
 
@@ -68,7 +70,7 @@ def plan_other_agent_packages(agent_index: int) -> list[PackagePlan]:
             PackageState.SUBMITTED,
             get_time_ago(10 - agent_index),
             flag_reason,
-            has_mismatch=agent_index == 2,
+            nin_outcome="dobMismatch" if agent_index == 2 else None,
         ),
         PackagePlan(PackageState.SUBMITTED, get_time_ago(1 + agent_index)),
         *plan_approvals(0.55 if agent_index == 1 else 0.3),
@@ -77,6 +79,8 @@ def plan_other_agent_packages(agent_index: int) -> list[PackagePlan]:
 
 def seed_package(fieldwork: Fieldwork, reviewer: Account, plan: PackagePlan) -> None:
     business = next(fieldwork.businesses)
+    if plan.nin_outcome:
+        business = replace(business, nin=OUTCOMES[plan.nin_outcome]["nin"])
     provider = fieldwork.add_provider(
         business, plan.checked_in_at - timedelta(minutes=5), is_started=True
     )
