@@ -3,7 +3,7 @@ import { distinctUntilChanged } from 'rxjs';
 
 import type { LocationEvent } from '@device/location';
 import type { PermissionStatus } from '@device/permissions';
-import { computeHaversineDistanceM, type Coordinates } from '@models/geometry';
+import { computeHaversineDistanceM } from '@models/geometry';
 import type { LocationFix } from '@models/visit';
 import { observeLiveLocation } from '@services/location/observeLiveLocation';
 import { useIsScreenActive } from './useIsScreenActive';
@@ -27,6 +27,7 @@ export interface LiveLocation extends LocationAccess {
 }
 
 interface LocationOptions {
+  isEnabled?: boolean;
   /** Shows the system's permission dialog once, unless the permission is blocked. */
   requestsPermission?: boolean;
   /** Skips a fix, and its render, that is closer than this to the current one. */
@@ -35,12 +36,13 @@ interface LocationOptions {
 
 /** Runs the receiver while the screen is visible. */
 export function useLocation({
+  isEnabled = true,
   requestsPermission = false,
   minChangeM = 0,
 }: LocationOptions = {}): LiveLocation {
   const { location } = useDevice();
   const { status, request } = usePermission('location');
-  const isActive = useIsScreenActive() && status === 'granted';
+  const isActive = useIsScreenActive() && isEnabled && status === 'granted';
   const hasRequestedPermission = useRef(false);
   const [event, setEvent] = useState<LocationEvent | null>(null);
   const [retryCount, setRetryCount] = useState(0);
@@ -81,7 +83,7 @@ export function useLocation({
 export function usePosition({
   requestsPermission,
 }: Pick<LocationOptions, 'requestsPermission'> = {}): LocationAccess & {
-  position: Coordinates | null;
+  position: LocationFix | null;
 } {
   const { fix, ...access } = useLocation({ requestsPermission, minChangeM: MIN_POSITION_CHANGE_M });
   const [lastFix, setLastFix] = useState(fix);

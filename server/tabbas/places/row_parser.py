@@ -23,6 +23,7 @@ NIGERIA_NORTH_EAST = Coordinates(14.0, 14.7)
 # The limits of the provider fields that a place prefills.
 MAX_CELL_LENGTHS = {"name": 120, "address": 250, "place_id": 120}
 MAX_REPORTED_ROW_COUNT = 50
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 DECIMAL_PATTERN = re.compile(r"[+-]?[0-9]+([.,][0-9]+)?")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
 
@@ -36,7 +37,7 @@ class RowParser:
 
     def __init__(self) -> None:
         self.categories_by_key = {
-            build_category_key(text): category
+            build_match_key(text): category
             for category in list_categories()
             for text in (category.name, category.id)
         }
@@ -67,14 +68,16 @@ class RowParser:
         check_cells(record)
         cells = {name: unicodedata.normalize("NFC", cell) for name, cell in record.cells.items()}
         position = self.parse_position(cells["lat"], cells["lng"])
+        place_id = remove_zero_fraction(cells.get("place_id", ""))
+        phone = remove_zero_fraction(cells.get("phone", ""))
         return PlaceRow(
-            id=cells.get("place_id") or derive_place_id(cells["name"], position),
+            id=place_id or derive_place_id(cells["name"], position),
             name=cells["name"],
             lat=position.lat,
             lng=position.lng,
             category_id=self.parse_category(cells["category"]),
             address=cells.get("address", ""),
-            phone=parse_phone(cells["phone"]) if cells.get("phone") else None,
+            phone=parse_phone(phone) if phone else None,
         )
 
     def parse_position(self, lat_cell: str, lng_cell: str) -> Coordinates:
@@ -89,7 +92,7 @@ class RowParser:
         return position
 
     def parse_category(self, cell: str) -> str:
-        key = build_category_key(cell)
+        key = build_match_key(cell)
         if key in self.categories_by_key:
             return self.categories_by_key[key].id
         message = f"category {cell!r} is unknown"
@@ -112,8 +115,8 @@ def check_cells(record: CsvRecord) -> None:
         cell = record.cells.get(name, "")
         if len(cell) > max_length:
             raise InvalidRowError(f"{name} has {len(cell)} characters; the limit is {max_length}")
-        if "\x00" in cell:
-            raise InvalidRowError(f"{name} contains a NUL character")
+        if match := CONTROL_CHARACTER_PATTERN.search(cell):
+            raise InvalidRowError(f"{name} contains the control character {match[0]!r}")
     for name in ("phone", "place_id"):
         if SCIENTIFIC_NOTATION_PATTERN.fullmatch(record.cells.get(name, "")):
             raise InvalidRowError(
@@ -129,6 +132,11 @@ def parse_degrees(column_name: str, cell: str) -> float:
             f"{column_name} is {cell!r}; expected decimal degrees, such as 6.5095"
         )
     return float(cell.replace(",", "."))
+
+
+def remove_zero_fraction(cell: str) -> str:
+    """Undo a number format that wrote 1001 as 1001.00."""
+    return re.sub(r"^([0-9]+)[.,]0+$", r"\1", cell)
 
 
 def parse_phone(cell: str) -> str:
@@ -148,12 +156,13 @@ def is_in_nigeria(position: Coordinates) -> bool:
     )
 
 
-def build_category_key(text: str) -> str:
+def build_match_key(text: str) -> str:
+    """Remove case, diacritics, spacing and punctuation."""
     return re.sub(r"[\W_]+", "", fold_text(text).replace("&", "and"))
 
 
 def derive_place_id(name: str, position: Coordinates) -> str:
-    identity = f"{fold_text(name)}|{position.lat:.5f}|{position.lng:.5f}"
+    identity = f"{build_match_key(name)}|{position.lat:.5f}|{position.lng:.5f}"
     return sha256(identity.encode()).hexdigest()[:24]
 
 

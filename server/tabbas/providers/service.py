@@ -18,7 +18,10 @@ REQUIRED_FIELDS = ("business_name", "lat", "lng", "pin_source")
 
 
 def get_provider(provider_id: UUID) -> Provider:
-    provider = db.session.get(Provider, provider_id)
+    return require_provider(db.session.get(Provider, provider_id), provider_id)
+
+
+def require_provider(provider: Provider | None, provider_id: UUID) -> Provider:
     if provider is None:
         raise NotFoundError(f"provider {provider_id} does not exist", code="provider_not_found")
     if provider.erased_at:
@@ -28,7 +31,10 @@ def get_provider(provider_id: UUID) -> Provider:
 
 def get_agent_provider(agent: Account, provider_id: UUID) -> Provider:
     """Return the provider if it is, or was, in a territory where agent has worked."""
-    provider = get_provider(provider_id)
+    # FOR KEY SHARE waits for a running erasure, so the caller adds no rows to an erased provider.
+    lock = {"read": True, "key_share": True}
+    row = db.session.get(Provider, provider_id, with_for_update=lock, populate_existing=True)
+    provider = require_provider(row, provider_id)
     check_assignment(agent, [provider.territory_id, *provider.former_territory_ids])
     return provider
 

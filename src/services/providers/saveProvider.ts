@@ -1,6 +1,7 @@
 import { storedTerritory } from '@db/repositories/profileRepository';
 import { getProvider, saveProviders } from '@db/repositories/providerRepository';
 import type { Provider, ProviderChanges } from '@models/provider';
+import { diffProviderFields, type ProviderFields } from '@models/providerForm';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
 import { enqueueProvider } from '@sync/enqueue';
 import type { QueueWriter } from '@sync/syncContext';
@@ -51,6 +52,22 @@ export function updateProvider(
   changes: ProviderChanges,
 ): Promise<void> {
   return commitAndSync(context, (writer) => writeProviderChanges(writer, providerId, changes));
+}
+
+/** Creates a provider when original is null, otherwise saves what differs. Resolves its id. */
+export async function saveProviderFields(
+  context: AgentContext,
+  fields: ProviderFields,
+  original: Provider | null,
+): Promise<string> {
+  if (!original) {
+    return createProvider(context, fields);
+  }
+  const changes = diffProviderFields(original, fields, getCurrentTimestamp());
+  if (Object.keys(changes).length > 0) {
+    await updateProvider(context, original.id, changes);
+  }
+  return original.id;
 }
 
 /** serverOwnedFields predicts values that the server will set; they are stored but not sent. */

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MapView } from '@components/map/MapView';
+import { RowGroup } from '@components/ui/Card';
+import { SectionHeader } from '@components/ui/SectionHeader';
+import { Column } from '@components/ui/Stack';
+import { Text } from '@components/ui/Text';
+import { useTerritory } from '@hooks/queries/useProfile';
+import type { Coordinates } from '@models/geometry';
+import type { NearbyPlaceList } from '@models/place';
+import type { LocationFix } from '@models/visit';
+import { formatRadius } from './formatRadius';
+
+export const NEARBY_MAP_HEIGHT = 200;
+
+interface NearbySummaryProps {
+  results: NearbyPlaceList;
+  origin: Coordinates;
+  radiusM: number;
+  position: LocationFix;
+}
+
+export function NearbySummary({
+  results,
+  origin,
+  radiusM,
+  position,
+}: NearbySummaryProps): ReactNode {
+  const { t } = useTranslation('prospects');
+  const { data: territory } = useTerritory();
+  const { items, hasMore } = results;
+  return (
+    <Column>
+      <RowGroup>
+        <MapView
+          label={t('nearby.mapLabel')}
+          fitPoints={[origin, ...items]}
+          territory={territory?.polygon}
+          rings={[{ center: origin, radiusM }]}
+          pins={items.map((place) => ({ id: place.placeId, position: place, name: place.name }))}
+          isClustered
+          device={position}
+          isInteractive={false}
+          style={styles.map}
+        />
+      </RowGroup>
+      <Column gap={2}>
+        <SectionHeader
+          title={t(hasMore ? 'nearby.nearestCount' : 'nearby.count', {
+            count: items.length,
+            radius: formatRadius(radiusM),
+          })}
+        />
+        <Text variant="bodySmall" color="textSecondary">
+          {t(hasMore ? 'nearby.hasMore' : 'nearby.hint')}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: NEARBY_MAP_HEIGHT } });

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/ui/Button';
+import { Row } from '@components/ui/Stack';
+import { useProviderProgress } from '@hooks/queries/useProviderDetails';
+import type { LiveLocation } from '@hooks/useLocation';
+import type { ProviderDetails } from '@models/providerProgress';
+import { PackageActionButton } from './PackageActionButton';
+import { RangeIndicator } from './RangeIndicator';
+
+interface NextStepFooterProps {
+  details: ProviderDetails;
+  location: LiveLocation;
+}
+
+export function NextStepFooter({ details, location }: NextStepFooterProps): ReactNode {
+  const { t } = useTranslation('checkIn');
+  const navigation = useNavigation();
+  const { packageAction, requiresCheckIn } = useProviderProgress(details);
+  const providerId = details.provider.id;
+  const packageButton = packageAction && (
+    <PackageActionButton
+      providerId={providerId}
+      action={packageAction}
+      variant={requiresCheckIn ? 'secondary' : 'primary'}
+      onOpen={(routeName, params) => navigation.navigate(routeName, params)}
+    />
+  );
+  return (
+    <>
+      <RangeIndicator provider={details.provider} location={location} />
+      <Row gap={10} align="stretch">
+        {requiresCheckIn && packageAction?.kind !== 'start' && packageButton}
+        <Button
+          variant={requiresCheckIn ? 'primary' : 'secondary'}
+          icon={MapPinCheck}
+          label={t('checkIn')}
+          onPress={() => navigation.navigate('CheckIn', { providerId })}
+          fills
+        />
+        {!requiresCheckIn && packageButton}
+      </Row>
+    </>
+  );
+}
