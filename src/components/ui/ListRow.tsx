@@ -2,7 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@theme/layout';
+import { useTextWidth } from '@hooks/useTextWidth';
+import { NARROW_TEXT_WIDTH, spacing } from '@theme/layout';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ interface ListRowProps {
   title: string;
   /** A string, or nested Text elements. */
   subtitle?: ReactNode;
+  /** Decorative: a narrow screen omits it when the row also has trailing content. */
   leading?: ReactNode;
   /** Defaults to a chevron on a pressable row. */
   trailing?: ReactNode;
@@ -19,9 +21,10 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps): ReactNode {
+  const isCrowded = useTextWidth() < NARROW_TEXT_WIDTH && Boolean(trailing);
   const content = (
     <Row style={styles.row}>
-      {leading}
+      {!isCrowded && leading}
       <Column gap={2} fills>
         <Text variant="bodySemiBold" numberOfLines={2}>
           {title}

@@ -4,10 +4,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@theme/layout';
+import { useTextWidth } from '@hooks/useTextWidth';
+import { NARROW_TEXT_WIDTH, spacing, WIDE_TEXT_WIDTH } from '@theme/layout';
+import type { TextVariant } from '@theme/typography';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+
+/** Returns the largest title that fits beside two header buttons. */
+function selectTitleVariant(textWidth: number): TextVariant {
+  if (textWidth < NARROW_TEXT_WIDTH) {
+    return 'heading';
+  }
+  return textWidth < WIDE_TEXT_WIDTH ? 'headline' : 'title';
+}
 
 interface HeaderProps {
   title: string;
@@ -25,13 +35,14 @@ export function TabHeader({
   leading,
   trailing,
 }: HeaderProps & { leading?: ReactNode }): ReactNode {
+  const textWidth = useTextWidth();
   return (
     <Row style={styles.header}>
       {leading}
       <Column gap={0} fills>
         <Text
           role="heading"
-          variant={leading ? 'heading' : 'title'}
+          variant={leading ? 'heading' : selectTitleVariant(textWidth)}
           isUserText={isUserText}
           numberOfLines={2}
         >
