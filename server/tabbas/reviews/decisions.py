@@ -38,7 +38,7 @@ def decide_package(reviewer: Account, package_id: UUID, request: PackageDecision
     store_decision(package, request)
     update_provider(provider, package)
     count_decision(package, provider, request)
-    record_audit_event(f"package_{state}", reviewer.id, package.id, version=package.version)
+    record_audit_event(f"package.{state}", reviewer.id, package.id, version=package.version)
     return package
 
 

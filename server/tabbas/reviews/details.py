@@ -25,7 +25,7 @@ def read_package_review(reviewer: Account, package_id: UUID) -> PackageReview:
     """Every call is audited, because the result holds unmasked identity data."""
     package = get_submitted_package(package_id)
     provider = get_provider(package.provider_id)
-    record_audit_event("package_read", reviewer.id, package.id)
+    record_audit_event("package.read", reviewer.id, package.id)
     return PackageReview(
         package=package,
         provider=provider,

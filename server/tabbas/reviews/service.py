@@ -55,7 +55,7 @@ def recheck_package(reviewer: Account, package_id: UUID) -> Package:
     provider = get_provider(package.provider_id)
     reset_checks(package, provider)
     enqueue_verification(package, provider)
-    record_audit_event("package_rechecked", reviewer.id, package.id)
+    record_audit_event("package.rechecked", reviewer.id, package.id)
     notify_account(package.agent_id)
     notify_reviewers()
     return package

@@ -69,7 +69,7 @@ def test_review_has_the_registry_values(read_review, package_in_review):
 def test_read_is_audited(read_review, reviewer, package_in_review):
     read_review(package_in_review)
 
-    event = db.session.scalars(select(AuditEvent).filter_by(action="package_read")).one()
+    event = db.session.scalars(select(AuditEvent).filter_by(action="package.read")).one()
     assert (event.actor_id, event.subject_id) == (reviewer.id, package_in_review.id)
 
 

@@ -1,6 +1,57 @@
-// SCAFFOLD
-import type { ReactNode } from 'react';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ReviewPackageScreen(): ReactNode {
-  return null;
+import { hasStatus } from '@api/errors';
+import { EmptyState } from '@components/ui/EmptyState';
+import { ErrorState } from '@components/ui/ErrorState';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { StaleDataNotice } from '@components/ui/StaleDataNotice';
+import { usePackageReview } from '@hooks/queries/usePackageReview';
+import type { DecisionKind } from '@models/review';
+import type { StackScreenProps } from '@navigation/routes';
+import { DecisionFooter } from './decision/DecisionFooter';
+import { DecisionResult } from './decision/DecisionResult';
+import { ReviewHeader } from './ReviewHeader';
+import { ReviewSections } from './ReviewSections';
+import { ReviewSkeleton } from './ReviewSkeleton';
+
+export function ReviewPackageScreen({ route }: StackScreenProps<'ReviewPackage'>): ReactNode {
+  const { t } = useTranslation('review');
+  const query = usePackageReview(route.params.packageId);
+  const [ownDecision, setOwnDecision] = useState<DecisionKind | null>(null);
+  const isMissing = hasStatus(query.error, 404, 410);
+  const review = query.data;
+
+  if (isMissing) {
+    return (
+      <Screen header={<ScreenHeader title={t('title')} />}>
+        <EmptyState icon={FolderX} title={t('missing.title')} message={t('missing.message')} />
+      </Screen>
+    );
+  }
+  if (!review) {
+    return (
+      <Screen header={<ScreenHeader title={t('title')} />}>
+        {query.isError ? (
+          <ErrorState error={query.error} onRetry={query.refetch} />
+        ) : (
+          <ReviewSkeleton />
+        )}
+      </Screen>
+    );
+  }
+  if (ownDecision) {
+    return <DecisionResult review={review} decision={ownDecision} />;
+  }
+  return (
+    <Screen
+      header={<ReviewHeader review={review} />}
+      footer={<DecisionFooter review={review} onDecided={setOwnDecision} />}
+    >
+      <StaleDataNotice query={query} />
+      <ReviewSections review={review} />
+    </Screen>
+  );
 }

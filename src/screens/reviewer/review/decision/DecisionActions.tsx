@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PACKAGE_STATE_APPEARANCES } from '@components/domain/StatusBadges';
+import { Button } from '@components/ui/Button';
+import { Notice } from '@components/ui/Notice';
+import { Row } from '@components/ui/Stack';
+import { formatDayAndTime } from '@i18n/format';
+import {
+  countUploadedMedia,
+  type DecisionKind,
+  findLatestEvent,
+  type PackageReview,
+} from '@models/review';
+
+interface DecisionActionsProps {
+  review: PackageReview;
+  onChoose: (kind: DecisionKind) => void;
+}
+
+/** The decisions that are open, or the reason why there is none. */
+export function DecisionActions(props: DecisionActionsProps): ReactNode {
+  const { state } = props.review.package;
+  if (props.review.provider.deletionRequested) {
+    return <DeletionRequestActions />;
+  }
+  if (state === 'approved' || state === 'rejected' || state === 'returned') {
+    return <DecidedActions {...props} decision={state} />;
+  }
+  return <UndecidedActions {...props} />;
+}
+
+function UndecidedActions({ review, onChoose }: DecisionActionsProps): ReactNode {
+  const { t } = useTranslation('review');
+  const count = review.package.media.length;
+  const uploadedCount = countUploadedMedia(review);
+  const bindButton = (kind: DecisionKind) => ({
+    label: t(`decision.${kind}`),
+    onPress: () => onChoose(kind),
+  });
+  return (
+    <>
+      {uploadedCount < count && (
+        <Notice
+          icon={CloudUpload}
+          color="info"
+          title={t('uploads.progress', { uploadedCount, count })}
+          message={t('uploads.message')}
+        />
+      )}
+      <Row gap={8}>
+        <Button variant="destructive" fills {...bindButton('rejected')} />
+        <Button variant="secondary" fills {...bindButton('returned')} />
+        <Button icon={Check} isDisabled={uploadedCount < count} fills {...bindButton('approved')} />
+      </Row>
+    </>
+  );
+}
+
+function DecidedActions({
+  review,
+  decision,
+  onChoose,
+}: DecisionActionsProps & { decision: DecisionKind }): ReactNode {
+  const { t } = useTranslation('review');
+  const event = findLatestEvent(review, decision);
+  return (
+    <>
+      {event && (
+        <Notice
+          {...PACKAGE_STATE_APPEARANCES[decision]}
+          title={t(`decidedBy.${decision}`, { name: event.actorName ?? '' })}
+          message={formatDayAndTime(event.at)}
+        />
+      )}
+      {decision === 'returned' && (
+        <Button
+          variant="destructive"
+          label={t('rejectAbandoned')}
+          onPress={() => onChoose('rejected')}
+        />
+      )}
+    </>
+  );
+}
+
+function DeletionRequestActions(): ReactNode {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation();
+  return (
+    <>
+      <Notice
+        icon={EyeOff}
+        color="warning"
+        title={t('deletionRequested.title')}
+        message={t('deletionRequested.message')}
+      />
+      <Button
+        variant="secondary"
+        label={t('deletionRequested.open')}
+        onPress={() => navigation.navigate('DeletionRequests')}
+      />
+    </>
+  );
+}

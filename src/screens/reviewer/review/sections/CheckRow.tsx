@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { VERIFICATION_APPEARANCES, VerificationBadge } from '@components/domain/StatusBadges';
+import { Column, Row } from '@components/ui/Stack';
+import { Text } from '@components/ui/Text';
+import { formatCacNumber, formatDob, groupIdentityDigits } from '@models/identity';
+import type { CheckResult } from '@models/identityChecks';
+import type { PackageReview } from '@models/review';
+import { joinDetails } from '@utils/text';
+import { describeCheck } from '../reviewText';
+import { RegistryComparison } from './RegistryComparison';
+import { sectionStyles } from './sectionStyles';
+
+interface CheckRowProps {
+  review: PackageReview;
+  check: CheckResult;
+}
+
+/** A match shows its record on one line. A mismatch shows it beside the submitted values. */
+export function CheckRow({ review, check }: CheckRowProps): ReactNode {
+  const { t } = useTranslation('review');
+  const { kind, status } = check;
+  const record = review.registryValues.find((values) => values.kind === kind);
+  const number =
+    kind === 'cac'
+      ? formatCacNumber(review.package.cacNumber ?? '')
+      : groupIdentityDigits(review.package[kind]);
+  return (
+    <Column gap={4} style={sectionStyles.row}>
+      <Row gap={4} wraps>
+        <Text variant="label" color="textTertiary" style={styles.kind}>
+          {t(`identity.checkKind.${kind}`)}
+        </Text>
+        <Text variant="monospace" style={styles.number}>
+          {number}
+        </Text>
+        <VerificationBadge status={status} />
+      </Row>
+      {status !== 'match' && (
+        <Text variant="label" color={VERIFICATION_APPEARANCES[status].color}>
+          {describeCheck(check)}
+        </Text>
+      )}
+      {record && status === 'mismatch' && (
+        <RegistryComparison review={review} record={record} reasons={check.reasons} />
+      )}
+      {record && status === 'match' && (
+        <Text variant="caption" color="textTertiary">
+          {t('identity.recordSummary', {
+            values: joinDetails(record.name, record.dob && formatDob(record.dob), record.status),
+          })}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ kind: { minWidth: '13%' }, number: { flexGrow: 1 } });

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Photo } from '@components/domain/Photo';
+import { Icon } from '@components/ui/Icon';
+import { Column } from '@components/ui/Stack';
+import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
+import type { Size } from '@models/cameraFrame';
+import {
+  IDENTITY_MEDIA_KINDS,
+  listReviewMedia,
+  type PackageReview,
+  type ReviewMedia,
+} from '@models/review';
+import { radii } from '@theme/layout';
+import { createThemedStyles } from '@theme/theme';
+import { getMediaLabel } from '../reviewText';
+
+export interface ReviewPhotoProps {
+  review: PackageReview;
+  media: ReviewMedia;
+  size: Size;
+}
+
+/** A thumbnail that opens the viewer on all of the package's photos. */
+export function ReviewPhoto({ review, media, size }: ReviewPhotoProps): ReactNode {
+  const { t } = useTranslation('review');
+  const navigation = useNavigation();
+  const styles = useStyles();
+
+  function openViewer(): void {
+    const gallery = listReviewMedia(review, [...IDENTITY_MEDIA_KINDS, 'portfolio', 'signature']);
+    const uploadedMedia = gallery.filter(({ isUploaded }) => isUploaded);
+    navigation.navigate('PhotoViewer', {
+      photos: uploadedMedia.map((item) => ({ mediaId: item.id, label: getMediaLabel(item) })),
+      initialIndex: uploadedMedia.indexOf(media),
+    });
+  }
+
+  if (!media.isUploaded) {
+    return (
+      <Column gap={4} align="center" justify="center" style={[styles.frame, styles.missing, size]}>
+        <Icon icon={CloudUpload} color="textTertiary" />
+        <Text variant="caption" color="textTertiary" align="center">
+          {t('uploads.waiting')}
+        </Text>
+      </Column>
+    );
+  }
+  return (
+    <Touchable aria-label={getMediaLabel(media)} onPress={openViewer}>
+      <Photo mediaId={media.id} label={getMediaLabel(media)} style={[styles.frame, size]} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { borderRadius: radii.input, borderWidth: 1, borderColor: colors.border },
+  missing: { padding: 4, borderStyle: 'dashed', borderColor: colors.textTertiary },
+}));
