@@ -7,7 +7,12 @@ import { Stack } from './stack';
 
 export const sharedScreens = (
   <Stack.Group>
-    <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+    {/* The iOS back swipe would compete with paging. */}
+    <Stack.Screen
+      name="PhotoViewer"
+      component={PhotoViewerScreen}
+      options={{ animation: 'fade', gestureEnabled: false }}
+    />
     <Stack.Screen name="RequestDeletion" component={RequestDeletionScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
