@@ -47,7 +47,8 @@ export function checkCodegen(platform: Platform): void {
   const generatedPaths = readdirSync(outputDirectory, { encoding: 'utf8', recursive: true });
   for (const name of listNativeDependencies(platform)) {
     const { codegenConfig } = JSON.parse(readFileSync(`node_modules/${name}/package.json`, 'utf8'));
-    if (codegenConfig && !generatedPaths.some((path) => path.includes(codegenConfig.name))) {
+    const requiresCodegen = codegenConfig && !codegenConfig.includesGeneratedCode;
+    if (requiresCodegen && !generatedPaths.some((path) => path.includes(codegenConfig.name))) {
       throw new Error(`codegen for ${platform} wrote no ${codegenConfig.name} for ${name}`);
     }
   }
