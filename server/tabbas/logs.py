@@ -17,6 +17,7 @@ LOGGING_CONFIG = {
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
     "root": {"level": "INFO", "handlers": ["stderr"]},
     "loggers": {
+        "alembic.runtime.plugins": {"level": "WARNING"},
         "gunicorn.error": {"level": "INFO", "handlers": [], "propagate": True},
         # At INFO these two log URLs, which hold search terms, positions and identity numbers.
         "gunicorn.access": {"level": "WARNING"},

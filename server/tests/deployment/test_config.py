@@ -1,6 +1,9 @@
 import pytest
+from flask import Flask, request
 
-from tabbas.config import load_settings
+from tabbas.app import configure_trusted_proxies
+from tabbas.config import Settings, load_settings
+from tests.deployment.production import GUIDE
 
 
 @pytest.mark.parametrize("variable_name", ["JWT_SECRET_KEY", "ENCRYPTION_KEYS", "HMAC_KEY"])
@@ -47,3 +50,18 @@ def test_a_partner_url_requires_credentials(monkeypatch):
 
     with pytest.raises(SystemExit, match="PARTNER_API_KEY: required when PARTNER_BASE_URL is set"):
         load_settings()
+
+
+def test_the_guide_describes_every_setting():
+    assert [name for name in Settings.model_fields if f"`{name.upper()}`" not in GUIDE] == []
+
+
+@pytest.mark.parametrize(("proxy_count", "expected_address"), [(0, "127.0.0.1"), (1, "192.0.2.2")])
+def test_the_client_address_comes_only_from_trusted_proxies(proxy_count, expected_address):
+    app = Flask(__name__)
+    app.get("/")(lambda: request.remote_addr)
+    configure_trusted_proxies(app, proxy_count)
+
+    response = app.test_client().get("/", headers={"X-Forwarded-For": "192.0.2.1, 192.0.2.2"})
+
+    assert response.text == expected_address
