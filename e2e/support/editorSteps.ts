@@ -1,10 +1,11 @@
-/** Steps through the package editor. Each expects the editor to be the current screen. */
+/** Steps through the package editor. */
 import { expect } from '@playwright/test';
 
 import { buildPackageFields } from '@dev/testing/builders';
 import type { Identity } from '@models/identity';
 import { formatDobInput } from '@models/identityInput';
 import type { Phone } from './phone';
+import { addProviderManually, checkInAtProvider, startProviderPackage } from './providerSteps';
 
 type StepName =
   | 'Identity'
@@ -17,6 +18,13 @@ type StepName =
 type DocumentName = 'NIN card' | 'BVN slip' | 'CAC certificate';
 
 const SIGNATURE_POINT_COUNT = 28;
+
+/** From any tab, adds a provider, checks in and starts a package. Ends on the privacy notice. */
+export async function openNewPackage(phone: Phone, businessName?: string): Promise<void> {
+  await addProviderManually(phone, { businessName });
+  await checkInAtProvider(phone);
+  await startProviderPackage(phone);
+}
 
 export function openStep(phone: Phone, name: StepName): Promise<void> {
   return phone.openTab(`${name} step`);

@@ -9,7 +9,7 @@ export interface GrayImage extends Size {
   values: Uint8Array;
 }
 
-/** Mean squared differences between pixels along one direction. */
+/** Mean squared second differences along one direction. An even gradient of light has none. */
 interface DetailEnergy {
   fine: number;
   coarse: number;
@@ -23,7 +23,9 @@ const DIRECTIONS: Point[] = [
   { x: -1, y: 1 },
 ];
 const TILE_LENGTH_PX = 40;
-const COARSE_DISTANCE_PX = 5;
+// At 1 px, JPEG artifacts and the platform's resize filter would dominate the print.
+const FINE_DISTANCE_PX = 3;
+const COARSE_DISTANCE_PX = 10;
 const SAMPLE_STEP_PX = 2;
 const TEXTURED_TILE_RATIO = 0.25;
 const NOISE_QUANTILE = 0.2;
@@ -36,7 +38,7 @@ function computeQuantile(values: number[], quantile: number): number {
 function listTileOrigins({ width, height }: Size): Point[] {
   const origins: Point[] = [];
   const margin = COARSE_DISTANCE_PX;
-  for (let y = 0; y + TILE_LENGTH_PX + margin <= height; y += TILE_LENGTH_PX) {
+  for (let y = margin; y + TILE_LENGTH_PX + margin <= height; y += TILE_LENGTH_PX) {
     for (let x = margin; x + TILE_LENGTH_PX + margin <= width; x += TILE_LENGTH_PX) {
       origins.push({ x, y });
     }
@@ -45,19 +47,21 @@ function listTileOrigins({ width, height }: Size): Point[] {
 }
 
 function measureTile({ values, width }: GrayImage, origin: Point, direction: Point): DetailEnergy {
-  const fineOffset = direction.y * width + direction.x;
-  const coarseOffset = fineOffset * COARSE_DISTANCE_PX;
+  const unitOffset = direction.y * width + direction.x;
+  const fineOffset = unitOffset * FINE_DISTANCE_PX;
+  const coarseOffset = unitOffset * COARSE_DISTANCE_PX;
   let fineSum = 0;
   let coarseSum = 0;
   for (let row = 0; row < TILE_LENGTH_PX; row += SAMPLE_STEP_PX) {
     const startIndex = (origin.y + row) * width + origin.x;
     const endIndex = startIndex + TILE_LENGTH_PX;
     for (let index = startIndex; index < endIndex; index += SAMPLE_STEP_PX) {
-      const value = values[index] ?? 0;
-      const fineDifference = value - (values[index + fineOffset] ?? 0);
-      const coarseDifference = value - (values[index + coarseOffset] ?? 0);
-      fineSum += fineDifference * fineDifference;
-      coarseSum += coarseDifference * coarseDifference;
+      const center = 2 * (values[index] ?? 0);
+      const fine = center - (values[index - fineOffset] ?? 0) - (values[index + fineOffset] ?? 0);
+      const coarse =
+        center - (values[index - coarseOffset] ?? 0) - (values[index + coarseOffset] ?? 0);
+      fineSum += fine * fine;
+      coarseSum += coarse * coarse;
     }
   }
   const sampleCount = (TILE_LENGTH_PX / SAMPLE_STEP_PX) ** 2;
@@ -77,7 +81,7 @@ function computeDetailRatio(energies: DetailEnergy[]): number {
   return computeQuantile(ratios, 0.5);
 }
 
-/** Returns the ratio of the least sharp direction: 0 without any detail, about 1 at most. */
+/** Returns the ratio of the least sharp direction, which is 0 without any detail. */
 export function computeSharpness(image: GrayImage): number {
   const tiles = listTileOrigins(image)
     .map((origin) => {
