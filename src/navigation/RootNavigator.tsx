@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from '@hooks/useServices';
+import { SessionContext, useServices } from '@hooks/useServices';
+import { AppLock } from '@screens/auth/AppLock';
+import { BiometricOfferScreen } from '@screens/auth/BiometricOfferScreen';
+import { RecoveryScreen } from '@screens/auth/RecoveryScreen';
 import { SignInScreen } from '@screens/auth/SignInScreen';
-import { FatalErrorScreen } from '@screens/shared/FatalErrorScreen';
 import { LaunchScreen } from '@screens/shared/LaunchScreen';
 import { restoreSession } from '@services/session/sessionLifecycle';
 import { SessionNavigator } from './SessionNavigator';
@@ -11,6 +13,8 @@ import { SessionNavigator } from './SessionNavigator';
 export function RootNavigator(): ReactNode {
   const services = useServices();
   const status = useStore(services.sessionStore, (state) => state.status);
+  const isOfferOpen = useStore(services.sessionStore, (state) => state.isBiometricOfferOpen);
+  const { session } = services;
 
   useEffect(() => {
     void restoreSession(services);
@@ -19,8 +23,17 @@ export function RootNavigator(): ReactNode {
   if (status === 'restoring') {
     return <LaunchScreen />;
   }
-  if (status === 'restore_failed') {
-    return <FatalErrorScreen onRetry={() => restoreSession(services)} />;
+  if (status === 'restore_failed' || status === 'key_unreadable') {
+    return <RecoveryScreen cause={status} />;
   }
-  return services.session ? <SessionNavigator session={services.session} /> : <SignInScreen />;
+  if (!session) {
+    return <SignInScreen />;
+  }
+  return (
+    <SessionContext value={session}>
+      <AppLock>
+        {isOfferOpen ? <BiometricOfferScreen /> : <SessionNavigator session={session} />}
+      </AppLock>
+    </SessionContext>
+  );
 }

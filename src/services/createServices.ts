@@ -7,6 +7,7 @@ import { createSessionStore, type SessionState } from '@store/sessionStore';
 import { createSettingsStore, type SettingsStore } from '@store/settingsStore';
 import { createSyncStore, type SyncState } from '@store/syncStore';
 import { createToastStore, type ToastState } from '@store/toastStore';
+import { lockAfterBackgroundPeriods } from './session/appLock';
 import type { Session } from './session/openSession';
 
 export interface Services {
@@ -29,11 +30,13 @@ export function createServices(device: DeviceAdapters, config: AppConfig): Servi
   device.network.connectionType$.subscribe((connectionType) =>
     syncStore.setState({ connectionType }),
   );
+  const sessionStore = createSessionStore();
+  lockAfterBackgroundPeriods(device.lifecycle, sessionStore);
   return {
     config,
     device,
     anonymousApi: createApiClient(config.apiUrl, device.transport.httpAdapter),
-    sessionStore: createSessionStore(),
+    sessionStore,
     settingsStore: createSettingsStore(device.preferences),
     syncStore,
     toastStore: createToastStore(),

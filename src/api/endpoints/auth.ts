@@ -12,3 +12,7 @@ export function postLogin(
 export function postLogout(api: ApiClient, refreshToken: string): Promise<void> {
   return api.request(addBearerToken({ method: 'POST', url: '/auth/logout' }, refreshToken));
 }
+
+export function putPassword(api: ApiClient, data: Schemas['PasswordChange']): Promise<void> {
+  return api.request({ method: 'PUT', url: '/auth/password', data });
+}

@@ -4,6 +4,7 @@ import type { AuthenticatedClient } from '@api/authenticatedClient';
 import type { Account } from '@models/account';
 import type { AgentContext } from '@services/agentContext';
 import type { Services } from '@services/createServices';
+import { scheduleCalendarUpdates } from '@services/revisits/deviceCalendar';
 import { createRequestSizes } from '@sync/requestSizes';
 import { scheduleSyncs } from '@sync/scheduler';
 import { SyncEngine } from '@sync/syncEngine';
@@ -55,6 +56,7 @@ export async function openSession(
     connectionType$,
     serverChanges$,
   });
+  schedule.add(scheduleCalendarUpdates({ database, device }));
   return {
     account,
     api,
