@@ -3,7 +3,7 @@
 import hmac
 from functools import cache
 
-from cryptography.fernet import Fernet, MultiFernet
+from cryptography.fernet import Fernet, InvalidToken, MultiFernet
 from sqlalchemy import Dialect, LargeBinary, TypeDecorator
 
 from tabbas.config import get_settings
@@ -16,6 +16,15 @@ def create_cipher(encryption_keys: str) -> MultiFernet:
 
 def get_cipher() -> MultiFernet:
     return create_cipher(get_settings().encryption_keys.get_secret_value())
+
+
+def uses_primary_key(ciphertext: bytes) -> bool:
+    primary_key = get_settings().encryption_keys.get_secret_value().split(",")[0]
+    try:
+        create_cipher(primary_key).decrypt(ciphertext)
+    except InvalidToken:
+        return False
+    return True
 
 
 def compute_keyed_hash(value: str) -> str:

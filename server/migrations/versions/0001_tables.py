@@ -36,6 +36,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("name", name=op.f("uq_category_name")),
     )
     op.create_table(
+        "erased_media",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("media_id", name=op.f("pk_erased_media")),
+    )
+    op.create_table(
         "failure_counter",
         sa.Column("agent_code_hash", sa.Text(), nullable=False),
         sa.Column("failure_count", sa.Integer(), nullable=False),
@@ -397,6 +402,12 @@ def upgrade() -> None:
                 "pending", "erased", "declined", name="deletionstate", native_enum=False, length=32
             ),
             nullable=False,
+        ),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["decided_by"], ["account.id"], name=op.f("fk_deletion_request_decided_by")
         ),
         sa.ForeignKeyConstraint(
             ["provider_id"], ["provider.id"], name=op.f("fk_deletion_request_provider_id")

@@ -23,3 +23,14 @@ class DeletionRequest(UuidKeyed, Base):
     requested_at: Mapped[datetime] = mapped_column(default=get_current_time)
     note: Mapped[str | None]
     state: Mapped[DeletionState] = mapped_column(default=DeletionState.PENDING, index=True)
+    decided_by: Mapped[UUID | None] = mapped_column(ForeignKey("account.id"))
+    decided_at: Mapped[datetime | None]
+    decline_reason: Mapped[str | None]
+
+
+class ErasedMedia(Base):
+    """A media file whose row was erased. It stays listed until a task has seen the file deleted."""
+
+    __tablename__ = "erased_media"
+
+    media_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -61,7 +61,10 @@ export const auth = {
       message:
         'All your work has been sent, so it will be removed from this phone. You need signal to sign in again.',
     },
-    reviewer: { title: 'Sign out?', message: 'You need signal and your password to sign in again.' },
+    reviewer: {
+      title: 'Sign out?',
+      message: 'You need signal and your password to sign in again.',
+    },
     withUnsentWork: {
       title: 'Some work is not sent yet',
       message:

@@ -1,6 +1,50 @@
-// SCAFFOLD
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function DeletionRequestsScreen(): ReactNode {
-  return null;
+import { EmptyState } from '@components/ui/EmptyState';
+import { PagedCardList } from '@components/ui/PagedCardList';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { StaleDataNotice } from '@components/ui/StaleDataNotice';
+import { useDeletionRequests } from '@hooks/queries/useDeletionRequests';
+import { usePendingDeletionCount } from '@hooks/queries/usePendingDeletionCount';
+import { useNow } from '@hooks/useNow';
+import { formatTimeAgo } from '@i18n/format';
+import type { StackScreenProps } from '@navigation/routes';
+import { joinDetails } from '@utils/text';
+import { DeletionRequestRow } from './DeletionRequestRow';
+
+export function DeletionRequestsScreen({
+  navigation,
+}: StackScreenProps<'DeletionRequests'>): ReactNode {
+  const { t } = useTranslation('deletion', { keyPrefix: 'list' });
+  const query = useDeletionRequests();
+  const pendingCount = usePendingDeletionCount();
+  const now = useNow();
+  const subtitle = pendingCount > 0 ? t('pending', { count: pendingCount }) : undefined;
+  return (
+    <Screen
+      header={<ScreenHeader title={t('title')} subtitle={subtitle} />}
+      toolbar={query.isRefetchError && <StaleDataNotice query={query} />}
+      isScrollable={false}
+    >
+      <PagedCardList
+        query={query}
+        renderItem={(request) => (
+          <DeletionRequestRow
+            request={request}
+            subtitle={joinDetails(
+              request.territoryName,
+              formatTimeAgo(request.decidedAt ?? request.requestedAt, now),
+            )}
+            onPress={() => navigation.navigate('DeletionRequest', { requestId: request.id })}
+          />
+        )}
+        empty={
+          <EmptyState icon={ShieldCheck} title={t('emptyTitle')} message={t('emptyMessage')} />
+        }
+      />
+    </Screen>
+  );
 }

@@ -3,13 +3,12 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Chip } from '@components/ui/Chip';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { Row } from '@components/ui/Stack';
+import { SegmentedControl } from '@components/ui/SegmentedControl';
 import { Text } from '@components/ui/Text';
 import { ToggleRow } from '@components/ui/ToggleRow';
 import { useStorageUsage } from '@hooks/queries/useDeviceStorage';
@@ -48,16 +47,13 @@ export function ThemeRow(): ReactNode {
         subtitle={t('theme.hint')}
         leading={<IconTile icon={SunMoon} />}
       />
-      <Row role="radiogroup" aria-label={t('theme.title')} gap={8} wraps style={styles.options}>
-        {THEME_OPTIONS.map((theme) => (
-          <Chip
-            key={theme}
-            label={t(`theme.${theme}`)}
-            isSelected={theme === selectedTheme}
-            onPress={() => settingsStore.setState({ theme })}
-          />
-        ))}
-      </Row>
+      <View style={styles.options}>
+        <SegmentedControl
+          choices={THEME_OPTIONS.map((value) => ({ value, label: t(`theme.${value}`) }))}
+          selectedValue={selectedTheme}
+          onSelect={(theme) => settingsStore.setState({ theme })}
+        />
+      </View>
     </>
   );
 }

@@ -24,7 +24,7 @@ import { AccountCard } from './AccountCard';
 import { BiometricRow, StorageRow, ThemeRow } from './SettingRows';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactNode {
-  const { t } = useTranslation(['settings', 'map']);
+  const { t } = useTranslation('settings');
   const { config } = useServices();
   const { agent } = useSession();
   return (
@@ -58,7 +58,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
         <ListRow
           title={t('mapData')}
-          subtitle={t('map:attribution')}
+          subtitle={'Natural Earth · GeoNames'}
           leading={<IconTile icon={MapIcon} />}
         />
         <ListRow

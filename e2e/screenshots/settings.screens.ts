@@ -1,0 +1,34 @@
+import { expect, seededLogins } from '../support/fixtures';
+import { test } from '../support/screenshotFixtures';
+
+test('settings', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.agent);
+  await expect(phone.getText('Synced')).toBeVisible();
+  await phone.setDeviceState({ biometricOutcome: 'success', connectionType: 'none' });
+  await phone.tapButton(/^Fix/);
+  await expect(phone.getButton('Settings')).toBeHidden();
+  await phone.launch();
+  await phone.tapButton('Settings');
+  await phone.page.getByRole('switch', { name: 'Biometric unlock' }).click();
+  await captureScreen(phone, 'Agent');
+  await phone.getButton('Sign out').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'Agent, end');
+  await phone.tapButton('Sign out');
+  await captureScreen(phone, 'Sign out with unsent work');
+  await phone.tapButton('Cancel');
+
+  await phone.tapButton(/^Privacy notice/);
+  await captureScreen(phone, 'Privacy notice');
+  await phone.getText('Tabbas Services Ltd').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'Privacy notice, end');
+
+  const reviewerPhone = await openPhone(seededLogins.reviewer);
+  await reviewerPhone.tapButton('Settings');
+  await captureScreen(reviewerPhone, 'Reviewer');
+  await reviewerPhone.tapButton('Change password');
+  await captureScreen(reviewerPhone, 'Change password');
+  await reviewerPhone.setDeviceState({ connectionType: 'none' });
+  await reviewerPhone.getField('New password').fill('short');
+  await reviewerPhone.tapButton('Change password');
+  await captureScreen(reviewerPhone, 'Field errors, offline');
+});

@@ -1,0 +1,26 @@
+import { postDeletionRequest } from '@api/endpoints/privacy';
+import { getProvider, saveProviders } from '@db/repositories/providerRepository';
+import type { Schemas } from '@models/apiTypes';
+import { commitAndSync } from '@services/agentContext';
+import type { Session } from '@services/session/openSession';
+import { enqueueRecord } from '@sync/enqueue';
+
+/** An agent's request is queued, and hides the provider on this phone at once. */
+export function requestDeletion(
+  { agent, api }: Pick<Session, 'agent' | 'api'>,
+  request: Schemas['DeletionRequestUpsert'],
+): Promise<void> {
+  if (!agent) {
+    return postDeletionRequest(api, request);
+  }
+  return commitAndSync(agent, async (writer) => {
+    const provider = await getProvider(writer.transaction, request.providerId);
+    await saveProviders(writer.transaction, [{ ...provider, deletionRequested: true }]);
+    await enqueueRecord(writer, {
+      entity: 'deletion_request',
+      entityId: writer.crypto.generateUuid(),
+      providerId: provider.id,
+      payload: request,
+    });
+  });
+}
