@@ -2,6 +2,7 @@ import { Subject } from 'rxjs';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { type ApiClient, REQUEST_TIMEOUT_MS } from '@api/client';
+import { NetworkError } from '@api/errors';
 import { clearBackoff } from '@db/repositories/queueRepository';
 import type { NetworkMonitor } from '@device/network';
 import type { SettingsState } from '@store/settingsStore';
@@ -10,7 +11,7 @@ import { convertError } from './failures';
 import { pullNextPage } from './pull';
 import { pushNextBatch } from './push';
 import type { SyncContext } from './syncContext';
-import { uploadNextPart, type UploadStatusCache } from './upload';
+import { uploadNextPart, type UploadTracker } from './upload';
 
 export interface SyncOptions {
   /** Attempts the items that are waiting for their next retry. */
@@ -42,15 +43,7 @@ export class SyncEngine {
   private isStopped = false;
 
   constructor(context: SyncContext, environment: SyncEnvironment) {
-    // The native HTTP client enforces the timeout, so it applies while JavaScript timers are paused.
-    const api: ApiClient = {
-      request: (config) =>
-        context.api.request({
-          ...config,
-          timeout: Math.max(1, Math.min(REQUEST_TIMEOUT_MS, this.getRemainingMs())),
-        }),
-    };
-    this.context = { ...context, api };
+    this.context = { ...context, api: this.applyDeadline(context.api) };
     this.environment = environment;
   }
 
@@ -69,10 +62,10 @@ export class SyncEngine {
   }
 
   private async servePendingRequests(): Promise<void> {
-    const statusCache: UploadStatusCache = new Map();
+    const tracker: UploadTracker = { statuses: new Map(), activeMediaIds: new Set() };
     do {
       this.hasPendingRequest = false;
-      await this.runPass(statusCache).catch((error: unknown) =>
+      await this.runPass(tracker).catch((error: unknown) =>
         this.publishState({ lastError: convertError(error) }),
       );
     } while (this.hasPendingRequest);
@@ -82,7 +75,7 @@ export class SyncEngine {
     this.finished$.next();
   }
 
-  private async runPass(statusCache: UploadStatusCache): Promise<void> {
+  private async runPass(tracker: UploadTracker): Promise<void> {
     if (!(await this.canPull())) {
       return;
     }
@@ -96,7 +89,8 @@ export class SyncEngine {
     this.publishState({ lastError: null });
     // A pull from a restored server queues records again.
     await this.pushRecords();
-    await this.uploadPhotos(statusCache);
+    // With two uploads, one fills the link while the other waits for its response.
+    await Promise.all([this.uploadPhotos(tracker), this.uploadPhotos(tracker)]);
   }
 
   private async pushRecords(): Promise<void> {
@@ -114,9 +108,9 @@ export class SyncEngine {
   }
 
   /** Yields to a pending request after each part, so records and pulls never wait for photos. */
-  private async uploadPhotos(statusCache: UploadStatusCache): Promise<void> {
+  private async uploadPhotos(tracker: UploadTracker): Promise<void> {
     while (await this.canSend()) {
-      const outcome = await uploadNextPart(this.context, statusCache);
+      const outcome = await uploadNextPart(this.context, tracker);
       // After a failure, the next pass's pull shows whether the link or only this photo failed.
       this.hasPendingRequest ||= outcome === 'failed';
       if (outcome === 'idle' || this.hasPendingRequest) {
@@ -129,6 +123,18 @@ export class SyncEngine {
     const connectionType = await this.environment.network.getConnectionType();
     const isOnline = connectionType !== 'none' || Boolean(this.options.ignoreOffline);
     return isOnline && !this.isStopped && this.getRemainingMs() > 0;
+  }
+
+  /** The native HTTP client enforces a timeout, so it applies while JavaScript timers are paused. */
+  private applyDeadline(api: ApiClient): ApiClient {
+    return {
+      request: (config) => {
+        const timeout = Math.min(REQUEST_TIMEOUT_MS, this.getRemainingMs());
+        return timeout > 0
+          ? api.request({ ...config, timeout })
+          : Promise.reject(new NetworkError(true));
+      },
+    };
   }
 
   private getRemainingMs(): number {

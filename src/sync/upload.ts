@@ -1,15 +1,16 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 
 import { postMedia, putMediaPart } from '@api/endpoints/media';
 import { hasStatus, NetworkError } from '@api/errors';
 import type { Executor } from '@db/database';
-import { findMedia, findMediaBytes, updateMedia } from '@db/repositories/mediaRepository';
+import { findMediaBytes, updateMedia } from '@db/repositories/mediaRepository';
 import {
   deleteQueueItems,
   listQueueItems,
   updateQueueItem,
 } from '@db/repositories/queueRepository';
 import { media } from '@db/schema/media';
+import { queueItems } from '@db/schema/queue';
 import type { Schemas } from '@models/apiTypes';
 import type { Media } from '@models/media';
 import type { QueueItem } from '@models/queue';
@@ -20,46 +21,59 @@ import type { SyncContext } from './syncContext';
 
 type UploadStatus = Schemas['UploadStatus'];
 
-/** The server's latest answer for each media id, valid within one sync. */
-export type UploadStatusCache = Map<string, UploadStatus>;
+/** Shared by the concurrent uploads of one sync. */
+export interface UploadTracker {
+  /** The server's latest answer for each media id. */
+  statuses: Map<string, UploadStatus>;
+  activeMediaIds: Set<string>;
+}
+
+type UploadOutcome = 'idle' | 'sent' | 'failed';
 
 const MAX_HASH_MISMATCH_COUNT = 3;
 
 /** Sends one part of the next photo. A failure is recorded on the item and blocks no other. */
 export async function uploadNextPart(
   context: SyncContext,
-  statusCache: UploadStatusCache,
-): Promise<'idle' | 'sent' | 'failed'> {
+  { statuses, activeMediaIds }: UploadTracker,
+): Promise<UploadOutcome> {
   const { database } = context;
-  const item = await findNextUpload(database.reader);
-  const photo = item && (await findMedia(database.reader, item.entityId));
-  if (!item || !photo) {
+  const uploads = await listDueUploads(database.reader);
+  const upload = uploads.find(({ photo }) => !activeMediaIds.has(photo.id));
+  if (!upload) {
     return 'idle';
   }
+  const { item, photo } = upload;
+  activeMediaIds.add(photo.id);
   try {
     const status = await sendPart(
       context,
       photo,
-      statusCache.get(photo.id) ?? (await registerPhoto(context, photo)),
+      statuses.get(photo.id) ?? (await registerPhoto(context, photo)),
     );
-    statusCache.set(photo.id, status);
+    statuses.set(photo.id, status);
     await database.transact((transaction) => recordProgress(transaction, item, status));
     return 'sent';
   } catch (error) {
-    statusCache.delete(photo.id);
+    statuses.delete(photo.id);
     await database.transact((transaction) => recordFailure(transaction, item, error));
     return 'failed';
+  } finally {
+    activeMediaIds.delete(photo.id);
   }
 }
 
 /** Signatures go first: verification waits for them while the agent stands with the provider. */
-async function findNextUpload(executor: Executor): Promise<QueueItem | undefined> {
-  const uploads = selectDueUploads(await listQueueItems(executor), Date.now());
-  const signatures = await executor
-    .select({ id: media.id })
-    .from(media)
-    .where(and(eq(media.kind, 'signature'), ne(media.uploadState, 'uploaded')));
-  return uploads.find((item) => signatures.some(({ id }) => id === item.entityId)) ?? uploads[0];
+async function listDueUploads(executor: Executor): Promise<{ item: QueueItem; photo: Media }[]> {
+  const dueIds = new Set(
+    selectDueUploads(await listQueueItems(executor), Date.now()).map((item) => item.id),
+  );
+  const uploads = await executor
+    .select({ item: queueItems, photo: media })
+    .from(queueItems)
+    .innerJoin(media, eq(media.id, queueItems.entityId))
+    .orderBy(ne(media.kind, 'signature'), queueItems.sequence);
+  return uploads.filter(({ item }) => dueIds.has(item.id));
 }
 
 function registerPhoto(
