@@ -1,5 +1,5 @@
 /** Test phones that use the real server, from Node. */
-import axios from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 import sharp from 'sharp';
 
 import type { Schemas } from '@models/apiTypes';
@@ -10,15 +10,24 @@ import { buildPhoto } from './builders';
 import { createTestPhone, type TestPhone } from './testPhone';
 import { createSubmission, REQUIRED_MEDIA_KINDS } from './workflows';
 
-/** Signs in and, for an agent, completes the first sync. */
+interface ConnectOptions {
+  httpAdapter?: AxiosAdapter;
+  /** In the background, no sync starts by itself. */
+  isInBackground?: boolean;
+}
+
+/** Signs in and, for an agent in the foreground, completes the first sync. */
 export async function connectPhone(
   apiUrl: string,
   { agentCode, password }: Schemas['LoginRequest'],
-  httpAdapter = axios.getAdapter('http'),
+  { httpAdapter = axios.getAdapter('http'), isInBackground = false }: ConnectOptions = {},
 ): Promise<TestPhone> {
-  const phone = await createTestPhone({ apiUrl, httpAdapter });
+  const lifecycle = { isForeground: !isInBackground, changedAt: Date.now() };
+  const phone = await createTestPhone({ apiUrl, httpAdapter, deviceState: { lifecycle } });
   await signIn(phone.services, { agentCode, password });
-  await phone.services.session?.agent?.syncEngine.sync();
+  if (!isInBackground) {
+    await phone.services.session?.agent?.syncEngine.sync();
+  }
   return phone;
 }
 

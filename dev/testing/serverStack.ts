@@ -97,7 +97,7 @@ export async function startServerStack({
   await runPython(environment, ['manage.py', 'prepare', isSeeded ? '--seed' : '--no-seed']);
 
   mkdirSync('build', { recursive: true });
-  const log = openSync(LOG_PATH, 'w');
+  const log = openSync(LOG_PATH, 'a');
   const spawnModule = (command: string) =>
     spawn(pythonPath, ['-m', ...command.split(' ')], {
       cwd: DEV_SERVER_DIRECTORY,
