@@ -7,7 +7,6 @@ import {
 import type { ReactNode } from 'react';
 
 import { useQueryInvalidation } from '@hooks/queries/useQueryInvalidation';
-import { SessionContext } from '@hooks/useServices';
 import type { Session } from '@services/session/openSession';
 import { useTheme } from '@theme/theme';
 import { agentScreens } from './agentScreens';
@@ -25,13 +24,12 @@ export function SessionNavigator({ session }: { session: Session }): ReactNode {
   const baseTheme = theme.name === 'dark' ? DarkTheme : DefaultTheme;
   const colors = { ...baseTheme.colors, background: theme.colors.background };
   return (
-    <SessionContext value={session}>
-      <NavigationContainer ref={navigationRef} theme={{ ...baseTheme, colors }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {session.agent ? agentScreens : reviewerScreens}
-          {sharedScreens}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </SessionContext>
+    <NavigationContainer ref={navigationRef} theme={{ ...baseTheme, colors }}>
+      {/* A full-screen back swipe on iOS would compete with panning a map. */}
+      <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        {session.agent ? agentScreens : reviewerScreens}
+        {sharedScreens}
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

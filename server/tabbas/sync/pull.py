@@ -10,9 +10,10 @@ from tabbas.accounts.models import Account
 from tabbas.clock import format_month, get_current_time, get_lagos_date
 from tabbas.config import get_settings
 from tabbas.extensions import db
+from tabbas.privacy.schemas import Operator
 from tabbas.sync.cursor import Cursor, compute_digest, decode_cursor, encode_cursor
 from tabbas.sync.epoch import get_epoch
-from tabbas.sync.schemas import ChangeSet, Operator, PullResponse
+from tabbas.sync.schemas import ChangeSet, PullResponse
 from tabbas.sync.scope import PAGED_SOURCES, PROFILE_SOURCES, PullSource, load_rows
 from tabbas.targets.models import ProgressEvent, Target
 from tabbas.targets.progress import list_agent_progress

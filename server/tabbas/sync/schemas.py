@@ -9,7 +9,7 @@ from tabbas.categories.schemas import CategoryRecord
 from tabbas.issues.schemas import IssueRecord, IssueUpsert
 from tabbas.messages.schemas import MessageRecord, MessageUpsert, ThreadRecord, ThreadUpsert
 from tabbas.packages.schemas import PackageRecord, PackageUpsert
-from tabbas.privacy.schemas import DeletionRequestUpsert
+from tabbas.privacy.schemas import DeletionRequestUpsert, Operator
 from tabbas.providers.schemas import ProviderRecord, ProviderUpsert
 from tabbas.revisits.schemas import RevisitRecord, RevisitUpsert
 from tabbas.schemas import ErrorResponse, RequestModel, ResponseModel, Timestamp
@@ -29,13 +29,6 @@ class PushEntity(StrEnum):
     MESSAGE = "message"
     THREAD = "thread"
     DELETION_REQUEST = "deletion_request"
-
-
-class Operator(ResponseModel):
-    """The data controller that privacy notices name."""
-
-    name: str
-    contact: str
 
 
 def omit_if_empty() -> Any:
