@@ -2,7 +2,7 @@ import { pbkdf2 } from '@noble/hashes/pbkdf2';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils';
 import { AxiosError } from 'axios';
-import { EMPTY, map, switchMap, timer } from 'rxjs';
+import { EMPTY, filter, map, switchMap, timer } from 'rxjs';
 
 import type { Biometrics } from '@device/biometrics';
 import type { Calendar } from '@device/calendar';
@@ -84,10 +84,12 @@ function readReceiver({ accuracyM, permissions, position, receiver }: DeviceStat
   };
 }
 
+/** Like Android, it emits nothing while the receiver has no fix. */
 export function createFakeLocation(controls: DeviceControls): LocationProvider {
   return {
     events$: observeControl(controls, (state) => state).pipe(
       switchMap((state) => timer(0, SECOND_MS).pipe(map(() => readReceiver(state)))),
+      filter((event) => 'fix' in event || event.failure !== 'no_fix'),
     ),
   };
 }
@@ -103,15 +105,25 @@ export function createFakeBiometrics(controls: DeviceControls): Biometrics {
 }
 
 export function createFakeCalendar(controls: DeviceControls): Calendar {
+  function requirePermission(): void {
+    const status = controls.getState().permissions.calendar;
+    if (status !== 'granted') {
+      throw new Error(`calendar permission is ${status}; expected granted`);
+    }
+  }
+
   return {
     async saveEvent(event, eventId) {
-      const id = eventId ?? fakeCrypto.generateUuid();
+      requirePermission();
+      const isUpdate = eventId !== null && eventId in controls.getState().calendarEvents;
+      const id = isUpdate ? eventId : fakeCrypto.generateUuid();
       controls.setState(({ calendarEvents }) => ({
         calendarEvents: { ...calendarEvents, [id]: event },
       }));
       return id;
     },
     async removeEvent(eventId) {
+      requirePermission();
       const calendarEvents = { ...controls.getState().calendarEvents };
       delete calendarEvents[eventId];
       controls.setState({ calendarEvents });
