@@ -1,0 +1,190 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { buildErrorResponse, type FakeBackend } from '@dev/fakes/fakeBackend';
+import { buildMediaRecord, REVIEWER } from '@dev/testing/builders';
+import { failWithTimeout } from '@dev/testing/faults';
+import { renderApp } from '@dev/testing/renderApp';
+import { buildPackageReview } from '@dev/testing/reviewBuilders';
+import { setUpPhone } from '@dev/testing/setUpPhone';
+import type { CheckResult } from '@models/identityChecks';
+import type { PackageReview, ReviewEvent } from '@models/review';
+import { getCurrentTimestamp } from '@utils/time';
+
+const PATH = '/packages/package-1';
+
+function buildEvent(kind: ReviewEvent['kind'], steps: ReviewEvent['steps'] = []): ReviewEvent {
+  const at = getCurrentTimestamp();
+  return { kind, at, steps, reason: null, verification: null, actorName: 'Ngozi Eze' };
+}
+
+function buildNinCheck(
+  status: CheckResult['status'],
+  ...reasons: CheckResult['reasons']
+): CheckResult {
+  return { kind: 'nin', status, reasons, checkedAt: null };
+}
+
+function stubReview(backend: FakeBackend, review: PackageReview): void {
+  backend.stub(`GET ${PATH}`, () => ({ data: review }));
+  backend.stub(`GET ${PATH}/next`, () => ({
+    data: {
+      package: { id: 'next', businessName: 'Ade Plumbing', submittedAt: getCurrentTimestamp() },
+    },
+  }));
+}
+
+async function renderReview(review = buildPackageReview(), viewerNames: string[] = []) {
+  const { phone, backend } = await setUpPhone({ account: REVIEWER });
+  stubReview(backend, { ...review, package: { ...review.package, id: 'package-1' } });
+  backend.stub(`POST ${PATH}/`, () => ({ data: { state: 'in_review', version: 2 } }));
+  backend.stub(`PUT ${PATH}/presence`, () => ({ data: { names: viewerNames } }));
+  await renderApp(phone, 'ReviewPackage', { packageId: 'package-1' });
+  await screen.findByText('Face and documents');
+  return backend;
+}
+
+/** Presses the last match, which is the one in an open sheet. */
+async function pressButton(name: string): Promise<void> {
+  await userEvent.press((await screen.findAllByLabelText(name)).at(-1));
+}
+
+async function openSheet(name: string): Promise<void> {
+  await pressButton(name);
+  await screen.findByText('Cancel');
+}
+
+function listDecisions(backend: FakeBackend): unknown[] {
+  return backend.requests
+    .filter(({ route }) => route.endsWith('/decision'))
+    .map(({ body }) => body);
+}
+
+it('moves a submitted package into review when it opens', async () => {
+  await renderReview(buildPackageReview({ state: 'submitted', version: 1 }));
+
+  expect(screen.getByText('In review')).toBeOnTheScreen();
+});
+
+it('names a colleague who has the package open', async () => {
+  await renderReview(buildPackageReview(), ['Ngozi Eze']);
+
+  expect(await screen.findByText('Ngozi Eze also has this open')).toBeOnTheScreen();
+});
+
+it('scenario 9: counts the photos and disables Approve while some are missing', async () => {
+  const media = [buildMediaRecord('profile'), buildMediaRecord('nin_card', { isUploaded: false })];
+
+  await renderReview(buildPackageReview({ media }));
+
+  expect(screen.getByText('1 of 2 photos have arrived')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+});
+
+it('names a result that is not a match before approving', async () => {
+  await renderReview(buildPackageReview({ checks: [buildNinCheck('mismatch', 'not_found')] }));
+
+  await openSheet('Approve');
+
+  expect(screen.getByText('NIN: Mismatch')).toBeOnTheScreen();
+});
+
+it('offers the next package after an approval', async () => {
+  await renderReview();
+  await openSheet('Approve');
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Ade Plumbing')).toBeOnTheScreen();
+});
+
+it.each(['Return', 'Reject'])('asks for a reason before it sends %s', async (name) => {
+  const backend = await renderReview();
+  await openSheet(name);
+
+  await pressButton(name);
+
+  expect(await screen.findByText(/^Give a reason/)).toBeOnTheScreen();
+  expect(listDecisions(backend)).toEqual([]);
+});
+
+it("returns with a preset's reason, code and step", async () => {
+  const backend = await renderReview();
+  await openSheet('Return');
+  await userEvent.press(screen.getByText('Face not clear'));
+
+  await pressButton('Return');
+
+  await screen.findByText('Package returned');
+  expect(listDecisions(backend)).toEqual([
+    {
+      decision: 'returned',
+      version: 2,
+      reason: 'Face is not clear',
+      reasonCode: 'profile_unclear',
+      steps: ['profile'],
+    },
+  ]);
+});
+
+it('keeps the typed reason when the decision cannot be sent', async () => {
+  const backend = await renderReview();
+  backend.stub(`POST ${PATH}/decision`, failWithTimeout);
+  await openSheet('Return');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'NIN blurred');
+
+  await pressButton('Return');
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('NIN blurred');
+});
+
+it('scenario 17: shows the decision of the colleague who decided first', async () => {
+  const backend = await renderReview();
+  await openSheet('Approve');
+  const history = [buildEvent('rejected')];
+  stubReview(backend, buildPackageReview({ state: 'rejected', version: 3 }, { history }));
+  backend.stub(`POST ${PATH}/decision`, () => buildErrorResponse(409, 'invalid_transition'));
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('Rejected by Ngozi Eze')).toBeOnTheScreen();
+});
+
+it('runs a failed check again', async () => {
+  const checks = [buildNinCheck('error', 'partner_unavailable')];
+  const backend = await renderReview(buildPackageReview({ checks }));
+  backend.stub(`POST ${PATH}/recheck`, () => {
+    stubReview(backend, buildPackageReview({ checks: [buildNinCheck('pending')] }));
+    return {};
+  });
+
+  await pressButton('Run the check again');
+
+  expect(await screen.findByText('Waiting for the registry.')).toBeOnTheScreen();
+});
+
+it('points out a requested step that the resubmission did not change', async () => {
+  const changes = {
+    steps: [],
+    identity: [],
+    addedCategoryIds: [],
+    removedCategoryIds: [],
+    addedMediaIds: [],
+  };
+  const history = [buildEvent('returned', ['documents'])];
+
+  await renderReview(buildPackageReview({}, { changes, history }));
+
+  expect(screen.getByText('Not changed')).toBeOnTheScreen();
+});
+
+it('removes the details from the screen once the provider is erased', async () => {
+  const backend = await renderReview();
+  await openSheet('Approve');
+  backend.stub('', () => buildErrorResponse(404, 'not_found'));
+
+  await pressButton('Approve');
+
+  expect(await screen.findByText('This package is no longer here')).toBeOnTheScreen();
+  expect(screen.queryByText('220 0000 4821')).toBeNull();
+});
