@@ -37,7 +37,7 @@ async function openWithoutData(phone: Phone, handle: (route: Route) => unknown):
 test('review package', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
   await openVariant(phone, markInReview);
-  await captureScreen(phone, 'Clean package');
+  await captureScreen(phone, 'In review');
   await scrollToText(phone, 'Check-in');
   await captureScreen(phone, 'Check-in and portfolio');
   await scrollToText(phone, 'Business');
@@ -69,7 +69,7 @@ test('review problems', async ({ openPhone, captureScreen }) => {
   await phone.page.route('**/presence', respondWith({ names: ['Ngozi Eze'] }));
   await openVariant(phone, markRisky);
   await captureScreen(phone, 'Risk signals');
-  await scrollToText(phone, 'Ɗanjuma Ọláyínká Ọ̀ṣúndáre-Ƙofa');
+  await scrollToText(phone, 'BVN');
   await captureScreen(phone, 'Mismatch and error');
   await phone.tapButton('Approve');
   await captureScreen(phone, 'Approve despite results');

@@ -38,6 +38,9 @@ export function listUnmatchedChecks(review: PackageReview): CheckResult[] {
   return review.package.checks.filter(({ status }) => status !== 'match');
 }
 
-export function findLatestEvent(review: PackageReview, kind: string): ReviewEvent | undefined {
+export function findLatestEvent(
+  review: PackageReview,
+  kind: ReviewEvent['kind'],
+): ReviewEvent | undefined {
   return review.history.filter((event) => event.kind === kind).at(-1);
 }

@@ -59,17 +59,17 @@ def has_pending_check(package: Package) -> bool:
     return any(check["status"] == VerificationStatus.PENDING for check in package.checks)
 
 
-def reset_checks(package: Package, provider: Provider) -> None:
+def reset_checks(package: Package, provider: Provider, *, keeps_errors: bool = False) -> None:
     """Make every check pending, except those with a verdict on the current values."""
-    verdicts = {
+    kept = {
         check.input_hash: check
         for check in read_checks(package).values()
-        if check.status != VerificationStatus.ERROR
+        if keeps_errors or check.status != VerificationStatus.ERROR
     }
     inputs = list_check_inputs(package, provider)
     pending_checks = [build_check(item, VerificationStatus.PENDING) for item in inputs]
     write_checks(
-        package, {check.kind: verdicts.get(check.input_hash, check) for check in pending_checks}
+        package, {check.kind: kept.get(check.input_hash, check) for check in pending_checks}
     )
 
 

@@ -44,6 +44,10 @@ def open_package(reviewer: Account, package_id: UUID) -> Package:
     if package.state == PackageState.SUBMITTED:
         change_state(reviewer, package, PackageState.IN_REVIEW)
         package.events.append(PackageEvent(kind=PackageEventKind.OPENED, actor_id=reviewer.id))
+        # The business name, which the CAC check compares, can change after the submission.
+        provider = get_provider(package.provider_id)
+        reset_checks(package, provider, keeps_errors=True)
+        enqueue_verification(package, provider)
     return package
 
 

@@ -5,6 +5,9 @@ from pathlib import Path
 TABLE_DIRECTORY = Path(__file__).parent / "name_tables"
 # Longest first. The article assimilates before r and s: Abdurrahman, Abdussalam.
 ABDUL_PREFIXES = ("abdul", "abdel", "abdal", "abdur", "abdus", "abdu", "abd")
+# Yoruba, Igbo and Urhobo for God. Everyday use drops the element: Oluwaseun becomes Seun.
+THEOPHORIC_AFFIXES = ("oluwa", "chukwu", "oghene")
+MIN_STEM_LENGTH = 4
 
 
 def read_table(table_name: str) -> list[list[str]]:
@@ -36,6 +39,13 @@ def is_same_name(token: str, other_token: str) -> bool:
     return normalize_spelling(token) == normalize_spelling(other_token)
 
 
+def is_affixed_form(stem: str, name: str) -> bool:
+    return len(stem) >= MIN_STEM_LENGTH and any(
+        name in (affix + stem, stem + affix) for affix in THEOPHORIC_AFFIXES
+    )
+
+
 def is_contraction(token: str, other_token: str) -> bool:
-    """Return whether either token is a listed short form of the other."""
-    return frozenset(map(normalize_spelling, (token, other_token))) in CONTRACTION_PAIRS
+    """Return whether either token is a short form of the other."""
+    is_listed = frozenset(map(normalize_spelling, (token, other_token))) in CONTRACTION_PAIRS
+    return is_listed or is_affixed_form(token, other_token) or is_affixed_form(other_token, token)

@@ -7,8 +7,9 @@ from kombu.exceptions import OperationalError
 
 from tabbas.clock import get_current_time
 from tabbas.packages.check_runner import run_checks
-from tabbas.packages.tasks import enqueue_failed_checks, enqueue_pending_checks
+from tabbas.packages.tasks import enqueue_failed_checks, enqueue_pending_checks, verify_package
 from tabbas.providers.service import get_provider
+from tabbas.verification.partner import PartnerUnavailableError
 from tests.factories import (
     commit_row,
     create_package,
@@ -24,9 +25,7 @@ from tests.verification_support import ScriptedPartner, create_consented_draft
 @pytest.fixture
 def list_jobs(enqueued_tasks):
     """Return the package ids of the verification jobs enqueued so far."""
-    return lambda: [
-        args[0] for task, args in enqueued_tasks if task.name.endswith("verify_package")
-    ]
+    return lambda: [args[0] for task, args in enqueued_tasks if task == verify_package]
 
 
 @pytest.fixture
@@ -102,6 +101,17 @@ def test_scenario_29_verification_starts_once_the_provider_is_visible(hidden_pac
     commit_row(provider)
 
     assert run_recovery(minutes_later=2) == [str(hidden_package.id)]
+
+
+def test_task_enqueues_its_own_retry(agent, monkeypatch, list_jobs):
+    draft = create_consented_draft(agent)
+    partner = ScriptedPartner({draft.bvn: PartnerUnavailableError()})
+    monkeypatch.setattr("tabbas.packages.tasks.get_configured_partner", lambda: partner)
+    [first_job] = list_jobs()
+
+    verify_package.run(first_job)
+
+    assert list_jobs() == [first_job, first_job]
 
 
 def test_package_without_a_stored_signature_is_not_enqueued(agent, run_recovery):

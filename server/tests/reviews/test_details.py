@@ -7,12 +7,14 @@ from tabbas.media.service import append_part
 from tabbas.packages.check_runner import run_checks
 from tabbas.packages.schemas import PackageMedia
 from tabbas.packages.tasks import verify_package
-from tests.factories import create_package, create_reviewer
+from tabbas.providers.service import get_provider
+from tests.factories import create_package, create_reviewer, upload_package_media
 from tests.payloads import build_jpeg, build_package_media
-from tests.review_factories import review_package
+from tests.review_factories import review_package, start_review
 from tests.verification_support import (
     ScriptedPartner,
     create_consented_draft,
+    get_check,
     submit_again,
     update_package,
 )
@@ -42,6 +44,16 @@ def test_opening_twice_starts_the_review_once(reviewer_client, agent):
     results = [reviewer_client.post(path).json for _ in range(2)]
 
     assert [(result["state"], result["version"]) for result in results] == [("in_review", 2)] * 2
+
+
+def test_opening_resets_the_cac_check_of_a_renamed_business(agent, reviewer):
+    package = upload_package_media(create_package(agent, cacNumber="BN3104472"))
+    run_checks(package.id, ScriptedPartner())
+    get_provider(package.provider_id).business_name = "Queens Cut"
+
+    start_review(reviewer, package)
+
+    assert get_check(package, "cac") == ("pending", [])
 
 
 def test_reviewer_cannot_read_a_draft(read_review, agent):

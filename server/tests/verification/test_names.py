@@ -31,6 +31,7 @@ def compare(submitted_name, record_fields):
         pytest.param("Oluwa Seun Ojo", "OLUWASEUN|PAUL|OJO", id="split submitted name"),
         pytest.param("Mohammed Yusuff", "MUHAMMAD||YUSUF", id="spellings"),
         pytest.param("Temi Ojo", "TEMITOPE||OJO", id="contraction"),
+        pytest.param("Nifemi Ojo", "OLUWANIFEMI||OJO", id="dropped Oluwa"),
         pytest.param("Kingsley Obi", "KINGSLEY|CHIDI|OBI", id="missing middle name"),
         pytest.param("Kingsley C. Obi", "KINGSLEY|CHIDI|OBI", id="agreeing initial"),
         pytest.param("Chidi Charles Obi", "CHIDI|C|OBI", id="initial that fits two tokens"),

@@ -5,15 +5,18 @@ import type { Schemas } from '@models/apiTypes';
 import { formatCacNumber, formatDob, groupIdentityDigits } from '@models/identity';
 import type { CheckResult } from '@models/identityChecks';
 import type { ReviewMedia, RiskSignal } from '@models/review';
+import { joinDetails } from '@utils/text';
 import { SECOND_MS } from '@utils/time';
 
 const t = i18n.getFixedT(null, ['review', 'common']);
 
+const preventLineBreaks = (text: string) => text.replace(/ /g, '\u00a0');
+
 const IDENTITY_FORMATTERS: Record<Schemas['IdentityField'], (value: string) => string> = {
-  bvn: groupIdentityDigits,
-  nin: groupIdentityDigits,
+  bvn: (bvn) => preventLineBreaks(groupIdentityDigits(bvn)),
+  nin: (nin) => preventLineBreaks(groupIdentityDigits(nin)),
   full_name: (name) => name,
-  dob: formatDob,
+  dob: (dob) => preventLineBreaks(formatDob(dob)),
   cac_number: formatCacNumber,
 };
 
@@ -66,6 +69,11 @@ export function describeIdentityChange(change: Schemas['IdentityChange']): strin
     previous: formatValue(change.previous),
     current: formatValue(change.current),
   });
+}
+
+export function describeRecord({ name, dob, status }: Schemas['RegistryValues']): string {
+  const values = joinDetails(name, dob && IDENTITY_FORMATTERS.dob(dob), status);
+  return t('identity.recordSummary', { values });
 }
 
 export function getMediaLabel({ caption, kind }: ReviewMedia): string {

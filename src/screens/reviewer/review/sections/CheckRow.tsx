@@ -5,11 +5,10 @@ import { StyleSheet } from 'react-native';
 import { VERIFICATION_APPEARANCES, VerificationBadge } from '@components/domain/StatusBadges';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { formatCacNumber, formatDob, groupIdentityDigits } from '@models/identity';
+import { formatCacNumber, groupIdentityDigits } from '@models/identity';
 import type { CheckResult } from '@models/identityChecks';
 import type { PackageReview } from '@models/review';
-import { joinDetails } from '@utils/text';
-import { describeCheck } from '../reviewText';
+import { describeCheck, describeRecord } from '../reviewText';
 import { RegistryComparison } from './RegistryComparison';
 import { sectionStyles } from './sectionStyles';
 
@@ -48,9 +47,7 @@ export function CheckRow({ review, check }: CheckRowProps): ReactNode {
       )}
       {record && status === 'match' && (
         <Text variant="caption" color="textTertiary">
-          {t('identity.recordSummary', {
-            values: joinDetails(record.name, record.dob && formatDob(record.dob), record.status),
-          })}
+          {describeRecord(record)}
         </Text>
       )}
     </Column>

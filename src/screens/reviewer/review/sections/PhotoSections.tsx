@@ -16,7 +16,8 @@ import { ReviewPhoto, type ReviewPhotoProps } from './ReviewPhoto';
 
 const PHOTO_GAP = 8;
 const CARD_ASPECT_RATIO = 1.586;
-const PORTRAIT_ASPECT_RATIO = 0.75;
+const PORTRAIT_ASPECT_RATIO = 3 / 4;
+const PORTFOLIO_ASPECT_RATIO = 4 / 3;
 // Leaves part of a third photo in view, which shows that the row scrolls.
 const OVERFLOW_HINT_WIDTH = 24;
 
@@ -52,7 +53,7 @@ export function PortfolioSection({ review }: { review: PackageReview }): ReactNo
   const { t } = useTranslation('review');
   const photos = listReviewMedia(review, ['portfolio']);
   const width = Math.floor((useContentWidth() - PHOTO_GAP) / 2);
-  const size = { width, height: width * PORTRAIT_ASPECT_RATIO };
+  const size = { width, height: width / PORTFOLIO_ASPECT_RATIO };
   return (
     <>
       <SectionHeader

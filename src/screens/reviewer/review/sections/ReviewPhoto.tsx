@@ -52,7 +52,13 @@ export function ReviewPhoto({ review, media, size }: ReviewPhotoProps): ReactNod
   }
   return (
     <Touchable aria-label={getMediaLabel(media)} onPress={openViewer}>
-      <Photo mediaId={media.id} label={getMediaLabel(media)} style={[styles.frame, size]} />
+      <Photo
+        mediaId={media.id}
+        label={getMediaLabel(media)}
+        // A NIN slip is wider than a card, and cropping could hide its face or number.
+        contentFit={media.kind === 'nin_card' ? 'contain' : 'cover'}
+        style={[styles.frame, size]}
+      />
     </Touchable>
   );
 }
