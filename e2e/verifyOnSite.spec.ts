@@ -24,6 +24,14 @@ test('an agent verifies an identity on site', async ({ openPhone, team }) => {
     await expect(phone.getText(/The check will run when signal returns/)).toBeVisible();
   });
 
+  await test.step('the draft and its request survive a relaunch', async () => {
+    await phone.launch();
+    await phone.openTab('Packages');
+    await phone.tapButton(/^Kings Cut Barbers/);
+    await openStep(phone, 'Identity');
+    await expect(phone.getText('Pending')).toHaveCount(3);
+  });
+
   await test.step('not found: the result appears when signal returns', async () => {
     await phone.setDeviceState({ connectionType: 'cellular' });
     await expect(phone.getText('No BVN record has this number.')).toBeVisible();

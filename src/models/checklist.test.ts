@@ -2,10 +2,11 @@ import ruleCases from '@dev/rule-cases/checklist.json';
 import {
   buildMediaRecord,
   buildPackageFields,
+  buildPackageRecord,
   buildProvider,
   buildVisit,
 } from '@dev/testing/builders';
-import { evaluateChecklist } from './checklist';
+import { evaluateChecklist, hasUnchangedReturnedPhotos } from './checklist';
 
 function buildDetails(values) {
   const categoryIds = Array.from(
@@ -33,4 +34,20 @@ it.each(ruleCases.cases)('marks $expectedSteps for $name', ({ changes, expectedS
   const checklist = evaluateChecklist(buildDetails(values), Date.parse(values.submittedAt));
 
   expect(checklist.incompleteSteps).toEqual(expectedSteps);
+});
+
+describe('a package that was returned for its documents', () => {
+  const serverCopy = buildPackageRecord({ state: 'returned', reviewSteps: ['documents'] });
+
+  it('has unchanged photos after an edit to another step', () => {
+    const media = [...serverCopy.media, buildMediaRecord('portfolio')];
+
+    expect(hasUnchangedReturnedPhotos({ media, serverCopy }, 'documents')).toBe(true);
+  });
+
+  it('has changed photos once a document is added', () => {
+    const media = [...serverCopy.media, buildMediaRecord('bvn_slip')];
+
+    expect(hasUnchangedReturnedPhotos({ media, serverCopy }, 'documents')).toBe(false);
+  });
 });

@@ -1,6 +1,13 @@
 import { MAX_CATEGORY_COUNT } from './category';
 import { isIdentityComplete } from './identity';
-import { findPhoto, hasCaption, listPortfolioPhotos, type MediaKind } from './media';
+import {
+  DOCUMENT_KINDS,
+  findPhoto,
+  hasCaption,
+  listPortfolioPhotos,
+  type Media,
+  type MediaKind,
+} from './media';
 import {
   isDraftState,
   PACKAGE_STEPS,
@@ -20,6 +27,12 @@ export interface Checklist {
 }
 
 export const CHECKLIST_STEPS: ChecklistStep[] = ['visit', 'phone', ...PACKAGE_STEPS];
+
+const PHOTO_KINDS_BY_STEP: Partial<Record<ChecklistStep, readonly MediaKind[]>> = {
+  documents: DOCUMENT_KINDS,
+  profile: ['profile'],
+  portfolio: ['portfolio'],
+};
 
 /** The server repeats these rules when it receives the submission. */
 export function evaluateChecklist(details: PackageDetails, now: number): Checklist {
@@ -49,4 +62,25 @@ export function derivePackageState(details: PackageDetails, now: number): Packag
     return details.state;
   }
   return evaluateChecklist(details, now).isComplete ? 'ready' : 'draft';
+}
+
+/**
+ * Whether a reviewer asked to fix the photos of step and they are still the submitted ones.
+ * Other steps cannot be compared, because Verify now overwrites them in the server's copy.
+ */
+export function hasUnchangedReturnedPhotos(
+  { media, serverCopy }: PackageDetails,
+  step: ChecklistStep,
+): boolean {
+  const kinds = PHOTO_KINDS_BY_STEP[step];
+  const returnedSteps: ChecklistStep[] = serverCopy?.reviewSteps ?? [];
+  if (!kinds || serverCopy?.state !== 'returned' || !returnedSteps.includes(step)) {
+    return false;
+  }
+  const serializePhotos = (photos: Pick<Media, 'id' | 'kind' | 'caption'>[]) =>
+    JSON.stringify(
+      photos.filter(({ kind }) => kinds.includes(kind)),
+      ['id', 'caption'],
+    );
+  return serializePhotos(media) === serializePhotos(serverCopy.media);
 }

@@ -32,7 +32,8 @@ export function PreviewSignaturePad({ ref, onChange }: SignaturePadProps): React
       return;
     }
     const point = { x: nativeEvent.offsetX, y: nativeEvent.offsetY };
-    const start = stroke.at(-1) ?? point;
+    // A canvas draws no line of zero length.
+    const start = stroke.at(-1) ?? { ...point, x: point.x - 0.1 };
     getContext(canvasRef.current).stroke(
       new Path2D(`M${start.x} ${start.y} L${point.x} ${point.y}`),
     );

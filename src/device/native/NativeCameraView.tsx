@@ -78,6 +78,8 @@ export function NativeCameraView({
         // The device orientation is unreliable while the phone lies flat above a document.
         orientationSource="interface"
         resizeMode="cover"
+        // Android's default SurfaceView does not support views that are layered above it.
+        implementationMode="compatible"
         onStarted={() => {
           setIsRunning(true);
           onReady({ hasTorch: device.hasTorch });

@@ -1,27 +1,37 @@
-import { unlink } from '@dr.pogodin/react-native-fs';
+import { readDir, unlink } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { pickPhotos } from './photoPicker';
 
-jest.mock('@dr.pogodin/react-native-fs', () => ({ unlink: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ readDir: jest.fn(), unlink: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-nitro-image', () => ({}));
 
-const ASSETS = [{ uri: 'file:///cache/first.jpg' }, { uri: 'file:///cache/second.jpg' }];
+beforeEach(() => {
+  jest.restoreAllMocks();
+  jest.clearAllMocks();
+  const assets = [{ uri: 'file:///picked/first.jpg' }, { uri: 'file:///picked/second.jpg' }];
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
+});
 
-beforeEach(jest.clearAllMocks);
-
-it('deletes every temporary file, also of a photo above the limit', async () => {
-  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: ASSETS });
-
+it('deletes the copy of each picked photo on iOS, also above the limit', async () => {
   await pickPhotos(1);
 
-  expect(jest.mocked(unlink).mock.calls).toEqual([['/cache/first.jpg'], ['/cache/second.jpg']]);
+  expect(jest.mocked(unlink).mock.calls).toEqual([['/picked/first.jpg'], ['/picked/second.jpg']]);
+});
+
+it("deletes only the picker's own cache files on Android", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const names = ['rn_image_picker_lib_temp_1.jpg', 'tile.png'];
+  jest.mocked(readDir).mockResolvedValue(names.map((name) => ({ name, path: `/cache/${name}` })));
+
+  await pickPhotos(2);
+
+  expect(jest.mocked(unlink).mock.calls).toEqual([['/cache/rn_image_picker_lib_temp_1.jpg']]);
 });
 
 it('applies maxCount when the gallery ignores it', async () => {
-  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: ASSETS });
-
   expect(await pickPhotos(1)).toHaveLength(1);
 });
 

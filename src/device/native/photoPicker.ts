@@ -1,4 +1,4 @@
-import { unlink } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { type Asset, launchImageLibrary } from 'react-native-image-picker';
@@ -7,6 +7,19 @@ import type { BitmapLoader, SourceBitmap } from '@device/capture';
 import { PHOTO_LONG_EDGE_PX } from '@models/media';
 import { decodeBitmap } from './bitmap';
 import { readExifRotation } from './exifRotation';
+
+const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
+
+/** Lists the plaintext copies that the picker leaves behind. */
+async function listTemporaryPaths(assets: Asset[]): Promise<string[]> {
+  if (Platform.OS === 'android') {
+    // Android also makes a full-size copy that no asset names, and uri can be the user's original.
+    return (await readDir(CachesDirectoryPath))
+      .filter(({ name }) => name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX))
+      .map(({ path }) => path);
+  }
+  return assets.flatMap(({ uri }) => (uri ? decodeURI(uri.replace('file://', '')) : []));
+}
 
 async function decodeAsset({ base64, type }: Asset): Promise<SourceBitmap> {
   if (!base64) {
@@ -27,12 +40,10 @@ export async function pickPhotos(maxCount: number): Promise<BitmapLoader[]> {
     includeBase64: true,
     assetRepresentationMode: 'compatible',
   });
+  await Promise.all((await listTemporaryPaths(assets)).map((path) => unlink(path)));
   if (errorCode) {
     throw new Error(`launchImageLibrary failed with errorCode=${errorCode}`);
   }
-  // The picker leaves a plaintext copy of each photo in the app's temporary directory.
-  const temporaryPaths = assets.flatMap(({ uri }) => uri?.replace('file://', '') ?? []);
-  await Promise.all(temporaryPaths.map((path) => unlink(decodeURI(path))));
   // The gallery of an older Android version ignores selectionLimit.
   return assets.slice(0, maxCount).map((asset) => () => decodeAsset(asset));
 }

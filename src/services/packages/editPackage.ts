@@ -114,16 +114,16 @@ export async function addPackagePhoto(
   return row.id;
 }
 
-/** Resolves a function that restores the photo at its former position. */
+/** Resolves a function that restores the photo at its position; null if it is already gone. */
 export function removePackagePhoto(
   context: AgentContext,
   packageId: string,
   mediaId: string,
-): Promise<() => Promise<void>> {
+): Promise<(() => Promise<void>) | null> {
   return commitPackageEdit(context, packageId, async (transaction, { media }) => {
     const row = media.find(({ id }) => id === mediaId);
     if (!row) {
-      throw new Error(`package ${packageId} has no media ${mediaId}`);
+      return null;
     }
     const content = await findMediaBytes(transaction, mediaId, 'content');
     const thumbnail = await findMediaBytes(transaction, mediaId, 'thumbnail');

@@ -12,11 +12,11 @@ export const verification = {
     },
     offline: {
       title: 'No signal',
-      message: 'The check will run when signal returns. You can carry on.',
+      message: 'The check will run when signal returns.',
     },
     wifi_only: {
       title: 'Waiting for Wi-Fi',
-      message: '“Wi-Fi only” is on, so the check has not been sent.',
+      message: '“Wi-Fi only” is holding the check.',
     },
   },
   matchingFields: { fullName: 'The name matches.', dob: 'The date of birth matches.' },

@@ -274,7 +274,7 @@ describe('Consent', () => {
   it('allows no signature before the box is ticked', async () => {
     await openEditor('consent', UNSIGNED);
 
-    expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Tick the box to sign' })).toBeDisabled();
   });
 
   it('refuses a dot as a signature', async () => {

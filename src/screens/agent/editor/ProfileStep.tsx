@@ -82,7 +82,7 @@ export function ProfileStep({ editor }: StepProps): ReactNode {
     </Row>
   ) : (
     <Row gap={10}>
-      <Button variant="secondary" label={t('profile.skip')} onPress={editor.openNextStep} fills />
+      <Button variant="secondary" label={t('skip')} onPress={editor.openNextStep} fills />
       <Button label={t('profile.open')} fills {...cameraButton} />
     </Row>
   );

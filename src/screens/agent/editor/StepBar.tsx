@@ -17,8 +17,7 @@ import type { EditorStep } from '@models/package';
 import type { ColorName } from '@theme/colors';
 import { radii, spacing } from '@theme/layout';
 import { useTheme } from '@theme/theme';
-import type { StepProps } from './usePackageEditor';
-import { EDITOR_STEPS } from './useStepHistory';
+import { EDITOR_STEPS, type StepProps } from './usePackageEditor';
 
 const STEP_ICONS = {
   identity: Hash,

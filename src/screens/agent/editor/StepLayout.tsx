@@ -15,8 +15,7 @@ import { Text } from '@components/ui/Text';
 import { joinDetails } from '@utils/text';
 import { EditorNotices } from './EditorNotices';
 import { StepBar } from './StepBar';
-import type { StepProps } from './usePackageEditor';
-import { EDITOR_STEPS } from './useStepHistory';
+import { EDITOR_STEPS, type StepProps } from './usePackageEditor';
 
 const SAVE_APPEARANCES = {
   saved: { icon: Check, color: 'textTertiary' },

@@ -57,24 +57,30 @@ export function SubmissionConfirmationScreen({
   const { t } = useTranslation(['editor', 'common']);
   const { packageId } = route.params;
   const query = usePackageDetails(packageId);
-  const packageButton =
-    query.data && getOutcome(query.data) === 'refused'
-      ? {
-          label: t('confirmation.fix'),
-          onPress: () => navigation.replace('PackageEditor', { packageId, step: 'review' }),
-        }
-      : {
-          label: t('viewPackage'),
-          onPress: () => navigation.popTo('PackageDetail', { packageId }),
-        };
+  const isRefused = query.data && getOutcome(query.data) === 'refused';
   const footer = (
     <Row gap={10}>
-      {query.data !== null && <Button variant="secondary" fills {...packageButton} />}
+      {query.data && !isRefused && (
+        <Button
+          variant="secondary"
+          label={t('viewPackage')}
+          onPress={() => navigation.popTo('PackageDetail', { packageId })}
+          fills
+        />
+      )}
       <Button
+        variant={isRefused ? 'secondary' : 'primary'}
         label={t('common:actions.done')}
         onPress={() => navigation.popTo('AgentTabs', { screen: 'AgentHome' })}
         fills
       />
+      {isRefused && (
+        <Button
+          label={t('confirmation.fix')}
+          onPress={() => navigation.replace('PackageEditor', { packageId, step: 'review' })}
+          fills
+        />
+      )}
     </Row>
   );
   return (

@@ -7,6 +7,8 @@ import { type EditorStep, PACKAGE_STEPS, type PackageDetails } from '@models/pac
 import { type PackageEdits, updatePackageFields } from '@services/packages/editPackage';
 import { type StepHistory, useStepHistory } from './useStepHistory';
 
+export const EDITOR_STEPS: EditorStep[] = [...PACKAGE_STEPS, 'review'];
+
 export interface PackageEditor extends StepHistory {
   /** The stored package with everything that was typed, saved yet or not. */
   details: PackageDetails;
@@ -15,6 +17,8 @@ export interface PackageEditor extends StepHistory {
   saveError: Error | null;
   /** Shows changes at once and saves them. Without changes, it retries a failed save. */
   applyEdits: (changes?: PackageEdits) => void;
+  /** Skips to Review when nothing is missing. */
+  openNextStep: () => void;
 }
 
 export interface StepProps {
@@ -55,5 +59,15 @@ export function usePackageEditor(
   const details = { ...storedDetails, ...fields, media };
   const checklist = evaluateChecklist(details, now);
   const history = useStepHistory(requestedStep ?? selectInitialStep(details, checklist));
-  return { ...history, details, checklist, isSaving: save.isPending, saveError, applyEdits };
+  const followingStep = EDITOR_STEPS[EDITOR_STEPS.indexOf(history.step) + 1] ?? 'review';
+  const openNextStep = () => history.openStep(checklist.isComplete ? 'review' : followingStep);
+  return {
+    ...history,
+    openNextStep,
+    details,
+    checklist,
+    isSaving: save.isPending,
+    saveError,
+    applyEdits,
+  };
 }

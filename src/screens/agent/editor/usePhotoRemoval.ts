@@ -13,6 +13,7 @@ export function usePhotoRemoval(packageId: string): (mediaId: string) => void {
     (context, mediaId: string) => removePackagePhoto(context, packageId, mediaId),
     {
       onSuccess: (restorePhoto) =>
+        restorePhoto &&
         showToast({
           kind: 'info',
           message: t('photoRemoved'),

@@ -2,9 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler } from 'react-native';
 
-import { type EditorStep, PACKAGE_STEPS } from '@models/package';
-
-export const EDITOR_STEPS: EditorStep[] = [...PACKAGE_STEPS, 'review'];
+import type { EditorStep } from '@models/package';
 
 interface HistoryEntry {
   step: EditorStep;
@@ -14,7 +12,6 @@ interface HistoryEntry {
 
 export interface StepHistory extends HistoryEntry {
   openStep: (step: EditorStep, options?: Omit<HistoryEntry, 'step'>) => void;
-  openNextStep: () => void;
 }
 
 /** Android's back button returns through the opened steps before it leaves the editor. */
@@ -43,6 +40,5 @@ export function useStepHistory(initialStep: EditorStep): StepHistory {
       return [...(index === -1 ? current : current.slice(0, index)), { step, ...options }];
     });
 
-  const nextStep = EDITOR_STEPS[EDITOR_STEPS.indexOf(currentEntry.step) + 1] ?? 'review';
-  return { ...currentEntry, openStep, openNextStep: () => openStep(nextStep) };
+  return { ...currentEntry, openStep };
 }

@@ -57,7 +57,11 @@ export function ConsentStep({ editor }: StepProps): ReactNode {
           <Button label={t('next')} onPress={editor.openNextStep} fills />
         </Row>
       ) : (
-        <Button label={t('consent.sign')} isDisabled={!isTicked} {...signButton} />
+        <Button
+          label={t(isTicked ? 'consent.sign' : 'consent.tickFirst')}
+          isDisabled={!isTicked}
+          {...signButton}
+        />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { Text } from '@components/ui/Text';
 import { TextField } from '@components/ui/TextField';
 import { formatCacNumber } from '@models/identity';
 import { CAC_PREFIXES, type CacPrefix, parseCacInput } from '@models/identityInput';
-import type { IdentityFieldProps } from './identityFieldProps';
+import type { IdentityFieldProps } from './useFieldBinder';
 
 export function CacNumberField({
   value,

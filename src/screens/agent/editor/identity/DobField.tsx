@@ -7,7 +7,7 @@ import { useNow } from '@hooks/useNow';
 import { computeAge, formatDob } from '@models/identity';
 import { formatDobInput, parseDobInput } from '@models/identityInput';
 import { joinDetails } from '@utils/text';
-import type { IdentityFieldProps } from './identityFieldProps';
+import type { IdentityFieldProps } from './useFieldBinder';
 
 /** Echoes the month's name and the age, which exposes a swapped day and month or a wrong year. */
 export function DobField({ value, onChangeText, ...fieldProps }: IdentityFieldProps): ReactNode {

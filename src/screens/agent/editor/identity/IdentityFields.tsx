@@ -1,67 +1,40 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Fragment, type ReactNode, useState } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@components/ui/Notice';
 import { TextField } from '@components/ui/TextField';
 import {
   findNumberCollision,
-  IDENTITY_NUMBER_LENGTH,
   type IdentityErrors,
   type IdentityField,
   MAX_FULL_NAME_LENGTH,
 } from '@models/identity';
 import type { CheckKind, CheckResult } from '@models/identityChecks';
-import { isDobFullyTyped } from '@models/identityInput';
 import type { StepProps } from '../usePackageEditor';
 import { CacNumberField } from './CacNumberField';
 import { CheckBadge, CheckNotice } from './CheckResultViews';
 import { DobField } from './DobField';
-import type { IdentityFieldProps } from './identityFieldProps';
 import { IdentityNumberField } from './IdentityNumberField';
-
-/** Whether more typing cannot make the value valid, so that its error need not wait for a blur. */
-function isTypingFinished(field: IdentityField, value: string): boolean {
-  return field === 'dob' ? isDobFullyTyped(value) : value.length > IDENTITY_NUMBER_LENGTH;
-}
+import { useFieldBinder } from './useFieldBinder';
 
 interface IdentityFieldsProps extends StepProps {
   errors: IdentityErrors;
-  /** These show their error even while empty or focused. */
   rejectedFields: IdentityField[];
   checks: CheckResult[];
 }
 
 export function IdentityFields({
-  editor: { details, applyEdits },
+  editor,
   errors,
   rejectedFields,
   checks,
 }: IdentityFieldsProps): ReactNode {
   const { t } = useTranslation('editor');
-  const [focusedField, setFocusedField] = useState<IdentityField | null>(null);
+  const { details, applyEdits } = editor;
+  const bindField = useFieldBinder(editor, errors, rejectedFields);
   const collision = findNumberCollision(details, details.provider.phone);
 
-  const bindField = (field: IdentityField): IdentityFieldProps => {
-    const value = details[field] ?? '';
-    const error = errors[field];
-    const isEntered = value !== '' && (field !== focusedField || isTypingFinished(field, value));
-    const name = t(`identity.names.${field}`);
-    return {
-      label: t(`identity.labels.${field}`),
-      value,
-      error:
-        error && (isEntered || rejectedFields.includes(field))
-          ? t(`identity.errors.${error}`, { name, length: value.length })
-          : undefined,
-      onChangeText: (text) => applyEdits({ [field]: text }),
-      onFocus: () => setFocusedField(field),
-      onBlur: () => setFocusedField((current) => (current === field ? null : current)),
-      // The provider's details must not reach the agent's keyboard dictionary or autofill.
-      autoCorrect: false,
-      autoComplete: 'off',
-    };
-  };
   const findCheck = (kind: CheckKind) => checks.find((check) => check.kind === kind);
   const renderBadge = (check: CheckResult | undefined) => check && <CheckBadge check={check} />;
   const renderMismatch = (check: CheckResult | undefined) =>

@@ -10,7 +10,7 @@ import {
   maskIdentityNumber,
 } from '@models/identity';
 import { extractDigits } from '@models/identityInput';
-import type { IdentityFieldProps } from './identityFieldProps';
+import type { IdentityFieldProps } from './useFieldBinder';
 
 // Extra digits are kept and reported, because dropping them would hide a doubled digit.
 const MAX_TYPED_DIGIT_COUNT = 15;

@@ -2,6 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@components/ui/Button';
 import { Row } from '@components/ui/Stack';
@@ -17,6 +18,8 @@ import { VerificationFootnote, VerificationProgress } from './VerificationNotice
 export function IdentityStep({ editor }: StepProps): ReactNode {
   const { t } = useTranslation(['editor', 'verification']);
   const { checks, progress, request } = useVerification(editor.details);
+  // Above the keyboard, a tall footer would leave no room for the fields.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const errors = validateIdentity(editor.details, useNow());
   const invalidFields = listInvalidFields(errors);
   // The fields that stopped the latest Verify now or Next.
@@ -42,7 +45,7 @@ export function IdentityStep({ editor }: StepProps): ReactNode {
 
   const footer = (
     <>
-      {progress && <VerificationProgress progress={progress} />}
+      {progress && !isKeyboardVisible && <VerificationProgress progress={progress} />}
       {uncorrectedNames.length > 0 && (
         <FieldMessage error={t('identity.checkFields', { fields: uncorrectedNames.join(', ') })} />
       )}

@@ -4,7 +4,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@components/ui/Button';
+import { Button, type ButtonProps } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Row } from '@components/ui/Stack';
 import { useLocalMutation } from '@hooks/queries/useMutations';
@@ -40,39 +40,50 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
     }
   });
 
-  return (
-    <StepLayout editor={editor}>
-      {camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />}
-      {photos.length === 0 ? (
+  const cameraButton: ButtonProps = {
+    icon: Camera,
+    label: t('portfolio.takePhotos'),
+    isDisabled: isFull || camera.blocker !== null || photoImport.isPending,
+    onPress: () => camera.open('portfolio'),
+  };
+  const pickerButton: ButtonProps = {
+    icon: ImagePlus,
+    label: t('portfolio.pickPhotos'),
+    isDisabled: isFull,
+    isLoading: photoImport.isPending,
+    onPress: photoImport.mutate,
+  };
+  const cameraNotice = camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />;
+
+  if (photos.length === 0) {
+    const footer = (
+      <Row gap={10}>
+        <Button variant="secondary" label={t('skip')} onPress={editor.openNextStep} fills />
+        <Button fills {...cameraButton} />
+      </Row>
+    );
+    return (
+      <StepLayout editor={editor} footer={footer}>
+        {cameraNotice}
         <EmptyState
           icon={Images}
           title={t('portfolio.heading')}
           message={t('portfolio.emptyMessage', counts)}
+          action={pickerButton}
         />
-      ) : (
-        <StepHeading
-          title={t('portfolio.heading')}
-          message={t(isFull ? 'portfolio.full' : 'portfolio.count', counts)}
-        />
-      )}
+      </StepLayout>
+    );
+  }
+  return (
+    <StepLayout editor={editor}>
+      {cameraNotice}
+      <StepHeading
+        title={t('portfolio.heading')}
+        message={t(isFull ? 'portfolio.full' : 'portfolio.count', counts)}
+      />
       <Row gap={10} wraps>
-        <Button
-          variant="secondary"
-          icon={Camera}
-          label={t('portfolio.takePhotos')}
-          isDisabled={isFull || camera.blocker !== null || photoImport.isPending}
-          onPress={() => camera.open('portfolio')}
-          fills
-        />
-        <Button
-          variant="secondary"
-          icon={ImagePlus}
-          label={t('portfolio.pickPhotos')}
-          isDisabled={isFull}
-          isLoading={photoImport.isPending}
-          onPress={photoImport.mutate}
-          fills
-        />
+        <Button variant="secondary" fills {...cameraButton} />
+        <Button variant="secondary" fills {...pickerButton} />
       </Row>
       {photos.map((photo, index) => (
         <PortfolioCard

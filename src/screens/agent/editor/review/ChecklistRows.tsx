@@ -19,12 +19,13 @@ export function CompleteStepRow(props: RowProps): ReactNode {
 /** The whole row is the button; actionLabel only looks like one. */
 export function IncompleteStepRow({
   actionLabel,
+  isPrimary,
   ...props
-}: RowProps & { actionLabel: string }): ReactNode {
+}: RowProps & { actionLabel: string; isPrimary: boolean }): ReactNode {
   const styles = useStyles();
   const action = (
-    <View style={styles.action}>
-      <Text variant="labelSemiBold" color="onPrimary" align="center">
+    <View style={[styles.action, isPrimary && styles.primaryAction]}>
+      <Text variant="labelSemiBold" color={isPrimary ? 'onPrimary' : 'textPrimary'} align="center">
         {actionLabel}
       </Text>
     </View>
@@ -47,6 +48,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 12,
     paddingVertical: 11,
     borderRadius: radii.input,
-    backgroundColor: colors.primary,
+    backgroundColor: colors.surface,
   },
+  primaryAction: { backgroundColor: colors.primary },
 }));

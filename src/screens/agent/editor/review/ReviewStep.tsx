@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { VerificationBadge } from '@components/domain/StatusBadges';
+import { PACKAGE_STATE_APPEARANCES, VerificationBadge } from '@components/domain/StatusBadges';
+import { Badge } from '@components/ui/Badge';
 import { RowGroup } from '@components/ui/Card';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
-import { CHECKLIST_STEPS, type ChecklistStep } from '@models/checklist';
+import { CHECKLIST_STEPS, type ChecklistStep, hasUnchangedReturnedPhotos } from '@models/checklist';
 import { combineIdentityChecks } from '@models/identityChecks';
 import { StepHeading } from '../StepHeading';
 import { StepLayout } from '../StepLayout';
@@ -34,6 +35,15 @@ export function ReviewStep({ editor }: StepProps): ReactNode {
     }
   };
 
+  const renderBadge = (step: ChecklistStep) => {
+    if (hasUnchangedReturnedPhotos(details, step)) {
+      return <Badge {...PACKAGE_STATE_APPEARANCES.returned} label={t('returned.unchanged')} />;
+    }
+    return step === 'identity' && verificationStatus ? (
+      <VerificationBadge status={verificationStatus} />
+    ) : null;
+  };
+
   const renderRow = (step: ChecklistStep) => {
     const title =
       step === 'visit' || step === 'phone' ? t(`review.${step}`) : t(`common:packageStep.${step}`);
@@ -43,6 +53,7 @@ export function ReviewStep({ editor }: StepProps): ReactNode {
           key={step}
           title={title}
           subtitle={describeIncompleteStep(step, details)}
+          isPrimary={step === checklist.incompleteSteps[0]}
           actionLabel={t(`review.actions.${step}`)}
           onPress={() => openChecklistStep(step)}
         />
@@ -54,11 +65,7 @@ export function ReviewStep({ editor }: StepProps): ReactNode {
           key={step}
           title={title}
           subtitle={describeCompleteStep(step, details, categoryNames)}
-          trailing={
-            step === 'identity' && verificationStatus ? (
-              <VerificationBadge status={verificationStatus} />
-            ) : null
-          }
+          trailing={renderBadge(step)}
           onPress={step === 'visit' ? undefined : () => editor.openStep(step)}
         />
       )
