@@ -3,8 +3,18 @@ import { View } from 'react-native';
 
 import type { MapAdapters, MapRendererProps } from '@device/map';
 import { MarkerContent } from '@device/svgMap/MarkerContent';
+import { encodePath, type TilePackManifest } from '@models/tilePack';
 
 const MAP_SIZE = { width: 360, height: 480 };
+
+const MANIFEST: TilePackManifest = {
+  attribution: 'Test map',
+  maxOverviewZoom: 9,
+  imageTileKeys: [],
+  vectorTileKeys: [],
+  townNames: ['Kano'],
+  townPositions: encodePath([{ lat: 12, lng: 8.52 }]),
+};
 
 /**
  * Renders only the markers. fireEvent finds a handler on an ancestor, so a test taps the map with
@@ -22,4 +32,7 @@ function FakeMapRenderer({ markers, onResize }: MapRendererProps): ReactNode {
   );
 }
 
-export const fakeMap: MapAdapters = { Renderer: FakeMapRenderer };
+export const fakeMap: MapAdapters = {
+  Renderer: FakeMapRenderer,
+  tileFiles: { getImageUri: (path) => path, readText: async () => JSON.stringify(MANIFEST) },
+};

@@ -1,6 +1,11 @@
-import type { MapAdapters } from '@device/map';
+import type { MapAdapters, TileFiles } from '@device/map';
 import { SvgMapRenderer } from '@device/svgMap/SvgMapRenderer';
 
+const tileFiles: TileFiles = {
+  getImageUri: (path) => `/tiles/${path}`,
+  readText: async (path) => (await fetch(`/tiles/${path}`)).text(),
+};
+
 export async function createPreviewMap(): Promise<MapAdapters> {
-  return { Renderer: SvgMapRenderer };
+  return { Renderer: SvgMapRenderer, tileFiles };
 }

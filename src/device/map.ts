@@ -2,6 +2,16 @@ import type { ComponentType, ReactNode } from 'react';
 
 import type { Coordinates } from '@models/geometry';
 import type { MapCamera, MapRegion, Size } from '@models/mapRegion';
+import type { TileIndex } from '@models/tilePack';
+
+export interface MapTileLayer {
+  /** Selects the pack's light or dark images. */
+  themeName: string;
+  /** Shows wherever the pack has no image. */
+  landColor: string;
+  /** The pack's images that cover the region. */
+  tiles: TileIndex[];
+}
 
 export interface MapStroke {
   color: string;
@@ -38,6 +48,8 @@ export interface MapMarker extends Size {
   /** The fraction of the height that lies above position. */
   anchorY: number;
   content: ReactNode;
+  /** Changes whenever content looks different: Android draws a marker from a snapshot. */
+  contentKey?: string;
   /** The accessible name. A marker without one is decorative. */
   label?: string;
   onPress?: () => void;
@@ -59,6 +71,8 @@ export interface MapRendererProps extends MapScene {
   region: MapRegion;
   /** The scene extends this far beyond each edge of region, for a pan to reveal. */
   overscan: number;
+  tileLayer: MapTileLayer;
+  tileFiles: TileFiles;
   isInteractive: boolean;
   onResize: (size: Size) => void;
   /** Called when a pan or a pinch ends. */
@@ -69,6 +83,13 @@ export interface MapRendererProps extends MapScene {
 /** Fills its parent and only draws: fitting, clustering, editing and controls are in MapView. */
 export type MapRenderer = ComponentType<MapRendererProps>;
 
+/** The bundled tile pack. Paths are relative to its directory. */
+export interface TileFiles {
+  getImageUri(path: string): string;
+  readText(path: string): Promise<string>;
+}
+
 export interface MapAdapters {
   Renderer: MapRenderer;
+  tileFiles: TileFiles;
 }

@@ -6,9 +6,15 @@ export interface Coordinates {
 export type Vertex = [lat: number, lng: number];
 /** The first vertex is not repeated at the end. */
 export type Polygon = Vertex[];
+export type Edge = [start: Vertex, end: Vertex];
 
 export const EARTH_RADIUS_M = 6_371_000;
 export const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
+
+// Bounds the rounding error of a cross product, relative to the size of its two terms.
+const MAX_RELATIVE_ERROR = 4 * Number.EPSILON;
+// Multiplying by a power of two is exact, and this one makes a coordinate an integer.
+const INTEGER_SCALE = 2 ** 256;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -16,6 +22,10 @@ export function toRadians(degrees: number): number {
 
 export function toCoordinates([lat, lng]: Vertex): Coordinates {
   return { lat, lng };
+}
+
+export function getMidpoint(start: Coordinates, end: Coordinates): Coordinates {
+  return { lat: (start.lat + end.lat) / 2, lng: (start.lng + end.lng) / 2 };
 }
 
 export function computeHaversineDistanceM(start: Coordinates, end: Coordinates): number {
@@ -33,23 +43,47 @@ export function offsetCoordinates(origin: Coordinates, northM: number, eastM: nu
   };
 }
 
-export function listEdges(polygon: Polygon): [Vertex, Vertex][] {
+export function listEdges(polygon: Polygon): Edge[] {
   return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length] ?? vertex]);
 }
 
-/** Counts edge crossings of a ray from point. A point on the boundary is inside. */
+/**
+ * Returns 1 if point is left of the line from start to end, -1 if it is right, and 0 if it is on
+ * the line. The result is exact, as the server's is: rounding decides nothing near a boundary.
+ */
+export function getOrientation(start: Vertex, end: Vertex, point: Vertex): number {
+  const leftTerm = (end[1] - start[1]) * (point[0] - start[0]);
+  const rightTerm = (end[0] - start[0]) * (point[1] - start[1]);
+  const maxError = MAX_RELATIVE_ERROR * (Math.abs(leftTerm) + Math.abs(rightTerm));
+  if (Math.abs(leftTerm - rightTerm) > maxError) {
+    return Math.sign(leftTerm - rightTerm);
+  }
+  const getExactOffset = (vertex: Vertex, axis: 0 | 1) =>
+    BigInt(Math.round(vertex[axis] * INTEGER_SCALE)) -
+    BigInt(Math.round(start[axis] * INTEGER_SCALE));
+  const crossProduct =
+    getExactOffset(end, 1) * getExactOffset(point, 0) -
+    getExactOffset(end, 0) * getExactOffset(point, 1);
+  return Math.sign(Number(crossProduct));
+}
+
+export function isPointOnEdge(point: Vertex, [start, end]: Edge): boolean {
+  const isBetweenEnds = (axis: 0 | 1) =>
+    point[axis] >= Math.min(start[axis], end[axis]) &&
+    point[axis] <= Math.max(start[axis], end[axis]);
+  return isBetweenEnds(0) && isBetweenEnds(1) && getOrientation(start, end, point) === 0;
+}
+
+/** Counts edge crossings of a ray from the point. A point on the boundary is inside. */
 export function isPointInPolygon({ lat, lng }: Coordinates, polygon: Polygon): boolean {
+  const point: Vertex = [lat, lng];
   let isInside = false;
-  for (const [[startLat, startLng], [endLat, endLng]] of listEdges(polygon)) {
-    const crossProduct =
-      (endLng - startLng) * (lat - startLat) - (endLat - startLat) * (lng - startLng);
-    const isWithinEdgeBounds =
-      (lat - startLat) * (lat - endLat) <= 0 && (lng - startLng) * (lng - endLng) <= 0;
-    if (crossProduct === 0 && isWithinEdgeBounds) {
+  for (const [start, end] of listEdges(polygon)) {
+    if (isPointOnEdge(point, [start, end])) {
       return true;
     }
-    const spansLatitude = startLat > lat !== endLat > lat;
-    if (spansLatitude && crossProduct > 0 === endLat > startLat) {
+    const spansLatitude = start[0] > lat !== end[0] > lat;
+    if (spansLatitude && getOrientation(start, end, point) > 0 === end[0] > start[0]) {
       isInside = !isInside;
     }
   }

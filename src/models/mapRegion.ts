@@ -2,7 +2,7 @@
 import { type Coordinates, METRES_PER_DEGREE, toRadians } from './geometry';
 
 export const TILE_SIZE = 256;
-export const MIN_ZOOM = 4;
+export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
 
 export interface Pixel {
@@ -91,6 +91,15 @@ export function getRegionBounds(region: MapRegion): Bounds {
 
 export function isInBounds({ lat, lng }: Coordinates, bounds: Bounds): boolean {
   return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
+}
+
+export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
+  return (
+    first.south <= second.north &&
+    first.north >= second.south &&
+    first.west <= second.east &&
+    first.east >= second.west
+  );
 }
 
 /** Without points, returns the bounds of Nigeria. */

@@ -13,7 +13,7 @@ def test_overview_lists_the_visits_and_packages_of_the_provider(reviewer_client,
 
 
 def test_overview_leaves_out_a_package_that_was_never_submitted(reviewer_client, agent):
-    draft = create_package(agent, submission=None)
+    draft = create_package(agent, queuedAt=None)
 
     assert reviewer_client.get(f"/providers/{draft.provider_id}").json["packages"] == []
 

@@ -3,15 +3,16 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useViews } from '@hooks/useServices';
 import type { Coordinates } from '@models/geometry';
-import { type EdgePadding, expandRegion, transformCamera } from '@models/mapRegion';
-import { mapColors } from '@theme/mapColors';
+import { type EdgePadding, expandRegion, type MapRegion, transformCamera } from '@models/mapRegion';
+import { mapColors } from '@theme/mapStyle';
 import { useTheme } from '@theme/theme';
 import { buildContentLayers } from './layers/contentLayers';
-import { buildDistanceRingLayer, buildGridLayer } from './layers/gridLayer';
+import { buildDistanceRingLayer } from './layers/gridLayer';
 import { composeScene, type MapLayer } from './layers/mapLayer';
 import type { MapContent } from './mapContent';
 import { MapControls } from './MapControls';
 import { MapFooter } from './MapFooter';
+import { useBasemap } from './useBasemap';
 import { useMapRegion } from './useMapRegion';
 
 const PAN_OVERSCAN = 160;
@@ -29,9 +30,9 @@ export interface MapViewProps extends MapContent {
   edgePadding?: Partial<EdgePadding>;
   /** False inside a scrolling screen: no pan, pinch or zoom buttons. */
   isInteractive?: boolean;
-  /** Drawn above the content. */
-  layers?: MapLayer[];
-  onPress?: (position: Coordinates) => void;
+  /** Returns layers to draw above the content. */
+  buildLayers?: (region: MapRegion) => MapLayer[];
+  onPress?: (position: Coordinates, zoom: number) => void;
   /** By default the map fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
@@ -42,12 +43,12 @@ export function MapView({
   fitKey,
   edgePadding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   isInteractive = true,
-  layers = [],
+  buildLayers,
   onPress,
   style = styles.fill,
   ...content
 }: MapViewProps): ReactNode {
-  const { Renderer } = useViews().map;
+  const { Renderer, tileFiles } = useViews().map;
   const theme = useTheme();
   const colors = mapColors[theme.name];
   const { region, isMoved, setSize, moveCamera, zoomToPoints, resetCamera } = useMapRegion(
@@ -63,11 +64,13 @@ export function MapView({
   const overscan = isInteractive ? PAN_OVERSCAN : 0;
   const canvas = useMemo(() => expandRegion(region, overscan), [region, overscan]);
   const isMeasured = region.width > 0;
-  const buildLayers = () => [
-    buildGridLayer(canvas, colors),
-    content.device && !content.rings ? buildDistanceRingLayer(content.device, canvas, colors) : {},
+  const basemap = useBasemap(canvas);
+  const ringCenter = basemap.hasGrid && (content.rings?.[0]?.center ?? content.device);
+  const buildAllLayers = () => [
+    ...basemap.layers,
+    ringCenter ? buildDistanceRingLayer(ringCenter, canvas, colors) : {},
     ...buildContentLayers(content, region.zoom, theme, isInteractive ? zoomToPoints : undefined),
-    ...layers,
+    ...(buildLayers?.(region) ?? []),
   ];
   // Scales about the centre of the part that is not covered.
   const scaleMap = (scale: number) =>
@@ -90,12 +93,14 @@ export function MapView({
         isInteractive={isInteractive}
         onResize={setSize}
         onCameraChange={moveCamera}
-        onPress={onPress}
-        {...composeScene(isMeasured ? buildLayers() : [], canvas)}
+        onPress={onPress && ((position) => onPress(position, region.zoom))}
+        tileLayer={basemap.tileLayer}
+        tileFiles={tileFiles}
+        {...composeScene(isMeasured ? buildAllLayers() : [], canvas)}
       />
       {isMeasured && (
         <View style={[styles.overlay, { top, right, bottom, left }]}>
-          <MapFooter camera={region} />
+          <MapFooter camera={region} attribution={basemap.attribution} />
           {isInteractive && (
             <MapControls
               zoom={region.zoom}

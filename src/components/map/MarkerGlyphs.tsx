@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@components/ui/Text';
 import { radii } from '@theme/layout';
-import { mapColors } from '@theme/mapColors';
+import { mapColors } from '@theme/mapStyle';
 import { createThemedStyles, useTheme } from '@theme/theme';
 
 export function ClusterGlyph({ count }: { count: number }): ReactNode {

@@ -11,10 +11,14 @@ const PIN_PATH = 'M16 39C11 32.5 2 24.5 2 16a14 14 0 0 1 28 0c0 8.5-9 16.5-14 23
 const ASPECT_RATIO = 32 / 40;
 
 /** A teardrop whose tip is at the bottom centre of its parent. */
-export function PinGlyph({ pin: { status, number, isSelected } }: { pin: MapPin }): ReactNode {
+export function PinGlyph({
+  pin: { status, color, number, isSelected },
+}: {
+  pin: MapPin;
+}): ReactNode {
   const { colors } = useTheme();
   const appearance = status && PROVIDER_STATUS_APPEARANCES[status];
-  const fillColor = appearance && !isSelected ? appearance.color : 'primary';
+  const fillColor = isSelected ? 'primary' : (color ?? appearance?.color ?? 'primary');
   const symbolColor = fillColor === 'primary' ? 'onPrimary' : 'surface';
   const width = isSelected ? 36 : 28;
   const hasNumber = number !== undefined;

@@ -7,13 +7,12 @@ import type { Coordinates } from '@models/geometry';
 import { createProjection, type MapRegion } from '@models/mapRegion';
 import type { ColorName } from '@theme/colors';
 import { radii } from '@theme/layout';
-import { mapColors } from '@theme/mapColors';
-import { createThemedStyles, useTheme } from '@theme/theme';
+import { createThemedStyles } from '@theme/theme';
 
 // A marker's size is needed before layout, so the width of its text is estimated.
 const CHARACTER_WIDTH = 7;
 const HORIZONTAL_PADDING = 10;
-const MAX_LABEL_WIDTH = 156;
+const MAX_LABEL_WIDTH = 176;
 const LABEL_HEIGHT = 24;
 
 interface LabelOptions {
@@ -23,35 +22,49 @@ interface LabelOptions {
   color?: ColorName;
   isPill?: boolean;
   isBelowPosition?: boolean;
+  /** Clockwise, in radians. */
+  angle?: number;
 }
 
-function Label({ text, color = 'textPrimary', isPill }: LabelOptions): ReactNode {
+export function estimateLabelWidth(text: string): number {
+  return Math.min(MAX_LABEL_WIDTH, text.length * CHARACTER_WIDTH + 2 * HORIZONTAL_PADDING);
+}
+
+function Label({ text, color = 'textPrimary', isPill, angle = 0 }: LabelOptions): ReactNode {
   const styles = useStyles();
-  const halo = { textShadowColor: mapColors[useTheme().name].land, textShadowRadius: 3 };
   return (
-    <View style={[styles.label, isPill && styles.pill]}>
-      <Text
-        variant={color === 'textTertiary' ? 'caption' : 'captionSemiBold'}
-        color={color}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={!isPill && halo}
-      >
-        {text}
-      </Text>
+    <View
+      style={[
+        styles.frame,
+        { width: estimateLabelWidth(text), transform: [{ rotate: `${angle}rad` }] },
+      ]}
+    >
+      <View style={[styles.label, isPill && styles.pill]}>
+        <Text
+          variant={color === 'textTertiary' ? 'caption' : 'captionSemiBold'}
+          color={color}
+          numberOfLines={1}
+          allowFontScaling={false}
+        >
+          {text}
+        </Text>
+      </View>
     </View>
   );
 }
 
 export function buildLabel(options: LabelOptions): MapMarker {
-  const { id, position, text, isBelowPosition } = options;
+  const { id, position, text, isBelowPosition, isPill, angle = 0 } = options;
+  const textWidth = estimateLabelWidth(text);
+  const [cosine, sine] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   return {
     id: `label/${id}`,
     position,
-    width: Math.min(MAX_LABEL_WIDTH, text.length * CHARACTER_WIDTH + 2 * HORIZONTAL_PADDING),
-    height: LABEL_HEIGHT,
+    width: textWidth * cosine + LABEL_HEIGHT * sine,
+    height: textWidth * sine + LABEL_HEIGHT * cosine,
     anchorY: isBelowPosition ? 0 : 0.5,
     content: <Label {...options} />,
+    contentKey: [text, isPill, angle].join(),
   };
 }
 
@@ -83,6 +96,7 @@ export function removeOverlappingLabels(
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  frame: { alignItems: 'center' },
   label: { maxWidth: '100%' },
   pill: {
     paddingHorizontal: 7,

@@ -9,6 +9,8 @@ export interface MapPin {
   name: string;
   /** Sets the colour and the icon. A pin without a status is gold. */
   status?: ProviderStatus;
+  /** Overrides the colour. */
+  color?: ColorName;
   /** Replaces the icon, for a stop on a route. */
   number?: number;
   /** Shows name below the pin where there is room. */

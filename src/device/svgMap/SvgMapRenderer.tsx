@@ -7,6 +7,7 @@ import type { MapRendererProps } from '@device/map';
 import { expandRegion, unprojectPixel } from '@models/mapRegion';
 import { SvgMarker } from './SvgMarker';
 import { SvgShapes } from './SvgShapes';
+import { TileImages } from './TileImages';
 import { useMapGesture } from './useMapGesture';
 
 const MAX_TAP_DISTANCE = 10;
@@ -31,6 +32,7 @@ export function SvgMapRenderer(props: MapRendererProps): ReactNode {
         <Animated.View style={[StyleSheet.absoluteFill, { margin: -overscan }, animatedStyle]}>
           <GestureDetector gesture={tap}>
             <View aria-hidden collapsable={false} style={[StyleSheet.absoluteFill, styles.shapes]}>
+              <TileImages region={canvas} tileLayer={props.tileLayer} tileFiles={props.tileFiles} />
               <SvgShapes region={canvas} {...{ polygons, polylines, circles }} />
             </View>
           </GestureDetector>

@@ -1,6 +1,6 @@
 import type { MapContent } from '@components/map/mapContent';
 import type { Coordinates } from '@models/geometry';
-import { mapColors } from '@theme/mapColors';
+import { mapColors } from '@theme/mapStyle';
 import type { Theme } from '@theme/theme';
 import type { MapLayer } from './mapLayer';
 import {

@@ -7,7 +7,7 @@ import {
   toRadians,
 } from '@models/geometry';
 import { getRegionBounds, getRoundDistanceM, type MapRegion } from '@models/mapRegion';
-import type { MapColors } from '@theme/mapColors';
+import type { MapColors } from '@theme/mapStyle';
 import type { MapLayer } from './mapLayer';
 
 /** The scale bar has the same limit, so it is as long as one cell. */

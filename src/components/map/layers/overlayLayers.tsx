@@ -4,7 +4,7 @@ import { CheckInGlyph, DeviceGlyph } from '@components/map/MarkerGlyphs';
 import { offsetCoordinates, type Polygon, toCoordinates } from '@models/geometry';
 import { computeBounds } from '@models/mapRegion';
 import type { Colors } from '@theme/colors';
-import type { MapColors } from '@theme/mapColors';
+import type { MapColors } from '@theme/mapStyle';
 import type { MapLayer } from './mapLayer';
 
 const DOT_FRAME = { width: 28, height: 24, anchorY: 0.5 };

@@ -14,8 +14,17 @@ const TOUCH_TARGET = { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET };
 
 function buildPinMarker(pin: MapPin): MapMarker {
   const { id, position, name, onPress, onDragEnd } = pin;
-  const content = <PinGlyph pin={pin} />;
-  return { ...TOUCH_TARGET, id, position, anchorY: 1, content, label: name, onPress, onDragEnd };
+  return {
+    ...TOUCH_TARGET,
+    id,
+    position,
+    anchorY: 1,
+    content: <PinGlyph pin={pin} />,
+    contentKey: [pin.status, pin.color, pin.number, pin.isSelected].join(),
+    label: name,
+    onPress,
+    onDragEnd,
+  };
 }
 
 function buildClusterMarker(
@@ -28,6 +37,7 @@ function buildClusterMarker(
     position,
     anchorY: 0.85,
     content: <ClusterGlyph count={items.length} />,
+    contentKey: String(items.length),
     label: i18n.t('map:cluster', { count: items.length }),
     onPress: onExpand && (() => onExpand(items.map((pin) => pin.position))),
   };
