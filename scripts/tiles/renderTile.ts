@@ -21,14 +21,16 @@ const OVERVIEW_PALETTE_SIZE = 16;
 // Street images are most of the pack, and one bit for each pixel makes them a third of the size.
 const STREET_PALETTE_SIZE = 2;
 
+/** Rounds to image pixels and drops repeated points, which are most of a coast at a low zoom. */
 function buildPathData({ paths }: Feature, { zoom, x, y }: TileIndex): string {
+  const round = (value: number) => Math.round(value * TILE_PIXEL_RATIO) / TILE_PIXEL_RATIO;
   return paths
     .map((path) => {
       const points = path.map((position) => {
         const pixel = projectToWorld(position, zoom);
-        return `${(pixel.x - x * TILE_SIZE).toFixed(1)} ${(pixel.y - y * TILE_SIZE).toFixed(1)}`;
+        return `${round(pixel.x - x * TILE_SIZE)} ${round(pixel.y - y * TILE_SIZE)}`;
       });
-      return `M${points.join('L')}`;
+      return `M${points.filter((point, index) => index < 2 || point !== points[index - 1]).join('L')}`;
     })
     .join('');
 }

@@ -7,7 +7,6 @@ import {
   getImageTilePath,
   getTileKey,
   getVectorTilePath,
-  listTiles,
   MANIFEST_PATH,
   MIN_STREET_ZOOM,
   REGIONAL_TILE_ZOOM,

@@ -1,26 +1,26 @@
 import { sumBy } from '@utils/collections';
 import type { Coordinates } from './geometry';
-import { type Pixel, projectToWorld, unprojectFromWorld } from './mapRegion';
+import { MAX_ZOOM, type Pixel, projectToWorld, unprojectFromWorld } from './mapRegion';
 
 const CLUSTER_RADIUS = 44;
 const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => ({ x, y })));
 
 interface Positioned {
+  id: string;
   position: Coordinates;
 }
 
-export interface Cluster<Item> extends Positioned {
+export interface Cluster<Item> {
+  position: Coordinates;
   items: [Item, ...Item[]];
 }
 
-/**
- * Groups the items that would overlap at zoom, in linear time. A cluster stays at its first item,
- * so no two clusters are closer than CLUSTER_RADIUS.
- */
-export function clusterItems<Item extends Positioned>(
-  items: Item[],
-  zoom: number,
-): Cluster<Item>[] {
+export function createSingleCluster<Item extends Positioned>(item: Item): Cluster<Item> {
+  return { position: item.position, items: [item] };
+}
+
+/** A cluster stays at its first item, so no two clusters are closer than CLUSTER_RADIUS. */
+function groupNearbyItems<Item extends Positioned>(items: Item[], zoom: number): Cluster<Item>[] {
   const clustersByCell = new Map<string, (Cluster<Item> & Pixel)[]>();
   for (const item of items) {
     const { x, y } = projectToWorld(item.position, zoom);
@@ -42,8 +42,7 @@ export function clusterItems<Item extends Positioned>(
   return [...clustersByCell.values()].flat();
 }
 
-/** Arranges items on a circle, so that providers who share a building can each be pressed. */
-export function spreadItems<Item extends Positioned>(items: Item[], zoom: number): Item[] {
+function spreadOnCircle<Item extends Positioned>(items: Item[], zoom: number): Item[] {
   const pixels = items.map((item) => projectToWorld(item.position, zoom));
   const centerX = sumBy(pixels, (pixel) => pixel.x) / items.length;
   const centerY = sumBy(pixels, (pixel) => pixel.y) / items.length;
@@ -53,4 +52,20 @@ export function spreadItems<Item extends Positioned>(items: Item[], zoom: number
     const pixel = { x: centerX + radius * Math.cos(angle), y: centerY + radius * Math.sin(angle) };
     return { ...item, position: unprojectFromWorld(pixel, zoom) };
   });
+}
+
+/**
+ * Groups the items that would overlap at zoom. At MAX_ZOOM it spreads them out instead, so that
+ * providers who share a building can each be pressed.
+ */
+export function clusterItems<Item extends Positioned>(
+  items: Item[],
+  zoom: number,
+): Cluster<Item>[] {
+  // A fixed order keeps the clusters still when the caller sorts by distance from a moving phone.
+  const sortedItems = [...items].sort((first, second) => (first.id < second.id ? -1 : 1));
+  const clusters = groupNearbyItems(sortedItems, zoom);
+  return zoom < MAX_ZOOM
+    ? clusters
+    : clusters.flatMap((cluster) => spreadOnCircle(cluster.items, zoom)).map(createSingleCluster);
 }

@@ -43,6 +43,11 @@ export function offsetCoordinates(origin: Coordinates, northM: number, eastM: nu
   };
 }
 
+/** Returns two opposite corners of the square that encloses a circle. */
+export function listSquareCorners(center: Coordinates, radiusM: number): Coordinates[] {
+  return [-radiusM, radiusM].map((offsetM) => offsetCoordinates(center, offsetM, offsetM));
+}
+
 export function listEdges(polygon: Polygon): Edge[] {
   return polygon.map((vertex, index) => [vertex, polygon[(index + 1) % polygon.length] ?? vertex]);
 }

@@ -102,6 +102,10 @@ export function doBoundsIntersect(first: Bounds, second: Bounds): boolean {
   );
 }
 
+export function getBoundsCenter({ south, west, north, east }: Bounds): Coordinates {
+  return { lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
 /** Without points, returns the bounds of Nigeria. */
 export function computeBounds(points: Coordinates[]): Bounds {
   if (points.length === 0) {

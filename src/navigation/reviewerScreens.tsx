@@ -9,6 +9,7 @@ import { AgentPerformanceScreen } from '@screens/reviewer/targets/AgentPerforman
 import { TargetsScreen } from '@screens/reviewer/targets/TargetsScreen';
 import { TerritoryDetailScreen } from '@screens/reviewer/territories/TerritoryDetailScreen';
 import { TerritoryEditorScreen } from '@screens/reviewer/territories/TerritoryEditorScreen';
+import { TerritoryProvidersScreen } from '@screens/reviewer/territories/TerritoryProvidersScreen';
 import { ReviewerTabs } from './ReviewerTabs';
 import { Stack } from './stack';
 
@@ -19,6 +20,7 @@ export const reviewerScreens = (
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="ReviewerProvider" component={ReviewerProviderScreen} />
     <Stack.Screen name="TerritoryDetail" component={TerritoryDetailScreen} />
+    <Stack.Screen name="TerritoryProviders" component={TerritoryProvidersScreen} />
     <Stack.Screen name="TerritoryEditor" component={TerritoryEditorScreen} />
     <Stack.Screen name="Targets" component={TargetsScreen} />
     <Stack.Screen name="AgentPerformance" component={AgentPerformanceScreen} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MediaKind } from '@models/media';
 import type { EditorStep, PackageState } from '@models/package';
+import type { ProviderStatus } from '@models/provider';
 
 export type AgentTabParams = {
   AgentHome: undefined;
@@ -45,6 +46,7 @@ type ReviewerStackParams = {
   Search: { text?: string } | undefined;
   ReviewerProvider: { providerId: string };
   TerritoryDetail: { territoryId: string };
+  TerritoryProviders: { territoryId: string; view: 'list' | 'map'; status?: ProviderStatus };
   TerritoryEditor: { territoryId?: string } | undefined;
   Targets: { territoryId?: string; month?: string } | undefined;
   AgentPerformance: { agentId: string; month?: string };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDistance } from '@i18n/format';
-import { computeHaversineDistanceM, offsetCoordinates } from '@models/geometry';
+import { computeHaversineDistanceM, listSquareCorners } from '@models/geometry';
 import type { Provider } from '@models/provider';
 import { GEOFENCE_RADIUS_M } from '@models/visit';
 import type { MapLine, MapPin } from './mapContent';
@@ -15,7 +15,7 @@ type Neighbor = MappedProvider & Pick<Provider, 'id' | 'status'>;
 
 interface CheckInMapProps extends Pick<
   MapViewProps,
-  'device' | 'territory' | 'edgePadding' | 'isInteractive' | 'style'
+  'device' | 'checkIns' | 'territory' | 'fitPadding' | 'edgePadding' | 'isInteractive' | 'style'
 > {
   provider: MappedProvider;
   /** Other providers. The nearest few outside the geofence are shown as landmarks. */
@@ -46,9 +46,7 @@ export function CheckInMap({
   ...mapProps
 }: CheckInMapProps): ReactNode {
   const { t } = useTranslation('map');
-  const geofenceCorners = [-GEOFENCE_RADIUS_M, GEOFENCE_RADIUS_M].map((offsetM) =>
-    offsetCoordinates(provider, offsetM, offsetM),
-  );
+  const geofenceCorners = listSquareCorners(provider, GEOFENCE_RADIUS_M);
   const distanceM = device ? computeHaversineDistanceM(device, provider) : 0;
   const lines: MapLine[] =
     device && distanceM > GEOFENCE_RADIUS_M
@@ -57,7 +55,7 @@ export function CheckInMap({
   return (
     <MapView
       label={t('providerMap', { name: provider.businessName })}
-      fitPoints={device ? [...geofenceCorners, device] : geofenceCorners}
+      fitPoints={geofenceCorners.concat(device ?? [], mapProps.checkIns ?? [])}
       pins={[
         ...buildNeighborPins(provider, neighbors),
         { id: 'provider', position: provider, name: provider.businessName, isSelected: true },

@@ -11,7 +11,8 @@ import { MAX_ZOOM, MIN_ZOOM } from '@models/mapRegion';
 
 interface MapControlsProps {
   zoom: number;
-  onScale: (scale: number) => void;
+  /** Undefined for a map without zoom buttons. */
+  onScale?: (scale: number) => void;
   /** Undefined while the map shows its initial view. */
   onReset?: () => void;
 }
@@ -21,18 +22,23 @@ export function MapControls({ zoom, onScale, onReset }: MapControlsProps): React
   return (
     <Column gap={6} style={styles.controls}>
       {onReset && <IconButton icon={Scan} label={t('reset')} onPress={onReset} />}
-      <IconButton
-        icon={Plus}
-        label={t('zoomIn')}
-        onPress={() => onScale(2)}
-        isDisabled={zoom >= MAX_ZOOM}
-      />
-      <IconButton
-        icon={Minus}
-        label={t('zoomOut')}
-        onPress={() => onScale(0.5)}
-        isDisabled={zoom <= MIN_ZOOM}
-      />
+      {onScale && (
+        <>
+          {' '}
+          <IconButton
+            icon={Plus}
+            label={t('zoomIn')}
+            onPress={() => onScale(2)}
+            isDisabled={zoom >= MAX_ZOOM}
+          />
+          <IconButton
+            icon={Minus}
+            label={t('zoomOut')}
+            onPress={() => onScale(0.5)}
+            isDisabled={zoom <= MIN_ZOOM}
+          />
+        </>
+      )}
     </Column>
   );
 }

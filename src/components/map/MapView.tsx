@@ -6,18 +6,18 @@ import type { Coordinates } from '@models/geometry';
 import { type EdgePadding, expandRegion, type MapRegion, transformCamera } from '@models/mapRegion';
 import { mapColors } from '@theme/mapStyle';
 import { useTheme } from '@theme/theme';
-import { buildContentLayers } from './layers/contentLayers';
 import { buildDistanceRingLayer } from './layers/gridLayer';
 import { composeScene, type MapLayer } from './layers/mapLayer';
 import type { MapContent } from './mapContent';
 import { MapControls } from './MapControls';
 import { MapFooter } from './MapFooter';
 import { useBasemap } from './useBasemap';
+import { useContentLayers } from './useContentLayers';
 import { useMapRegion } from './useMapRegion';
 
 const PAN_OVERSCAN = 160;
 // The top margin leaves room for a pin, which rises above its position.
-const FIT_MARGIN = { top: 44, side: 32, bottom: 28 };
+const DEFAULT_FIT_PADDING = { top: 44, right: 32, bottom: 28, left: 32 };
 
 export interface MapViewProps extends MapContent {
   /** The accessible name. */
@@ -26,6 +26,8 @@ export interface MapViewProps extends MapContent {
   fitPoints: Coordinates[];
   /** A change of this value returns a moved map to fitPoints. */
   fitKey?: unknown;
+  /** The space around fitPoints, in addition to edgePadding. */
+  fitPadding?: Partial<EdgePadding>;
   /** The parts of the map that other views cover. The fit and the controls stay clear of them. */
   edgePadding?: Partial<EdgePadding>;
   /** False inside a scrolling screen: no pan, pinch or zoom buttons. */
@@ -41,6 +43,7 @@ export function MapView({
   label,
   fitPoints,
   fitKey,
+  fitPadding,
   edgePadding: { top = 0, right = 0, bottom = 0, left = 0 } = {},
   isInteractive = true,
   buildLayers,
@@ -49,28 +52,30 @@ export function MapView({
   ...content
 }: MapViewProps): ReactNode {
   const { Renderer, tileFiles } = useViews().map;
-  const theme = useTheme();
-  const colors = mapColors[theme.name];
+  const colors = mapColors[useTheme().name];
+  const padding = { ...DEFAULT_FIT_PADDING, ...fitPadding };
   const { region, isMoved, setSize, moveCamera, zoomToPoints, resetCamera } = useMapRegion(
     fitPoints,
     fitKey,
     {
-      top: top + FIT_MARGIN.top,
-      right: right + FIT_MARGIN.side,
-      bottom: bottom + FIT_MARGIN.bottom,
-      left: left + FIT_MARGIN.side,
+      top: top + padding.top,
+      right: right + padding.right,
+      bottom: bottom + padding.bottom,
+      left: left + padding.left,
     },
   );
+  const isMeasured = region.width > 0;
   const overscan = isInteractive ? PAN_OVERSCAN : 0;
   const canvas = useMemo(() => expandRegion(region, overscan), [region, overscan]);
-  const isMeasured = region.width > 0;
+
   const basemap = useBasemap(canvas);
+  const contentLayers = useContentLayers(content, canvas, zoomToPoints);
   const ringCenter = basemap.hasGrid && (content.rings?.[0]?.center ?? content.device);
-  const buildAllLayers = () => [
+  const layers = [
     ...basemap.layers,
     ringCenter ? buildDistanceRingLayer(ringCenter, canvas, colors) : {},
-    ...buildContentLayers(content, region.zoom, theme, isInteractive ? zoomToPoints : undefined),
-    ...(buildLayers?.(region) ?? []),
+    ...contentLayers,
+    ...(buildLayers?.(canvas) ?? []),
   ];
   // Scales about the centre of the part that is not covered.
   const scaleMap = (scale: number) =>
@@ -96,18 +101,16 @@ export function MapView({
         onPress={onPress && ((position) => onPress(position, region.zoom))}
         tileLayer={basemap.tileLayer}
         tileFiles={tileFiles}
-        {...composeScene(isMeasured ? buildAllLayers() : [], canvas)}
+        {...composeScene(isMeasured ? layers : [], canvas)}
       />
       {isMeasured && (
         <View style={[styles.overlay, { top, right, bottom, left }]}>
           <MapFooter camera={region} attribution={basemap.attribution} />
-          {isInteractive && (
-            <MapControls
-              zoom={region.zoom}
-              onScale={scaleMap}
-              onReset={isMoved ? resetCamera : undefined}
-            />
-          )}
+          <MapControls
+            zoom={region.zoom}
+            onScale={isInteractive ? scaleMap : undefined}
+            onReset={isMoved ? resetCamera : undefined}
+          />
         </View>
       )}
     </View>

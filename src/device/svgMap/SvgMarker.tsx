@@ -19,7 +19,7 @@ export function SvgMarker({ marker, region }: SvgMarkerProps): ReactNode {
   const { x, y } = createProjection(region)(position);
   const frame = { left: x - width / 2, top: y - height * anchorY, width, height };
   return (
-    <View style={[styles.marker, frame, !onPress && !onDragEnd && styles.inert]}>
+    <View style={[styles.marker, frame, onPress || onDragEnd ? styles.touchable : styles.inert]}>
       {onDragEnd ? (
         <DraggableContent marker={marker} region={region} />
       ) : (
@@ -57,5 +57,7 @@ function DraggableContent({ marker, region }: SvgMarkerProps): ReactNode {
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute' },
+  // On Android, Gesture Handler passes a tap through a view that has no background.
+  touchable: { backgroundColor: '#00000001' },
   inert: { pointerEvents: 'none' },
 });

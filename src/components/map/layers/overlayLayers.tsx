@@ -1,21 +1,34 @@
 import { buildLabel } from '@components/map/labels';
 import type { CheckInPoint, DevicePosition, MapLine, MapRing } from '@components/map/mapContent';
 import { CheckInGlyph, DeviceGlyph } from '@components/map/MarkerGlyphs';
+import type { MapStroke } from '@device/map';
 import { offsetCoordinates, type Polygon, toCoordinates } from '@models/geometry';
-import { computeBounds } from '@models/mapRegion';
+import { computeBounds, getBoundsCenter } from '@models/mapRegion';
 import type { Colors } from '@theme/colors';
 import type { MapColors } from '@theme/mapStyle';
 import type { MapLayer } from './mapLayer';
 
 const DOT_FRAME = { width: 28, height: 24, anchorY: 0.5 };
+// Closer up the territory fills the view, and a tint would only dull the map.
+const MAX_TINTED_ZOOM = 14.5;
 
-export function buildTerritoryLayer(polygon: Polygon, colors: Colors): MapLayer {
+export function buildOutlineLayer(
+  id: string,
+  polygon: Polygon,
+  fillColor: string,
+  stroke: MapStroke,
+): MapLayer {
   const ring = polygon.map(toCoordinates);
-  const stroke = { color: colors.primaryForeground, width: 1.5 };
   return {
-    polygons: [{ id: 'territory', rings: [ring], fillColor: `${colors.primary}12` }],
-    polylines: [{ id: 'territory', paths: [[...ring, ...ring.slice(0, 1)]], stroke }],
+    polygons: [{ id, rings: [ring], fillColor }],
+    polylines: [{ id, paths: [[...ring, ...ring.slice(0, 1)]], stroke }],
   };
+}
+
+export function buildTerritoryLayer(polygon: Polygon, zoom: number, colors: Colors): MapLayer {
+  const fillColor = zoom < MAX_TINTED_ZOOM ? `${colors.primary}12` : 'transparent';
+  const stroke = { color: colors.primaryForeground, width: 1.5 };
+  return buildOutlineLayer('territory', polygon, fillColor, stroke);
 }
 
 export function buildRingLayer(
@@ -43,8 +56,7 @@ export function buildLineLayer(
   id: string,
   colors: Colors,
 ): MapLayer {
-  const { south, west, north, east } = computeBounds(points);
-  const position = { lat: (south + north) / 2, lng: (west + east) / 2 };
+  const position = getBoundsCenter(computeBounds(points));
   return {
     polylines: [
       { id, paths: [points], stroke: { color: colors[color], width: 2.5, dashPattern: [2, 7] } },

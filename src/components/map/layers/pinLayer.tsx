@@ -4,9 +4,8 @@ import { ClusterGlyph } from '@components/map/MarkerGlyphs';
 import { PinGlyph } from '@components/map/PinGlyph';
 import type { MapMarker } from '@device/map';
 import { i18n } from '@i18n/i18n';
-import { type Cluster, clusterItems, spreadItems } from '@models/clustering';
+import type { Cluster } from '@models/clustering';
 import type { Coordinates } from '@models/geometry';
-import { MAX_ZOOM } from '@models/mapRegion';
 import { MIN_TOUCH_TARGET } from '@theme/layout';
 import type { MapLayer } from './mapLayer';
 
@@ -29,7 +28,7 @@ function buildPinMarker(pin: MapPin): MapMarker {
 
 function buildClusterMarker(
   { position, items }: Cluster<MapPin>,
-  onExpand?: (positions: Coordinates[]) => void,
+  onExpand: (positions: Coordinates[]) => void,
 ): MapMarker {
   return {
     ...TOUCH_TARGET,
@@ -39,7 +38,7 @@ function buildClusterMarker(
     content: <ClusterGlyph count={items.length} />,
     contentKey: String(items.length),
     label: i18n.t('map:cluster', { count: items.length }),
-    onPress: onExpand && (() => onExpand(items.map((pin) => pin.position))),
+    onPress: () => onExpand(items.map((pin) => pin.position)),
   };
 }
 
@@ -54,18 +53,10 @@ export function buildPinLayer(pins: MapPin[]): MapLayer {
   };
 }
 
-/** At MAX_ZOOM no cluster can be zoomed into, so its pins are spread out instead. */
-export function buildClusteredPinLayers(
-  pins: MapPin[],
-  zoom: number,
-  onExpand?: (positions: Coordinates[]) => void,
+export function buildClusterLayers(
+  clusters: Cluster<MapPin>[],
+  onExpand: (positions: Coordinates[]) => void,
 ): MapLayer[] {
-  // A fixed order keeps the clusters still when the caller sorts by distance from a moving phone.
-  const sortedPins = [...pins].sort((first, second) => (first.id < second.id ? -1 : 1));
-  const clusters = clusterItems(sortedPins, zoom);
-  if (zoom >= MAX_ZOOM) {
-    return [buildPinLayer(clusters.flatMap(({ items }) => spreadItems(items, zoom)))];
-  }
   const singlePins = clusters.flatMap(({ items }) => (items.length === 1 ? items : []));
   const markers = clusters
     .filter(({ items }) => items.length > 1)

@@ -1,6 +1,88 @@
-// SCAFFOLD
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ReviewerProviderScreen(): ReactNode {
-  return null;
+import { hasStatus } from '@api/errors';
+import { Button } from '@components/ui/Button';
+import { RowGroup } from '@components/ui/Card';
+import { EmptyState } from '@components/ui/EmptyState';
+import { IconTile } from '@components/ui/IconTile';
+import { ListRow } from '@components/ui/ListRow';
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { StaleDataNotice } from '@components/ui/StaleDataNotice';
+import { useProviderOverview } from '@hooks/queries/useTerritories';
+import type { StackScreenProps } from '@navigation/routes';
+import { MapScreenSkeleton } from '@screens/reviewer/territories/MapScreenSkeleton';
+import { PackageSection } from './PackageSection';
+import { ProviderProfile } from './ProviderProfile';
+import { VisitSection } from './VisitSection';
+
+export function ReviewerProviderScreen({
+  route,
+  navigation,
+}: StackScreenProps<'ReviewerProvider'>): ReactNode {
+  const { t } = useTranslation(['territories', 'providers', 'common']);
+  const { providerId } = route.params;
+  const query = useProviderOverview(providerId);
+  // The query keeps its earlier data after an error, and erased details must not stay on screen.
+  if (hasStatus(query.error, 410)) {
+    return (
+      <Screen header={<ScreenHeader title={t('providers:title')} />}>
+        <EmptyState
+          icon={EyeOff}
+          color="textSecondary"
+          title={t('provider.goneTitle')}
+          message={t('provider.goneMessage')}
+          action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  const header = (
+    <ScreenHeader
+      title={query.data?.provider.businessName ?? t('providers:title')}
+      isUserText={query.data !== undefined}
+      subtitle={query.data?.territory.name}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <StaleDataNotice query={query} />
+      <QueryView query={query} skeleton={<MapScreenSkeleton />}>
+        {({ provider, territory, visits, packages }) => (
+          <>
+            {provider.deletionRequested && (
+              <RowGroup>
+                <ListRow
+                  title={t('provider.hiddenTitle')}
+                  subtitle={t('provider.hiddenMessage')}
+                  leading={<IconTile icon={EyeOff} color="warning" />}
+                  onPress={() => navigation.navigate('DeletionRequests')}
+                />
+              </RowGroup>
+            )}
+            <ProviderProfile provider={provider} territory={territory} visits={visits} />
+            <PackageSection packages={packages} />
+            <VisitSection title={t('providers:visits.title')} visits={visits} />
+            {!provider.deletionRequested && (
+              <Button
+                variant="destructive"
+                icon={Trash}
+                label={t('providers:detail.requestDeletion')}
+                onPress={() =>
+                  navigation.navigate('RequestDeletion', {
+                    providerId,
+                    businessName: provider.businessName,
+                  })
+                }
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
 }

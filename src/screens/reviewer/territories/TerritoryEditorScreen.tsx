@@ -1,6 +1,37 @@
-// SCAFFOLD
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function TerritoryEditorScreen(): ReactNode {
-  return null;
+import { QueryView } from '@components/ui/QueryView';
+import { Screen } from '@components/ui/Screen';
+import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { useTerritoryDetail, useTerritoryDirectory } from '@hooks/queries/useTerritories';
+import type { StackScreenProps } from '@navigation/routes';
+import { TerritoryEditor } from './editor/TerritoryEditor';
+import { MapScreenSkeleton } from './MapScreenSkeleton';
+
+export function TerritoryEditorScreen({ route }: StackScreenProps<'TerritoryEditor'>): ReactNode {
+  const { t } = useTranslation('territories');
+  const territoryId = route.params?.territoryId;
+  const directoryQuery = useTerritoryDirectory();
+  const detailQuery = useTerritoryDetail(territoryId);
+  const title = t(territoryId ? 'detail.edit' : 'list.add');
+  if (directoryQuery.data && (detailQuery.data || !territoryId)) {
+    return (
+      <TerritoryEditor
+        title={title}
+        territory={detailQuery.data}
+        allTerritories={directoryQuery.data.territories}
+      />
+    );
+  }
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      <QueryView<unknown>
+        query={directoryQuery.data ? detailQuery : directoryQuery}
+        skeleton={<MapScreenSkeleton />}
+      >
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
 }

@@ -1,0 +1,167 @@
+import type { Route } from '@playwright/test';
+
+import { expect, seededLogins } from '../support/fixtures';
+import { test } from '../support/screenshotFixtures';
+import {
+  addOutlinePoints,
+  choosePlace,
+  dragBy,
+  openTerritory,
+  saveOutline,
+} from '../support/territorySteps';
+import { scrollToText } from '../support/trackingSteps';
+
+const LONG_NAME = 'Ọ̀yọ́ Aláàfin àti Ƙofar Ɗan Agundi Market';
+const API_HEADERS = { 'Tabbas-Api': '1' };
+
+async function overrideFields(route: Route, getFields: (body: Record<string, object>) => object) {
+  // Always reads, so that a save leaves the seeded data as it is.
+  const response = await route.fetch({ method: 'GET', postData: '' });
+  const body = await response.json();
+  await route.fulfill({ headers: API_HEADERS, json: { ...body, ...getFields(body) } });
+}
+
+test('territories', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  await phone.openTab('Territories');
+  await expect(phone.getButton(/^Ikeja/)).toBeVisible();
+  await captureScreen(phone, 'List');
+  await openTerritory(phone, 'Yaba');
+  await captureScreen(phone, 'Detail');
+  await scrollToText(phone, 'Progress');
+  await captureScreen(phone, 'Progress and check-ins');
+  await phone.tapButton('Assign agent');
+  await captureScreen(phone, 'Assign agent');
+  await phone.tapButton(/Now in Ikeja/);
+  await captureScreen(phone, 'Confirm a move');
+  await phone.tapButton('Cancel');
+  await phone.page.keyboard.press('Escape');
+  await phone.tapButton('Move Amaka Okafor');
+  await captureScreen(phone, 'Move agent');
+  await phone.page.keyboard.press('Escape');
+
+  await phone.tapButton('Open the full map');
+  await captureScreen(phone, 'Providers on the map');
+  await phone.tapButton('Zoom in');
+  await phone.tapButton('Zoom in');
+  await captureScreen(phone, 'Zoomed in');
+  await phone.tapButton('Show the list');
+  await captureScreen(phone, 'Providers');
+  await phone.getField('Business name').fill('zzz');
+  await captureScreen(phone, 'No provider matches');
+  await phone.getField('Business name').fill('Bisi Couture');
+  await phone.tapButton(/^Bisi Couture/);
+  await expect(phone.getText('Packages')).toBeVisible();
+  await captureScreen(phone, 'Provider');
+  await scrollToText(phone, 'Packages');
+  await captureScreen(phone, 'Packages and visits');
+});
+
+test('territory editor', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  await phone.openTab('Territories');
+  await phone.tapButton('New territory');
+  await expect(phone.getButton(/^Lagos$/)).toBeVisible();
+  await captureScreen(phone, 'Go to a place');
+  await phone.getField('Town or coordinates').fill('3.38, 6.51');
+  await captureScreen(phone, 'Swapped coordinates');
+  await phone.page.keyboard.press('Escape');
+  await captureScreen(phone, 'Nigeria');
+  await dragBy(phone, phone.getField('Map for drawing the outline'), [105, -45]);
+  await phone.tapButton('Zoom in');
+  await phone.tapButton('Zoom in');
+  await phone.tapButton('Zoom in');
+  await captureScreen(phone, 'South-west');
+
+  await phone.tapButton('Go to a place');
+  await choosePlace(phone, 'Mushin', /^Mushin/);
+  await addOutlinePoints(phone, [
+    [-100, -110],
+    [90, -120],
+  ]);
+  await phone.tapButton('Save');
+  await captureScreen(phone, 'Too few points');
+  await phone.getField('Territory name').fill('Yaba');
+  await addOutlinePoints(phone, [
+    [-90, 60],
+    [120, 110],
+  ]);
+  await captureScreen(phone, 'Crossing');
+  await phone.tapButton('Undo');
+  await phone.tapButton('Undo');
+  await addOutlinePoints(phone, [
+    [120, 110],
+    [-90, 60],
+  ]);
+  await phone.tapButton('Save');
+  await expect(phone.getText(/already has this name/)).toBeVisible();
+  await captureScreen(phone, 'Overlap and a taken name');
+  await phone.tapButton('Back');
+  await phone.tapButton('Discard');
+
+  await openTerritory(phone, 'Yaba');
+  await phone.tapButton('Edit territory');
+  await phone.tapButton('Point 2');
+  await captureScreen(phone, 'Edit');
+  const proposedMoves = [{ sourceName: LONG_NAME, destinationName: 'Surulere', providerCount: 12 }];
+  await phone.page.route('**/api/territories/*', (route) =>
+    overrideFields(route, () => ({ name: LONG_NAME, proposedMoves })),
+  );
+  await saveOutline(phone, LONG_NAME);
+  await expect(phone.getButton('Not now')).toBeVisible();
+  await captureScreen(phone, 'Move providers');
+  await phone.tapButton('Not now');
+  await captureScreen(phone, 'Providers left to move');
+});
+
+test('territory states', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  const { page } = phone;
+  const pendingRoutes: Route[] = [];
+  await page.route('**/api/territories', (route) => pendingRoutes.push(route));
+  await phone.openTab('Territories');
+  await captureScreen(phone, 'Loading');
+  await pendingRoutes.pop()?.abort();
+  await expect(phone.getText('No signal')).toBeVisible();
+  await captureScreen(phone, 'Offline');
+  await page.route('**/api/territories', (route) =>
+    route.fulfill({ headers: API_HEADERS, json: { territories: [], agents: [] } }),
+  );
+  await phone.tapButton('Retry');
+  await expect(phone.getText('No territories yet')).toBeVisible();
+  await captureScreen(phone, 'Empty');
+
+  await page.unrouteAll();
+  await phone.launch();
+  await phone.openTab('Territories');
+  await phone.getField('Territory or agent').fill('zzz');
+  await captureScreen(phone, 'No results');
+  await page.route('**/api/providers/*', (route) =>
+    overrideFields(route, ({ provider }) => ({
+      provider: { ...provider, businessName: LONG_NAME, deletionRequested: true },
+      packages: [],
+      visits: [],
+    })),
+  );
+  await openTerritory(phone, 'Yaba');
+  await phone.tapButton(/from the pin/);
+  await expect(phone.getText('Deletion requested')).toBeVisible();
+  await captureScreen(phone, 'Hidden provider');
+  await phone.tapButton('Back');
+  await page.route('**/api/providers/*', (route) =>
+    route.fulfill({ status: 410, headers: API_HEADERS, json: { code: 'erased' } }),
+  );
+  await phone.tapButton(/from the pin/);
+  await expect(phone.getText(/no longer available/)).toBeVisible();
+  await captureScreen(phone, 'Erased provider');
+  await phone.tapButton('Back');
+  await scrollToText(phone, 'Assignment history');
+  await captureScreen(phone, 'Assignment history');
+  await phone.tapButton('Back');
+
+  await page.route('**/api/territories/*', (route) =>
+    overrideFields(route, () => ({ agents: [], providers: [], recentVisits: [], assignments: [] })),
+  );
+  await openTerritory(phone, 'Ikeja');
+  await captureScreen(phone, 'New territory');
+});
