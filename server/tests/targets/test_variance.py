@@ -1,0 +1,19 @@
+import json
+from datetime import datetime
+
+import pytest
+
+from dev_environment import PROJECT_DIRECTORY
+from tabbas.clock import get_lagos_date
+from tabbas.targets.variance import compute_target_variance
+
+CASES = json.loads((PROJECT_DIRECTORY / "dev/rule-cases/targetVariance.json").read_text())
+
+
+@pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
+def test_target_variance_matches_the_shared_case(case):
+    today = get_lagos_date(datetime.fromisoformat(case["now"]))
+
+    variance = compute_target_variance(case["approvedCount"], case["targetCount"], case["month"], today)
+
+    assert variance == case["expected"]
