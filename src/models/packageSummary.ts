@@ -27,9 +27,7 @@ export interface PackageSummary {
   /** Differs from state while the device has unsent work. */
   serverState: PackageState | null;
   reviewReason: string | null;
-  submittedAt: string | null;
-  decidedAt: string | null;
-  updatedAt: string;
+  lastEventAt: string;
   latestVisitAt: string | null;
   photoCount: number;
   uploadedPhotoCount: number;

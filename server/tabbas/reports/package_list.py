@@ -36,7 +36,6 @@ def select_package_items(package_ids: Select[UUID]) -> Select[*tuple[Any, ...]]:
             Package.verification,
             Package.risk_signal_count,
             Package.submitted_at,
-            Package.decided_at,
             Provider.business_name,
             Territory.name.label("territory_name"),
             Account.display_name.label("agent_name"),

@@ -37,7 +37,6 @@ class PackageListItem(ResponseModel):
     photo_count: int
     uploaded_photo_count: int
     submitted_at: Timestamp
-    decided_at: Timestamp | None
 
 
 class PackageListPage(Page):

@@ -7,7 +7,9 @@ def get_performance(client, agent):
     return client.get(f"/agents/{agent.id}/performance").json
 
 
-def test_reviewer_receives_the_months_that_the_device_pulls(reviewer_client, agent_client, reviewer, agent):
+def test_reviewer_receives_the_months_that_the_device_pulls(
+    reviewer_client, agent_client, reviewer, agent
+):
     review_package(reviewer, create_package(agent), "approved")
 
     months = get_performance(reviewer_client, agent)["months"]

@@ -33,7 +33,9 @@ def export_targets(*options):
 
 
 def export_providers(photo_directory, since="2027-01-01"):
-    return run_command("reports", "export-providers", "--since", since, "--photo-directory", photo_directory)
+    return run_command(
+        "reports", "export-providers", "--since", since, "--photo-directory", photo_directory
+    )
 
 
 @pytest.mark.usefixtures("approved_package")
@@ -118,7 +120,10 @@ def test_provider_export_writes_only_the_profile_and_portfolio_photos(approved_p
     [row] = parse_csv(export_providers(tmp_path).stdout)
 
     files = {str(path.relative_to(tmp_path)): path.read_bytes() for path in tmp_path.rglob("*.jpg")}
-    assert files == {row["profile_photo"]: contents["profile"], row["portfolio_photos"]: contents["portfolio"]}
+    assert files == {
+        row["profile_photo"]: contents["profile"],
+        row["portfolio_photos"]: contents["portfolio"],
+    }
 
 
 def test_provider_export_holds_no_identity_data(approved_package, tmp_path):

@@ -39,7 +39,9 @@ def test_queue_filters_by_territory(reviewer_client, agent, territory):
     assert names == ["In Yaba"]
 
 
-@pytest.mark.parametrize(("has_risk_signals", "expected"), [("true", "Flagged"), ("false", "Clean")])
+@pytest.mark.parametrize(
+    ("has_risk_signals", "expected"), [("true", "Flagged"), ("false", "Clean")]
+)
 def test_queue_filters_by_risk_signals(reviewer_client, agent, has_risk_signals, expected):
     flagged, clean = create_named_package(agent, "Flagged"), create_named_package(agent, "Clean")
     flagged.risk_signal_count, clean.risk_signal_count = 2, 0
@@ -91,7 +93,13 @@ def count_queries(client, url):
 
 @pytest.mark.parametrize(
     "path",
-    ["/review-queue", "/search/packages", "/search/providers", "/progress/{month}/agents", "/progress/{month}/territories"],
+    [
+        "/review-queue",
+        "/search/packages",
+        "/search/providers",
+        "/progress/{month}/agents",
+        "/progress/{month}/territories",
+    ],
 )
 def test_query_count_does_not_grow_with_the_rows_returned(reviewer_client, path):
     for name in ("Yaba", "Ikeja", "Wuse"):

@@ -42,14 +42,19 @@ def test_search_finds_an_agents_work_by_name_or_code(reviewer_client, territory,
 
 
 @for_each_path
-def test_provider_and_agent_matches_are_paged_together_newest_first(reviewer_client, territory, agent, path):
+def test_provider_and_agent_matches_are_paged_together_newest_first(
+    reviewer_client, territory, agent, path
+):
     musa = create_agent(territory, "Musa Bello")
     create_named_package(musa, "First")
     create_named_package(agent, "Musa Second")
     create_named_package(musa, "Musa Third")
     create_named_package(agent, "Other")
 
-    pages = [list_business_names(reviewer_client, path, text="musa", limit=1, offset=offset) for offset in range(4)]
+    pages = [
+        list_business_names(reviewer_client, path, text="musa", limit=1, offset=offset)
+        for offset in range(4)
+    ]
 
     assert pages == [["Musa Third"], ["Musa Second"], ["First"], []]
 
@@ -59,21 +64,27 @@ def test_search_treats_special_characters_as_text(reviewer_client, agent, text):
     create_provider(agent, businessName=f"A{text}B Stores")
     create_provider(agent, businessName="AxB Stores")
 
-    assert list_business_names(reviewer_client, "/search/providers", text=text) == [f"A{text}B Stores"]
+    assert list_business_names(reviewer_client, "/search/providers", text=text) == [
+        f"A{text}B Stores"
+    ]
 
 
 def test_package_search_filters_decided_packages_by_state(reviewer_client, reviewer, agent):
     review_package(reviewer, create_named_package(agent, "Approved"), "approved")
     review_package(reviewer, create_named_package(agent, "Rejected"), "rejected")
 
-    assert list_business_names(reviewer_client, "/search/packages", state="rejected") == ["Rejected"]
+    assert list_business_names(reviewer_client, "/search/packages", state="rejected") == [
+        "Rejected"
+    ]
 
 
 def test_provider_search_filters_by_status(reviewer_client, agent):
     create_provider(agent, businessName="Prospect")
     create_named_package(agent, "In progress")
 
-    assert list_business_names(reviewer_client, "/search/providers", status="prospect") == ["Prospect"]
+    assert list_business_names(reviewer_client, "/search/providers", status="prospect") == [
+        "Prospect"
+    ]
 
 
 def test_package_search_omits_a_draft_that_was_only_verified(reviewer_client, agent):

@@ -29,7 +29,9 @@ def assert_counts(agent, month, *, submitted, approved):
         (datetime(2027, 1, 31, 23, 0, 0, tzinfo=UTC), "2027-02", "2027-01"),
     ],
 )
-def test_month_ends_at_23_utc_on_its_last_day(clock, agent, reviewer, instant, counted_month, other_month):
+def test_month_ends_at_23_utc_on_its_last_day(
+    clock, agent, reviewer, instant, counted_month, other_month
+):
     clock.move_to(instant)
 
     review_package(reviewer, create_package(agent), "approved")

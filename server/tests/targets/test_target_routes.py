@@ -25,7 +25,9 @@ def pull_january_target(client, since):
 
 
 @pytest.mark.parametrize(("target_count", "expected"), [(25, 25), (0, None)])
-def test_changed_or_removed_target_reaches_the_device(reviewer_client, agent_client, agent, target_count, expected):
+def test_changed_or_removed_target_reaches_the_device(
+    reviewer_client, agent_client, agent, target_count, expected
+):
     put_target(reviewer_client, agent, 10)
     cursor = agent_client.get("/sync/pull?since=").json["cursor"]
 
@@ -78,7 +80,9 @@ def test_existing_target_of_an_unassigned_agent_can_be_changed(reviewer_client, 
 
 @pytest.mark.parametrize("collection", ["agents", "territories"])
 def test_target_for_an_unknown_id_is_not_found(reviewer_client, collection):
-    response = reviewer_client.put(f"/targets/2027-01/{collection}/{uuid4()}", json={"targetCount": 1})
+    response = reviewer_client.put(
+        f"/targets/2027-01/{collection}/{uuid4()}", json={"targetCount": 1}
+    )
 
     assert response.status_code == 404
 
@@ -120,10 +124,16 @@ def test_agents_are_paged_from_the_lowest_variance_to_no_target(reviewer_client,
     put_target(reviewer_client, create_agent(territory, "Chidi"), 40)
 
     first_page = reviewer_client.get("/progress/2027-01/agents?limit=2").json
-    last_page = reviewer_client.get(f"/progress/2027-01/agents?limit=2&offset={first_page['nextOffset']}").json
+    last_page = reviewer_client.get(
+        f"/progress/2027-01/agents?limit=2&offset={first_page['nextOffset']}"
+    ).json
 
     items = first_page["items"] + last_page["items"]
-    assert [(item["name"], item["targetVariance"]) for item in items] == [("Chidi", -24), ("Bola", -6), ("Ada", None)]
+    assert [(item["name"], item["targetVariance"]) for item in items] == [
+        ("Chidi", -24),
+        ("Bola", -6),
+        ("Ada", None),
+    ]
 
 
 def test_totals_add_up_all_territories(reviewer_client, reviewer, agent):

@@ -14,6 +14,8 @@ CASES = json.loads((PROJECT_DIRECTORY / "dev/rule-cases/targetVariance.json").re
 def test_target_variance_matches_the_shared_case(case):
     today = get_lagos_date(datetime.fromisoformat(case["now"]))
 
-    variance = compute_target_variance(case["approvedCount"], case["targetCount"], case["month"], today)
+    variance = compute_target_variance(
+        case["approvedCount"], case["targetCount"], case["month"], today
+    )
 
     assert variance == case["expected"]

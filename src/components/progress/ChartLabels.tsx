@@ -85,6 +85,6 @@ export function DayAxis({ month, now, scale, width, selectedDay }: DayAxisProps)
 
 const styles = StyleSheet.create({
   dot: { width: 7, height: 7, borderRadius: 4 },
-  dash: { width: 4, height: 1.5 },
+  dash: { width: 2.5, height: 1.5 },
   selectedDay: { position: 'absolute', width: DAY_LABEL_WIDTH },
 });

@@ -34,6 +34,7 @@ export function ChartPlot({
   const buildPath = (name: (typeof SERIES)[number]['name']) =>
     `M${points.map((point) => `${getX(point.day)},${getY(point[name])}`).join('L')}`;
   const [left, right, bottom, selectedX] = [getX(0), getX(dayCount), getY(0), getX(selectedDay)];
+  const selectedTop = getY(Math.max(selectedPoint.submittedCount, selectedPoint.approvedCount));
   return (
     <Svg width={width} height={CHART_HEIGHT}>
       <Defs>
@@ -44,7 +45,7 @@ export function ChartPlot({
       </Defs>
       <G stroke={colors.textTertiary} strokeOpacity={0.28}>
         <Line x1={left} y1={bottom} x2={right} y2={bottom} />
-        <Line x1={selectedX} y1={0} x2={selectedX} y2={CHART_HEIGHT} />
+        <Line x1={selectedX} y1={selectedTop} x2={selectedX} y2={CHART_HEIGHT} />
       </G>
       <Path d={`${buildPath('approvedCount')}V${bottom}Z`} fill={`url(#${gradientId})`} />
       {progress.targetCount !== null && (

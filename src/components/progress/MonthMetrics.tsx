@@ -47,7 +47,7 @@ function TargetMetric({ progress, now }: MonthMetricsProps): ReactNode {
     return (
       <MetricCard
         label={t('remaining.label')}
-        value={String(remaining.approvalsPerDay)}
+        value={t('remaining.rate', { value: remaining.approvalsPerDay })}
         detail={t('remaining.detail', {
           approvalCount: remaining.approvalCount,
           count: remaining.dayCount,

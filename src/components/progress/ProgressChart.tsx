@@ -73,27 +73,31 @@ export function ProgressChart({
       onResponderTerminate={() => setIsTouching(false)}
     >
       <Column gap={4} style={styles.content}>
-        <Row wraps style={styles.legend}>
+        <Row>
           <LegendItem
             color="primaryForeground"
             label={t('chart.approved', { count: approvedCount })}
           />
           <LegendItem color="info" label={t('chart.submitted', { count: submittedCount })} />
-          {targetCount !== null && (
-            <LegendItem
-              isDashed
-              color="textTertiary"
-              label={t('chart.proratedTarget', { count: proratedCount })}
-            />
-          )}
         </Row>
-        <ChartPlot
-          progress={progress}
-          scale={scale}
-          width={width}
-          lastDay={lastDay}
-          selectedDay={selectedDay}
-        />
+        <View>
+          <ChartPlot
+            progress={progress}
+            scale={scale}
+            width={width}
+            lastDay={lastDay}
+            selectedDay={selectedDay}
+          />
+          {targetCount !== null && (
+            <View style={styles.targetLegend}>
+              <LegendItem
+                isDashed
+                color="textTertiary"
+                label={t('chart.proratedTarget', { count: proratedCount })}
+              />
+            </View>
+          )}
+        </View>
         <DayAxis month={month} now={now} scale={scale} width={width} selectedDay={selectedDay} />
       </Column>
     </View>
@@ -103,5 +107,6 @@ export function ProgressChart({
 const styles = StyleSheet.create({
   // locationX is relative to the touched view, so no child may receive the touch.
   content: { pointerEvents: 'none' },
-  legend: { columnGap: 10, rowGap: 2 },
+  // A cumulative chart leaves this corner empty.
+  targetLegend: { position: 'absolute', top: 0, left: 0 },
 });

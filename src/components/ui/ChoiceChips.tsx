@@ -1,4 +1,12 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip, ChipBar } from './Chip';
 
@@ -10,24 +18,47 @@ interface ChoiceChipsProps<Value> {
   children?: ReactNode;
 }
 
-/** One line of chips, of which one is selected. */
+/** One line of chips that scrolls to the selected one. */
 export function ChoiceChips<Value>({
   choices,
   selectedValue,
   onSelect,
   children,
 }: ChoiceChipsProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const isMotionReduced = useReducedMotion();
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
+  const scrollX = Math.max(0, (centersByValue[String(selectedValue)] ?? 0) - windowWidth / 2);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
+  }, [isMotionReduced, scrollX]);
+
+  function storeCenter(value: Value, event: LayoutChangeEvent): void {
+    const { x, width } = event.nativeEvent.layout;
+    setCentersByValue((centers) => ({ ...centers, [String(value)]: x + width / 2 }));
+  }
+
   return (
-    <ChipBar>
+    <ChipBar ref={scrollViewRef}>
       {choices.map(({ value, label }) => (
-        <Chip
+        <View
           key={String(value)}
-          label={label}
-          isSelected={value === selectedValue}
-          onPress={() => onSelect(value)}
-        />
+          onLayout={(event) => storeCenter(value, event)}
+          style={styles.slot}
+        >
+          <Chip
+            label={label}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        </View>
       ))}
       {children}
     </ChipBar>
   );
 }
+
+// A chip's hit slop does not extend past its parent, so the parent covers it.
+const styles = StyleSheet.create({ slot: { marginVertical: -6, paddingVertical: 6 } });

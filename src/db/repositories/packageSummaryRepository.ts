@@ -59,9 +59,7 @@ function listSummaries(
       hasUnseenDecision: sql`${hasUnseenDecision}`.mapWith(Boolean),
       serverState: selectServerField('state'),
       reviewReason: selectServerField('reviewReason'),
-      submittedAt: selectServerField('submittedAt'),
-      decidedAt: selectServerField('decidedAt'),
-      updatedAt: packages.updatedAt,
+      lastEventAt: sql<string>`coalesce(json_extract(${packages.serverCopy}, '$.events[#-1].at'), ${packages.updatedAt})`,
       latestVisitAt: sql<string | null>`${latestVisitAt}`,
       photoCount: executor.$count(media, belongsToPackage),
       uploadedPhotoCount: executor.$count(

@@ -21,14 +21,15 @@ export const performance = {
   chart: {
     approved: '{{count}} approved',
     submitted: '{{count}} submitted',
-    proratedTarget: 'Pace {{count}}',
+    proratedTarget: '{{count}} to be on pace',
     description:
       'Chart for {{month}}. By {{day}}: {{submittedCount}} submitted, {{approvedCount}} approved.',
     targetDescription:
       'The pace for that day is {{proratedCount}} of the target of {{targetCount}}.',
   },
   remaining: {
-    label: 'Approvals needed a day',
+    label: 'Approvals needed',
+    rate: '{{value}} a day',
     detail_one: '{{approvalCount}} to go, last day',
     detail_other: '{{approvalCount}} to go in {{count}} days',
   },

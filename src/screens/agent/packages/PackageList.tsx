@@ -43,6 +43,7 @@ export function PackageList({
     <>
       <CardList
         items={entries}
+        scrollResetKey={filter.text}
         getKey={(entry) => entry.id}
         getGroupKey={(entry) => (entry.draft || entry.state === 'returned' ? entry.id : 'sent')}
         renderItem={(entry) => (

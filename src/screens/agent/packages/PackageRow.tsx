@@ -100,7 +100,7 @@ function PackageSubtitle({ entry, now }: Pick<PackageRowProps, 'entry' | 'now'>)
           {' · '}
         </>
       )}
-      {formatDayAndTime(entry.decidedAt ?? entry.submittedAt ?? entry.updatedAt, now)}
+      {formatDayAndTime(entry.lastEventAt, now)}
     </>
   );
 }

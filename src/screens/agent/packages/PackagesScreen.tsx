@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -43,7 +42,8 @@ export function PackagesScreen({
       trailing={
         totalCount > 0 && (
           <IconButton
-            icon={isSearching ? X : Search}
+            icon={Search}
+            isHighlighted={isSearching}
             label={t(isSearching ? 'closeSearch' : 'search')}
             onPress={() => setSearchText(isSearching ? null : '')}
           />

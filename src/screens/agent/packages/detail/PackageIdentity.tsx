@@ -6,9 +6,8 @@ import { RowGroup } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { formatDayAndTime } from '@i18n/format';
-import { computeAge, maskIdentityNumber } from '@models/identity';
+import { computeAge, formatDob, maskIdentityNumber } from '@models/identity';
 import type { PackageDetails } from '@models/package';
-import { formatInLagos } from '@utils/time';
 
 const CHECKED_FIELDS = { bvn: 'bvn', nin: 'nin', cac: 'cacNumber' } as const;
 
@@ -43,7 +42,7 @@ export function PackageIdentity({ details }: { details: PackageDetails }): React
         <ListRow title={t('detail.fullName')} subtitle={fullName || notEntered} />
         <ListRow
           title={t('detail.dob')}
-          subtitle={hasDob ? formatInLagos(dob, 'd MMMM yyyy') : notEntered}
+          subtitle={hasDob ? formatDob(dob, 'd MMMM yyyy') : notEntered}
         />
         <ListRow
           title={t('detail.consent')}

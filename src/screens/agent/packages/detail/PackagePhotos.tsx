@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@components/ui/Card';
 import { SectionHeader } from '@components/ui/SectionHeader';
@@ -23,9 +23,11 @@ export function PackagePhotos({ details }: { details: PackageDetails }): ReactNo
     <>
       <SectionHeader title={t('detail.photos')} />
       <Card>
-        <Row gap={8} wraps>
+        <Row gap={0} wraps style={styles.grid}>
           {photos.map((photo) => (
-            <PhotoButton key={photo.id} photo={photo} gallery={photos} style={styles.photo} />
+            <View key={photo.id} style={styles.cell}>
+              <PhotoButton photo={photo} gallery={photos} style={styles.photo} />
+            </View>
           ))}
         </Row>
         {isDecided && (
@@ -38,4 +40,8 @@ export function PackagePhotos({ details }: { details: PackageDetails }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '31%', aspectRatio: 1 } });
+const styles = StyleSheet.create({
+  grid: { margin: -4 },
+  cell: { width: '33.3%', padding: 4 },
+  photo: { aspectRatio: 1 },
+});
