@@ -1,11 +1,7 @@
 import { sendPackage } from '@dev/testing/connectedPhone';
 import { expect, test } from './support/fixtures';
-import {
-  chooseOption,
-  connectReviewerApi,
-  decidePackage,
-  scrollToButton,
-} from './support/trackingSteps';
+import { openReview, returnPackage } from './support/reviewSteps';
+import { connectReviewerApi, decidePackage, scrollToButton } from './support/trackingSteps';
 
 test('acceptance check 8: the agent sees a return with its reason, and Fix reopens it as a draft', async ({
   team,
@@ -18,13 +14,8 @@ test('acceptance check 8: the agent sees a return with its reason, and Fix reope
   const [agent, reviewer] = await Promise.all([openPhone(team.agent), openPhone(team.reviewer)]);
 
   await test.step('the reviewer returns the package', async () => {
-    await reviewer.tapButton('Territory');
-    await reviewer.tapButton(new RegExp(`^${team.territory.name}`));
-    await reviewer.tapButton(packageRow);
-    await reviewer.tapButton('Return');
-    await chooseOption(reviewer, 'Unreadable document');
-    await reviewer.getField('Reason').fill('NIN blurred');
-    await reviewer.tapButton(/^Return/);
+    await openReview(reviewer, businessName);
+    await returnPackage(reviewer, 'NIN blurred', 'Documents');
   });
 
   await test.step('the agent sees it as returned, with the reason', async () => {

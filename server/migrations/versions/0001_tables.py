@@ -10,6 +10,7 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
         "audit_event",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -554,6 +555,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_package_cac_number"), "package", ["cac_number"], unique=False)
     op.create_index(op.f("ix_package_nin_hash"), "package", ["nin_hash"], unique=False)
     op.create_index(op.f("ix_package_provider_id"), "package", ["provider_id"], unique=False)
+    op.create_index(
+        "ix_package_review_queue",
+        "package",
+        ["submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('submitted', 'in_review')"),
+    )
     op.create_index(
         op.f("ix_package_state_submitted_at"), "package", ["state", "submitted_at"], unique=False
     )

@@ -1,9 +1,16 @@
-"""Indexes on other features' tables that only the reviewers' search needs."""
+"""Indexes on other features' tables that only the reviewers' queue and search need."""
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 
 from tabbas.packages.models import Package
 from tabbas.providers.models import Provider
+
+QUEUE_INDEX = Index(
+    "ix_package_review_queue",
+    Package.submitted_at,
+    Package.id,
+    postgresql_where=text("state IN ('submitted', 'in_review')"),
+)
 
 SEARCH_INDEXES = (
     Index(None, Package.submitted_at),

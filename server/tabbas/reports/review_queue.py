@@ -1,6 +1,6 @@
 """The packages that wait for a decision."""
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from tabbas.extensions import db
 from tabbas.packages.models import Package, PackageState
@@ -13,7 +13,10 @@ from tabbas.reports.package_list import (
 from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
 from tabbas.territories.models import Territory
 
-IS_AWAITING_REVIEW = Package.state.in_([PackageState.SUBMITTED, PackageState.IN_REVIEW])
+# Literal values let a prepared statement use the partial index ix_package_review_queue.
+IS_AWAITING_REVIEW = Package.state.in_(
+    bindparam("states", [PackageState.SUBMITTED, PackageState.IN_REVIEW], literal_execute=True)
+)
 HAS_RISK_SIGNALS = Package.risk_signal_count > 0
 OLDEST_FIRST = (Package.submitted_at, Package.id)
 

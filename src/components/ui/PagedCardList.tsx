@@ -3,6 +3,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useRemoteRefetch } from '@hooks/queries/useRemoteRefetch';
 import { spacing } from '@theme/layout';
 import { Button } from './Button';
 import { CardList } from './CardList';
@@ -11,7 +12,7 @@ import { ListSkeleton } from './Skeleton';
 
 type PagedCardListProps<Item> = Pick<
   ComponentProps<typeof CardList<Item>>,
-  'renderItem' | 'header'
+  'renderItem' | 'header' | 'scrollResetKey'
 > & {
   query: UseInfiniteQueryResult<Item[]>;
   empty: ReactElement;
@@ -24,6 +25,9 @@ export function PagedCardList<Item extends { id: string }>({
   ...listProps
 }: PagedCardListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const refetch = useRemoteRefetch();
+  // A row that moves between two page requests arrives on both pages.
+  const items = [...new Map(query.data?.map((item) => [item.id, item])).values()];
   const loadNextPage = () => query.fetchNextPage({ cancelRefetch: false });
   const footer = (
     <View style={styles.footer}>
@@ -36,10 +40,10 @@ export function PagedCardList<Item extends { id: string }>({
   );
   return (
     <CardList
-      items={query.data ?? []}
+      items={items}
       getKey={(item) => item.id}
       empty={
-        <QueryView query={query}>
+        <QueryView query={{ data: query.data, error: query.error, refetch }}>
           {() => (query.isPlaceholderData ? <ListSkeleton /> : empty)}
         </QueryView>
       }

@@ -1,10 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@api/errors';
-import { queryKeys } from '@hooks/queries/queryKeys';
+import { useRemoteRefetch } from '@hooks/queries/useRemoteRefetch';
 import { formatTime } from '@i18n/format';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -14,10 +13,10 @@ interface StaleDataNoticeProps {
   query: { isRefetchError: boolean; isFetching: boolean; error: unknown; dataUpdatedAt: number };
 }
 
-/** Says that a remote query shows earlier data because its refetch failed. Retry refetches all. */
+/** Says that a remote query shows earlier data because its refetch failed. */
 export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactNode {
   const { t } = useTranslation(['common', 'reviewQueue']);
-  const queryClient = useQueryClient();
+  const refetch = useRemoteRefetch();
   if (!query.isRefetchError) {
     return null;
   }
@@ -37,7 +36,7 @@ export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactNode {
         isCompact
         label={t('actions.retry')}
         isLoading={query.isFetching}
-        onPress={() => queryClient.invalidateQueries({ queryKey: queryKeys.remote() })}
+        onPress={refetch}
       />
     </Row>
   );

@@ -21,6 +21,7 @@ export function PackageResults({ text, state }: { text: string; state?: PackageS
   return (
     <PagedCardList
       query={usePackageSearch(text, state)}
+      scrollResetKey={`${state} ${text}`}
       empty={
         <EmptyState icon={SearchX} title={t('search.noPackages')} message={t('search.hint')} />
       }
@@ -49,6 +50,7 @@ export function ProviderResults({
   return (
     <PagedCardList
       query={useProviderSearch(text, status)}
+      scrollResetKey={`${status} ${text}`}
       empty={
         <EmptyState icon={SearchX} title={t('search.noProviders')} message={t('search.hint')} />
       }

@@ -1,41 +1,23 @@
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-
-import {
-  PACKAGE_STATE_APPEARANCES,
-  VERIFICATION_APPEARANCES,
-} from '@components/domain/StatusBadges';
-import type { StatusAppearance } from '@components/ui/Badge';
+import { buildEventEntries } from '@components/domain/packageEvents';
+import { PACKAGE_STATE_APPEARANCES } from '@components/domain/StatusBadges';
 import type { TimelineEntry } from '@components/ui/Timeline';
 import { formatDayAndTime, formatDistance } from '@i18n/format';
 import { i18n } from '@i18n/i18n';
 import type { Schemas } from '@models/apiTypes';
 import { isDraftState, type PackageDetails } from '@models/package';
 import { countUploads } from '@models/packageSummary';
-import { joinDetails } from '@utils/text';
-import { toEpochMs } from '@utils/time';
 
 type PackageEvent = Schemas['PackageEventRecord'];
 
-const t = i18n.getFixedT(null, ['packages', 'common']);
+const t = i18n.getFixedT(null, 'packages');
 
 /** Lists the device's unsent state, then the server's events, latest first. */
 export function buildTimelineEntries(details: PackageDetails): TimelineEntry[] {
-  // A check-in is recorded with its submission, which can be after a later verification.
-  const events = [...listEvents(details)].sort(
-    (first, second) => toEpochMs(first.at) - toEpochMs(second.at),
+  const events = listEvents(details);
+  const lastSubmission = events.filter(({ kind }) => kind === 'submitted').at(-1);
+  const entries = buildEventEntries(events, (event) =>
+    event === lastSubmission ? describeUploads(details) : describeDistance(event, details),
   );
-  const submissions = events.filter(({ kind }) => kind === 'submitted');
-  const entries = events.map((event): TimelineEntry => ({
-    ...getAppearance(event),
-    title: t(`events.${submissions.indexOf(event) > 0 ? 'resubmitted' : event.kind}`),
-    subtitle: joinDetails(
-      formatDayAndTime(event.at),
-      event === submissions.at(-1) && describeUploads(details),
-      event.kind === 'checked_in' && describeDistance(event, details),
-      event.verification && t(`common:verification.${event.verification}`),
-      event.reason,
-    ),
-  }));
   if (details.state === 'queued' || isDraftState(details.state)) {
     const localState = details.state === 'queued' ? 'queued' : 'draft';
     entries.push({
@@ -57,19 +39,6 @@ function listEvents({ serverCopy, latestVisit }: PackageDetails): PackageEvent[]
   return [{ kind: 'checked_in', at, reason, steps: [], verification: null }, ...events];
 }
 
-function getAppearance({ kind, reason, verification }: PackageEvent): StatusAppearance {
-  switch (kind) {
-    case 'checked_in':
-      return { icon: MapPinCheck, color: reason ? 'warning' : 'success' };
-    case 'verified':
-      return VERIFICATION_APPEARANCES[verification ?? 'pending'];
-    case 'opened':
-      return PACKAGE_STATE_APPEARANCES.in_review;
-    default:
-      return PACKAGE_STATE_APPEARANCES[kind];
-  }
-}
-
 /** Returns null while the device's photos can differ from the submitted ones. */
 function describeUploads(details: PackageDetails): string | null {
   const { photoCount, uploadedPhotoCount } = countUploads(details);
@@ -79,7 +48,7 @@ function describeUploads(details: PackageDetails): string | null {
 }
 
 function describeDistance(event: PackageEvent, { latestVisit }: PackageDetails): string | null {
-  return latestVisit?.at === event.at
+  return event.kind === 'checked_in' && latestVisit?.at === event.at
     ? t('events.distance', { distance: formatDistance(latestVisit.distanceM) })
     : null;
 }
