@@ -175,7 +175,11 @@ const eraseProvider: Action = async ({ reviewerApi, packages }, _agent, randomIn
     return false;
   }
   const { providerId, businessName } = reviewed;
-  await reviewerApi.request({ method: 'POST', url: '/deletion-requests', data: { providerId } });
+  await reviewerApi.request({
+    method: 'POST',
+    url: '/deletion-requests',
+    data: { providerId, note: null },
+  });
   const { items } = await reviewerApi.request<Schemas['DeletionRequestPage']>({
     url: '/deletion-requests',
   });

@@ -2,8 +2,6 @@
 
 from datetime import timedelta
 
-from tests.privacy_factories import create_deletion_request
-
 from tabbas.extensions import db
 from tabbas.packages.schemas import PackageUpsert
 from tabbas.packages.service import save_package
@@ -18,6 +16,7 @@ from tests.factories import (
     create_visit,
 )
 from tests.payloads import build_package_payload
+from tests.privacy_factories import create_deletion_request
 
 
 def create_named_package(agent, business_name):

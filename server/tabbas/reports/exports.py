@@ -5,7 +5,7 @@ from datetime import date
 from pathlib import Path
 from typing import NamedTuple
 
-from sqlalchemy import select
+from sqlalchemy import NotNullable, select
 from sqlalchemy.orm import load_only, selectinload
 
 from tabbas.clock import get_day_start, get_lagos_date
@@ -76,7 +76,7 @@ def write_photos(photos: list[Media], photo_directory: Path) -> str:
 def generate_provider_rows(since: date, photo_directory: Path) -> Iterator[ProviderRow]:
     """Yield the providers approved on or after since, and write their public photos."""
     statement = (
-        select(Package, Package.decided_at, Provider, Territory.name)
+        select(Package, NotNullable(Package.decided_at), Provider, Territory.name)
         .join(Provider, Provider.id == Package.provider_id)
         .join(Territory, Territory.id == Provider.territory_id)
         .where(Package.state == PackageState.APPROVED, Package.decided_at >= get_day_start(since))
