@@ -37,7 +37,7 @@ UNREAD_COUNT = (
 def select_thread_agents() -> Select[UUID, str, str, str, bool]:
     return (
         select(
-            Account.id.label("agent_id"),
+            Account.id,
             Account.agent_code,
             Account.display_name.label("agent_name"),
             Territory.name.label("territory_name"),

@@ -48,7 +48,8 @@ class MessagePage(ResponseModel):
 
 
 class ThreadAgent(ResponseModel):
-    agent_id: UUID
+    # The agent's id, which is also the thread's.
+    id: UUID
     agent_code: str
     agent_name: str
     territory_name: str | None

@@ -1,4 +1,6 @@
-// SCAFFOLD
+import { useIssueCounts } from './useReviewerIssues';
+
+/** For a reviewer: the issues that no reviewer has acknowledged or resolved. */
 export function useOpenIssueCount(): number {
-  return 0;
+  return useIssueCounts().data?.open ?? 0;
 }

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import {
+  findRevisit,
   listAgendaRevisits,
   listOpenRevisits,
   REVISIT_DETAILS_TABLES,
@@ -30,5 +31,14 @@ export function useAgendaRevisits(
     tables: REVISIT_DETAILS_TABLES,
     load: (executor) => listAgendaRevisits(executor, firstDayIndex, lastDayIndex),
     keepsPreviousData: true,
+  });
+}
+
+/** The data is null once the revisit is deleted, or its provider is hidden or erased. */
+export function useRevisit(revisitId: string): UseQueryResult<RevisitDetails | null> {
+  return useLocalQuery({
+    key: ['revisit', revisitId],
+    tables: REVISIT_DETAILS_TABLES,
+    load: (executor) => findRevisit(executor, revisitId),
   });
 }

@@ -1,2 +1,38 @@
-// SCAFFOLD
-export const messages = {} as const;
+export const messages = {
+  title: 'Messages',
+  agent: {
+    title: 'Operations',
+    subtitle: 'Central team',
+    placeholder: 'Message operations',
+    emptyMessage: 'Ask operations a question or send an update. You can write without signal.',
+    offline: 'No signal. Messages send when it returns.',
+    wifi_only: '“Wi-Fi only” is on. Messages send on Wi-Fi.',
+  },
+  emptyTitle: 'No messages yet',
+  send: 'Send',
+  loadOlder: 'Load earlier messages',
+  counter: '{{characterCount, number}} / {{limit, number}}',
+  tooLong_one: '{{count}} character too long',
+  tooLong_other: '{{count, number}} characters too long',
+  delivery: { sent: 'Sent', queued: 'queued', refused: 'Not sent. See why' },
+  unread: '{{count}} unread',
+  noUnread: 'Nothing unread',
+  inbox: {
+    newMessage: 'New message',
+    emptyMessage: 'Messages from agents appear here. You can also write first.',
+    ownPreview: 'You: {{body}}',
+    colleaguePreview: '{{name}}: {{body}}',
+    searchAgents: 'Name, agent ID or territory',
+    noAgentMatch: 'No agent matches. Check the spelling.',
+    noAgents: 'There are no agents yet. An administrator issues their accounts.',
+    moreAgents: 'Search to find the other {{count}}.',
+  },
+  thread: {
+    placeholder: 'Write a message',
+    emptyMessage: '{{name}} gets your message as soon as their phone has signal.',
+    lastSynced: 'Synced {{timeAgo}}',
+    noTerritory: 'No territory',
+    offline: 'No signal. Your draft is kept until you can send it.',
+    inactive: 'This agent’s account is deactivated, so they cannot get messages.',
+  },
+} as const;

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@components/ui/Text';
+import { radii } from '@theme/layout';
+import { createThemedStyles } from '@theme/theme';
+
+export function UnreadBadge({ count }: { count: number }): ReactNode {
+  const { t } = useTranslation('messages');
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={t('unread', { count })} style={styles.badge}>
+      <Text variant="captionSemiBold" color="onPrimary" align="center">
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    minWidth: 22,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+}));

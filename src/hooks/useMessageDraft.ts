@@ -1,0 +1,52 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+
+import { describeError } from '@services/describeError';
+import { createDraftStorage } from '@services/messages/drafts';
+import { useIsForeground } from './useIsForeground';
+import { useDevice, useSession } from './useServices';
+import { useToast } from './useToast';
+
+const SAVE_DELAY_MS = 400;
+
+/** The composer's text. It is stored after a pause in typing, and restored on the next mount. */
+export function useMessageDraft(threadId: string): [string, (text: string) => void] {
+  const session = useSession();
+  const { secureStorage } = useDevice();
+  const isForeground = useIsForeground();
+  const showToast = useToast();
+  const [text, setText] = useState<string | null>(null);
+  const unsavedText = useRef<string | null>(null);
+  const storage = useMemo(
+    () => createDraftStorage(session, secureStorage, threadId),
+    [session, secureStorage, threadId],
+  );
+
+  const showError = useCallback(
+    (error: unknown) => showToast({ kind: 'error', message: describeError(error) }),
+    [showToast],
+  );
+  const flushDraft = useCallback(() => {
+    if (unsavedText.current !== null) {
+      storage.save(unsavedText.current).catch(showError);
+      unsavedText.current = null;
+    }
+  }, [showError, storage]);
+
+  useEffect(() => {
+    storage.load().then((storedText) => setText((typedText) => typedText ?? storedText), showError);
+  }, [showError, storage]);
+
+  useEffect(() => {
+    const timeout = setTimeout(flushDraft, text ? SAVE_DELAY_MS : 0);
+    return () => clearTimeout(timeout);
+  }, [flushDraft, text]);
+
+  // The timeout does not fire after an unmount or in the background, so the cleanup flushes.
+  useEffect(() => flushDraft, [flushDraft, isForeground]);
+
+  const changeText = (nextText: string) => {
+    unsavedText.current = nextText;
+    setText(nextText);
+  };
+  return [text ?? '', changeText];
+}

@@ -1,0 +1,64 @@
+import { useFormik } from 'formik';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { postIssueResolution } from '@api/endpoints/issues';
+import { bindTextField } from '@components/ui/bindTextField';
+import { ConfirmSheet } from '@components/ui/ConfirmSheet';
+import { Notice } from '@components/ui/Notice';
+import { TextField } from '@components/ui/TextField';
+import { useRemoteMutation } from '@hooks/queries/useMutations';
+import { useToast } from '@hooks/useToast';
+import type { Schemas } from '@models/apiTypes';
+import { MAX_RESOLUTION_NOTE_LENGTH } from '@models/issue';
+import { describeIssueError } from './describeIssueError';
+
+interface ResolveIssueSheetProps {
+  issue: Schemas['IssueDetails'];
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** The note outlives a dismissal of the sheet and a failed request. */
+export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetProps): ReactNode {
+  const { t } = useTranslation('issues');
+  const showToast = useToast();
+  const resolve = useRemoteMutation(postIssueResolution, {
+    onSuccess() {
+      onClose();
+      showToast({ message: t('review.resolved') });
+    },
+    // The sheet would cover a toast, so it shows the error itself.
+    onError: () => undefined,
+  });
+  const form = useFormik({
+    initialValues: { note: '' },
+    validate: ({ note }) => (note.trim() ? {} : { note: t('review.noteRequired') }),
+    onSubmit: ({ note }) => resolve.mutate({ issueId: issue.id, note }),
+  });
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('review.resolveTitle')}
+      message={t('review.resolveMessage', { name: issue.agentName })}
+      confirm={{
+        label: t('review.resolve'),
+        isLoading: resolve.isPending,
+        onPress: form.submitForm,
+      }}
+    >
+      <TextField
+        label={t('review.noteLabel')}
+        placeholder={t('review.notePlaceholder')}
+        maxLength={MAX_RESOLUTION_NOTE_LENGTH}
+        multiline
+        {...bindTextField(form, 'note')}
+      />
+      {resolve.error && (
+        <Notice icon={CircleAlert} color="error" message={describeIssueError(resolve.error)} />
+      )}
+    </ConfirmSheet>
+  );
+}
