@@ -29,6 +29,7 @@ SELECT_REQUESTS = (
         Provider.business_name,
         Provider.contact_name,
         Provider.phone,
+        Provider.address,
         Provider.category_ids,
         Provider.external_place_id,
         Provider.status.label("provider_status"),

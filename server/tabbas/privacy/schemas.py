@@ -58,4 +58,5 @@ class ErasureInventory(ResponseModel):
 class DeletionRequestDetails(DeletionRequestSummary):
     contact_name: str
     phone: str | None
+    address: str
     inventory: ErasureInventory

@@ -135,6 +135,7 @@ def push_item_by_entity(agent, records):
 
 def get_outcome(response):
     assert response.status_code < 500
+    assert response.headers["Cache-Control"] == "no-store"
     return response.status_code if response.status_code in (401, 403, 404) else ALLOWED
 
 

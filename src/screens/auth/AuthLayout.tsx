@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { Logo } from '@components/domain/Logo';
@@ -27,11 +28,14 @@ interface AuthLayoutProps {
 
 /** The frame of the screens that ask for a password. */
 export function AuthLayout({ title, subtitle, bottom, children }: AuthLayoutProps): ReactNode {
-  const isSpacious = useWindowDimensions().height >= MIN_SPACIOUS_WINDOW_HEIGHT;
+  // The heading shrinks for the keyboard, which would otherwise cover the primary action.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isSpacious =
+    useWindowDimensions().height >= MIN_SPACIOUS_WINDOW_HEIGHT && !isKeyboardVisible;
   return (
-    <Screen header={<RingBackdrop />}>
+    <Screen header={<RingBackdrop scale={isSpacious ? 1 : 0.55} />}>
       <Column gap={16} style={[styles.content, isSpacious && styles.spaciousContent]}>
-        <Logo size={isSpacious ? 64 : 48} />
+        {!isKeyboardVisible && <Logo size={isSpacious ? 64 : 48} />}
         <Column gap={6} style={isSpacious && styles.spaciousHeading}>
           <Text role="heading" variant={isSpacious ? 'display' : 'title'}>
             {title}
@@ -46,11 +50,11 @@ export function AuthLayout({ title, subtitle, bottom, children }: AuthLayoutProp
 }
 
 /** The rings of a geofence, around the top right corner. */
-function RingBackdrop(): ReactNode {
+function RingBackdrop({ scale }: { scale: number }): ReactNode {
   const { colors, name } = useTheme();
   return (
     <View aria-hidden style={styles.backdrop}>
-      <Svg width={282} height={322}>
+      <Svg width={282 * scale} height={322 * scale} viewBox="0 0 282 322">
         <G
           fill={colors.primary}
           fillOpacity={name === 'dark' ? 0.018 : 0.05}

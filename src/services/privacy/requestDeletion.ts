@@ -1,13 +1,13 @@
+import type { ApiClient } from '@api/client';
 import { postDeletionRequest } from '@api/endpoints/privacy';
 import { getProvider, saveProviders } from '@db/repositories/providerRepository';
 import type { Schemas } from '@models/apiTypes';
-import { commitAndSync } from '@services/agentContext';
-import type { Session } from '@services/session/openSession';
+import { type AgentContext, commitAndSync } from '@services/agentContext';
 import { enqueueRecord } from '@sync/enqueue';
 
 /** An agent's request is queued, and hides the provider on this phone at once. */
 export function requestDeletion(
-  { agent, api }: Pick<Session, 'agent' | 'api'>,
+  { agent, api }: { agent: AgentContext | null; api: ApiClient },
   request: Schemas['DeletionRequestUpsert'],
 ): Promise<void> {
   if (!agent) {

@@ -8,15 +8,15 @@ export const settings = {
   security: 'Security',
   biometrics: {
     title: 'Biometric unlock',
-    hint: 'Asked at launch and after 10 min away',
+    hint: 'At launch and after 10 min',
     unavailable: 'Set up a fingerprint or face in your phone’s settings first',
   },
   device: 'This phone',
   storage: {
     title: 'Storage used',
     photos_zero: 'Encrypted, with no photos',
-    photos_one: 'Encrypted, with 1 photo kept until its package is decided',
-    photos_other: 'Encrypted, with {{count}} photos kept until their packages are decided',
+    photos_one: 'Encrypted, with 1 photo',
+    photos_other: 'Encrypted, with {{count}} photos',
   },
   theme: {
     title: 'Theme',
@@ -47,11 +47,11 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy notice',
-    hint: 'What is recorded about you, and why',
+    hint: 'What is recorded about you',
     agent: {
-      headline: 'Tabbas does not track you',
+      headline: 'No background tracking',
       summary:
-        'Your location is saved when you check in or pin a provider. It is never read in the background.',
+        'Your location is saved when you check in or pin a provider. It is never read while Tabbas is closed.',
     },
     reviewer: {
       headline: 'What you open is recorded',

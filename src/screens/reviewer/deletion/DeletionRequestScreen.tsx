@@ -2,7 +2,6 @@ import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RowGroup } from '@components/ui/Card';
 import { Notice } from '@components/ui/Notice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
@@ -12,10 +11,9 @@ import { Timeline, type TimelineEntry } from '@components/ui/Timeline';
 import { useDeletionRequest } from '@hooks/queries/useDeletionRequests';
 import { formatDayAndTime } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
-import { formatPhone } from '@models/phone';
 import type { StackScreenProps } from '@navigation/routes';
 import { DecisionActions } from './DecisionActions';
-import { DELETION_APPEARANCES, DeletionRequestRow } from './DeletionRequestRow';
+import { DELETION_APPEARANCES, DeletionRequestCard } from './DeletionRequestSummary';
 import { ErasureInventory } from './ErasureInventory';
 
 interface RequestProps {
@@ -38,13 +36,10 @@ export function DeletionRequestScreen({ route }: StackScreenProps<'DeletionReque
 
 function RequestDetails({ request }: RequestProps): ReactNode {
   const { t } = useTranslation('deletion', { keyPrefix: 'detail' });
-  const { contactName, phone, providerStatus, state } = request;
-  const contactLines = [contactName, phone && formatPhone(phone)].filter(Boolean);
+  const { providerStatus, state } = request;
   return (
     <>
-      <RowGroup>
-        <DeletionRequestRow request={request} subtitle={contactLines.join('\n')} />
-      </RowGroup>
+      <DeletionRequestCard request={request} />
       {state === 'pending' && providerStatus === 'onboarded' && (
         <Notice
           icon={Scale}

@@ -9,11 +9,8 @@ import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
 import { useDeletionRequests } from '@hooks/queries/useDeletionRequests';
 import { usePendingDeletionCount } from '@hooks/queries/usePendingDeletionCount';
-import { useNow } from '@hooks/useNow';
-import { formatTimeAgo } from '@i18n/format';
 import type { StackScreenProps } from '@navigation/routes';
-import { joinDetails } from '@utils/text';
-import { DeletionRequestRow } from './DeletionRequestRow';
+import { DeletionRequestRow } from './DeletionRequestSummary';
 
 export function DeletionRequestsScreen({
   navigation,
@@ -21,7 +18,6 @@ export function DeletionRequestsScreen({
   const { t } = useTranslation('deletion', { keyPrefix: 'list' });
   const query = useDeletionRequests();
   const pendingCount = usePendingDeletionCount();
-  const now = useNow();
   const subtitle = pendingCount > 0 ? t('pending', { count: pendingCount }) : undefined;
   return (
     <Screen
@@ -34,10 +30,6 @@ export function DeletionRequestsScreen({
         renderItem={(request) => (
           <DeletionRequestRow
             request={request}
-            subtitle={joinDetails(
-              request.territoryName,
-              formatTimeAgo(request.decidedAt ?? request.requestedAt, now),
-            )}
             onPress={() => navigation.navigate('DeletionRequest', { requestId: request.id })}
           />
         )}
