@@ -1,0 +1,72 @@
+import { expect } from '@playwright/test';
+
+import { fetchMediaContent } from '@api/endpoints/media';
+import { storedProgress } from '@db/repositories/profileRepository';
+import { issues } from '@db/schema/issues';
+import { messages } from '@db/schema/messages';
+import { packages } from '@db/schema/packages';
+import { providers } from '@db/schema/providers';
+import { revisits } from '@db/schema/revisits';
+import { visits } from '@db/schema/visits';
+import type { TestPhone } from '@dev/testing/testPhone';
+import type { AgentLedger } from './ledger';
+
+async function pullSyncedRows({ agent }: TestPhone) {
+  const { reader } = agent.database;
+  await agent.syncEngine.sync();
+  const packageRows = await reader.select().from(packages).orderBy(packages.id);
+  return {
+    providers: await reader.select().from(providers).orderBy(providers.id),
+    visits: await reader.select().from(visits).orderBy(visits.id),
+    packages: packageRows.flatMap((row) => row.serverCopy ?? []),
+    conflictCount: packageRows.filter((row) => row.hasConflict || row.state === 'queued').length,
+    revisits: await reader.select().from(revisits).orderBy(revisits.id),
+    issues: await reader.select().from(issues).orderBy(issues.id),
+    messages: await reader.select().from(messages).orderBy(messages.sequence),
+    progress: await storedProgress.read(reader),
+  };
+}
+
+async function downloadDigest({ agent }: TestPhone, mediaId: string): Promise<string> {
+  return agent.device.crypto.computeSha256(await fetchMediaContent(agent.api, mediaId, false));
+}
+
+/** newPhone has only ever pulled, so it holds exactly the server's rows. */
+export async function expectAgreementWithServer(
+  phone: TestPhone,
+  newPhone: TestPhone,
+): Promise<void> {
+  // A verification result can commit between the two pulls.
+  await expect(async () => {
+    expect(await pullSyncedRows(phone)).toEqual(await pullSyncedRows(newPhone));
+  }).toPass({ timeout: 20_000 });
+}
+
+export async function expectLedgerOnServer(
+  ledger: AgentLedger,
+  newPhone: TestPhone,
+): Promise<void> {
+  const rows = await pullSyncedRows(newPhone);
+  const ownProviders = rows.providers.filter(
+    (row) => row.createdBy === newPhone.agent.account.id && !row.externalPlaceId,
+  );
+  const stored: AgentLedger = {
+    businessNames: new Map(ownProviders.map((row) => [row.id, row.businessName])),
+    revisitIds: new Set(rows.revisits.map((row) => row.id)),
+    messageBodies: rows.messages.map((row) => row.body),
+    submissionCounts: new Map(),
+    photoDigests: new Map(),
+    issueDigests: new Map(),
+  };
+  for (const { id, events, media } of rows.packages.filter((row) => row.submittedAt)) {
+    stored.submissionCounts.set(id, events.filter((event) => event.kind === 'submitted').length);
+    stored.photoDigests.set(
+      id,
+      await Promise.all(media.map((photo) => downloadDigest(newPhone, photo.id))),
+    );
+  }
+  for (const { id, mediaId } of rows.issues) {
+    stored.issueDigests.set(id, await downloadDigest(newPhone, mediaId ?? ''));
+  }
+  expect(stored).toEqual(ledger);
+}
