@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+
 import type { Executor } from '@db/database';
 import {
   storedProgress,
@@ -8,6 +10,7 @@ import { saveProviders } from '@db/repositories/providerRepository';
 import { listQueueItems } from '@db/repositories/queueRepository';
 import { categories } from '@db/schema/categories';
 import { issues } from '@db/schema/issues';
+import { mediaBlobs } from '@db/schema/media';
 import { messages } from '@db/schema/messages';
 import { revisits } from '@db/schema/revisits';
 import { visits } from '@db/schema/visits';
@@ -44,7 +47,7 @@ export async function applyChanges(
     revisits,
     (changes.revisits ?? []).filter(({ id }) => !queuedIds.has(id)),
   );
-  await upsertRows(transaction, issues, changes.issues ?? []);
+  await applyIssues(transaction, changes.issues ?? [], queuedIds);
   await upsertRows(transaction, messages, changes.messages ?? []);
   for (const record of changes.packages ?? []) {
     await applyPackageRecord(transaction, record, queuedIds.has(record.id));
@@ -63,6 +66,20 @@ async function applyProfile(transaction: Executor, changes: Schemas['ChangeSet']
   for (const { agentReadSequence } of changes.threads ?? []) {
     const localSequence = await storedReadSequence.read(transaction);
     await storedReadSequence.write(transaction, Math.max(localSequence, agentReadSequence));
+  }
+}
+
+/** The photo of a resolved issue leaves the device once it is uploaded. */
+async function applyIssues(
+  transaction: Executor,
+  records: Schemas['IssueRecord'][],
+  queuedIds: Set<string>,
+): Promise<void> {
+  await upsertRows(transaction, issues, records);
+  for (const { state, mediaId } of records) {
+    if (state === 'resolved' && mediaId && !queuedIds.has(mediaId)) {
+      await transaction.delete(mediaBlobs).where(eq(mediaBlobs.mediaId, mediaId));
+    }
   }
 }
 

@@ -1,6 +1,7 @@
 from secrets import token_hex
+from time import time_ns
 
-from sqlalchemy import select, update
+from sqlalchemy import func, select, update
 
 from tabbas.extensions import db
 from tabbas.sync.models import SyncEpoch
@@ -13,4 +14,7 @@ def get_epoch() -> str:
 def rotate_epoch() -> str:
     epoch = token_hex(4)
     db.session.execute(update(SyncEpoch).values(value=epoch))
+    # Devices hold message sequence numbers that the backup lacks; new ones must exceed them.
+    sequence_name = func.pg_get_serial_sequence("message", "sequence")
+    db.session.execute(select(func.setval(sequence_name, time_ns() // 1_000_000)))
     return epoch

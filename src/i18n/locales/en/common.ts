@@ -58,9 +58,9 @@ export const common = {
   },
   units: {
     metres: '{{value}} m',
-    kilometres: '{{value}} km',
-    kilobytes: '{{value}} KB',
-    megabytes: '{{value}} MB',
+    kilometres: '{{value}}\u00a0km',
+    kilobytes: '{{value}}\u00a0KB',
+    megabytes: '{{value}}\u00a0MB',
   },
   providerStatus: {
     prospect: 'Prospect',
