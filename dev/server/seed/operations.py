@@ -47,7 +47,7 @@ OTHER_THREADS: list[list[tuple[float, bool, str]]] = [
 
 def seed_prospects(fieldwork: Fieldwork, prospect_count: int) -> list[Provider]:
     return [
-        fieldwork.add_provider(next(fieldwork.businesses), get_time_of_day(-9 - index % 5, 10))
+        fieldwork.add_provider(next(fieldwork.businesses), get_time_of_day(-7 - index % 3, 10))
         for index in range(prospect_count)
     ]
 

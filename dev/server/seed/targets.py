@@ -43,17 +43,19 @@ def seed_earlier_months(fieldwork: Fieldwork, target_count: int) -> None:
         seed_target(fieldwork, target_count, month_offset)
         month_start = get_month_start(get_lagos_date(get_current_time()), month_offset)
         approved_count = target_count * (1.13 + month_offset * 0.08 + random.uniform(-0.04, 0.04))
+        # Events with the same index belong to one provider, whose steps follow in order.
+        start_days = [random.randrange(25) for _ in range(round(approved_count * 2))]
         db.session.add_all(
             ProgressEvent(
                 kind=kind,
                 agent_id=fieldwork.agent.id,
                 territory_id=fieldwork.territory.id,
                 provider_id=uuid4(),
-                day=month_start + timedelta(days=random.randrange(28)),
+                day=month_start + timedelta(days=start_day + min(step_index, 3)),
                 reason_code=random.choice(RETURN_REASON_CODES)
                 if kind == ProgressKind.RETURNED
                 else None,
             )
-            for kind, ratio in FUNNEL_RATIOS.items()
-            for _ in range(round(approved_count * ratio))
+            for step_index, (kind, ratio) in enumerate(FUNNEL_RATIOS.items())
+            for start_day in start_days[: round(approved_count * ratio)]
         )
