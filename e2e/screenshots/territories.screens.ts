@@ -132,8 +132,7 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Empty');
 
   await page.unrouteAll();
-  await phone.launch();
-  await phone.openTab('Territories');
+  await phone.setDeviceState({ connectionType: 'cellular' });
   await phone.getField('Territory or agent').fill('zzz');
   await captureScreen(phone, 'No results');
   await page.route('**/api/providers/*', (route) =>

@@ -2,7 +2,7 @@ import type { Coordinates } from '@models/geometry';
 import { type Bounds, computeBounds, doBoundsIntersect, isInBounds } from '@models/mapRegion';
 import type { VectorLayerName } from '@models/tilePack';
 
-export type LayerName = VectorLayerName | 'foreignLand' | 'border' | 'town';
+export type LayerName = VectorLayerName | 'foreignLand' | 'border';
 
 /** One line or one polygon. */
 export interface Feature<Layer extends LayerName = LayerName> {

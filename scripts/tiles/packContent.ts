@@ -1,19 +1,17 @@
-import {
-  getTownCount,
-  REGIONAL_TILE_ZOOM,
-  type Town,
-  type VectorLayerName,
-} from '@models/tilePack';
+import type { Town, VectorLayerName } from '@models/tilePack';
 import { loadCountryFeatures, loadDefaultTowns } from './defaultData';
-import { createFeature, type Feature } from './features';
+import type { Feature } from './features';
 import { loadStreetData, MIN_OCEAN_ZOOM } from './streetData';
 
 // The default coast is coarse: closer up it would put some providers in the sea.
 const MAX_DEFAULT_ZOOM = 8;
+// Images for the next zoom would add 3 MB, where the regional vectors add nothing.
+const MAX_STREET_PACK_OVERVIEW_ZOOM = 9;
 
 export interface PackContent {
   attribution: string;
   maxOverviewZoom: number;
+  /** The app draws them, so that their names stay sharp and give way to pins. */
   towns: Town[];
   /** Drawn as images up to maxOverviewZoom. */
   overviewFeatures: Feature[];
@@ -23,24 +21,12 @@ export interface PackContent {
   streetFeatures: Feature<VectorLayerName>[];
 }
 
-/** A dot is a line of zero length. The app adds the names, so that they stay sharp and upright. */
-function buildTownDots(towns: Town[]): Feature[] {
-  return towns.slice(0, getTownCount(REGIONAL_TILE_ZOOM)).map((town, index) => {
-    let minZoom = 0;
-    while (getTownCount(minZoom) <= index) {
-      minZoom += 1;
-    }
-    return createFeature({ layer: 'town', minZoom }, [[town, town]]);
-  });
-}
-
 export function loadDefaultContent(): PackContent {
-  const towns = loadDefaultTowns();
   return {
     attribution: 'Natural Earth · GeoNames',
     maxOverviewZoom: MAX_DEFAULT_ZOOM,
-    towns,
-    overviewFeatures: [...loadCountryFeatures(), ...buildTownDots(towns)],
+    towns: loadDefaultTowns(),
+    overviewFeatures: loadCountryFeatures(),
     regionalFeatures: [],
     streetFeatures: [],
   };
@@ -54,9 +40,9 @@ export function loadStreetContent(directory: string): PackContent {
   const countryFeatures = loadCountryFeatures(ocean.length > 0 ? MIN_OCEAN_ZOOM - 1 : undefined);
   return {
     attribution: `© OpenStreetMap contributors${places.length > 0 ? '' : ' · GeoNames'}`,
-    maxOverviewZoom: REGIONAL_TILE_ZOOM,
+    maxOverviewZoom: MAX_STREET_PACK_OVERVIEW_ZOOM,
     towns,
-    overviewFeatures: [...countryFeatures, ...regionalFeatures, ...buildTownDots(towns)],
+    overviewFeatures: [...countryFeatures, ...regionalFeatures],
     regionalFeatures,
     streetFeatures: [...waterways, ...roads.filter((road) => road.layer !== 'mainRoad')],
   };

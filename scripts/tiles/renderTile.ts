@@ -13,13 +13,13 @@ const LAYER_ORDER: LayerName[] = [
   'localRoad',
   'mainRoad',
   'border',
-  'town',
 ];
 const BORDER_WIDTH = 1;
-const TOWN_DOT_SIZE = 6;
 const OVERVIEW_PALETTE_SIZE = 16;
-// Street images are most of the pack, and one bit for each pixel makes them a third of the size.
+// Street images are most of the pack, and one bit for each pixel keeps them small.
 const STREET_PALETTE_SIZE = 2;
+// A lower effort shifts the land colour, which shows beside a tile that the pack leaves out.
+const MIN_EXACT_EFFORT = 4;
 
 /** Rounds to image pixels and drops repeated points, which are most of a coast at a low zoom. */
 function buildPathData({ paths }: Feature, { zoom, x, y }: TileIndex): string {
@@ -42,8 +42,6 @@ function getStrokeWidth(layer: LayerName, zoom: number): number {
       return 0;
     case 'border':
       return BORDER_WIDTH;
-    case 'town':
-      return TOWN_DOT_SIZE;
     default:
       return getRoadWidth(layer, zoom);
   }
@@ -70,6 +68,6 @@ export function buildTileSvg(features: Feature[], tile: TileIndex, colors: MapCo
 export function renderPng(svg: string, zoom: number): Promise<Buffer> {
   const colours = zoom >= MIN_STREET_ZOOM ? STREET_PALETTE_SIZE : OVERVIEW_PALETTE_SIZE;
   return sharp(Buffer.from(svg), { unlimited: true })
-    .png({ palette: true, colours, dither: 0, effort: 1, compressionLevel: 9 })
+    .png({ palette: true, colours, dither: 0, effort: MIN_EXACT_EFFORT, compressionLevel: 9 })
     .toBuffer();
 }

@@ -14,7 +14,7 @@ import {
 import { computeBounds, doBoundsIntersect } from './mapRegion';
 
 export const MIN_VERTEX_COUNT = 3;
-export const MAX_VERTEX_COUNT = 100;
+export const MAX_VERTEX_COUNT = 500;
 
 const SCANLINE_COUNT = 100;
 

@@ -5,7 +5,7 @@ from pydantic import Field
 
 from tabbas.schemas import Latitude, Longitude, Name, RequestModel, ResponseModel, Timestamp
 
-MAX_VERTEX_COUNT = 100
+MAX_VERTEX_COUNT = 500
 
 
 class TerritoryUpsert(RequestModel):

@@ -9,6 +9,8 @@ import { IconButton } from '@components/ui/IconButton';
 import { Column } from '@components/ui/Stack';
 import { MAX_ZOOM, MIN_ZOOM } from '@models/mapRegion';
 
+export const CONTROLS_SIZE = { width: 56, height: 150 };
+
 interface MapControlsProps {
   zoom: number;
   /** Undefined for a map without zoom buttons. */

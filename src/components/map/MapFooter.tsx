@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { formatDistance } from '@i18n/format';
+import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import { getMetresPerPixel, getRoundDistanceM, type MapCamera } from '@models/mapRegion';
 import { createThemedStyles } from '@theme/theme';
 import { MAX_CELL_SIZE } from './layers/gridLayer';
+
+export const FOOTER_HEIGHT = 28;
 
 interface MapFooterProps {
   camera: MapCamera;
@@ -21,7 +23,7 @@ export function MapFooter({ camera, attribution }: MapFooterProps): ReactNode {
     <Row gap={8} align="flex-end" justify="space-between" style={styles.footer}>
       <View aria-hidden>
         <Text variant="caption" color="textSecondary" allowFontScaling={false}>
-          {formatDistance(distanceM)}
+          {formatRoundDistance(distanceM)}
         </Text>
         <View style={[styles.scaleBar, { width: distanceM / getMetresPerPixel(camera) }]} />
       </View>

@@ -9,8 +9,8 @@ import { useTheme } from '@theme/theme';
 import { buildDistanceRingLayer } from './layers/gridLayer';
 import { composeScene, type MapLayer } from './layers/mapLayer';
 import type { MapContent } from './mapContent';
-import { MapControls } from './MapControls';
-import { MapFooter } from './MapFooter';
+import { CONTROLS_SIZE, MapControls } from './MapControls';
+import { FOOTER_HEIGHT, MapFooter } from './MapFooter';
 import { useBasemap } from './useBasemap';
 import { useContentLayers } from './useContentLayers';
 import { useMapRegion } from './useMapRegion';
@@ -77,6 +77,15 @@ export function MapView({
     ...contentLayers,
     ...(buildLayers?.(canvas) ?? []),
   ];
+  const scene = composeScene(isMeasured ? layers : [], canvas, {
+    insets: {
+      top: overscan + top + (fitPadding?.top ?? 0),
+      right: overscan + right,
+      bottom: overscan + bottom + FOOTER_HEIGHT,
+      left: overscan + left,
+    },
+    controlsSize: isInteractive ? CONTROLS_SIZE : { width: 0, height: 0 },
+  });
   // Scales about the centre of the part that is not covered.
   const scaleMap = (scale: number) =>
     moveCamera(
@@ -101,7 +110,7 @@ export function MapView({
         onPress={onPress && ((position) => onPress(position, region.zoom))}
         tileLayer={basemap.tileLayer}
         tileFiles={tileFiles}
-        {...composeScene(isMeasured ? layers : [], canvas)}
+        {...scene}
       />
       {isMeasured && (
         <View style={[styles.overlay, { top, right, bottom, left }]}>

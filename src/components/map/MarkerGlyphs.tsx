@@ -43,8 +43,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   device: { width: 18, height: 18, borderRadius: radii.pill, borderWidth: 3 },
   checkIn: {
-    width: 12,
-    height: 12,
+    width: 11,
+    height: 11,
     borderRadius: radii.pill,
     borderWidth: 1.5,
     borderColor: colors.surface,

@@ -79,7 +79,7 @@ export function buildVectorLayer(
   };
 }
 
-/** An overview image has a dot for each town, so there the name goes below it. */
+/** Close up a town is an area, so only an overview marks it with a dot. */
 export function buildTownLayer(towns: Town[], isOverview: boolean): MapLayer {
   return {
     labels: towns.map((town) =>
@@ -88,7 +88,7 @@ export function buildTownLayer(towns: Town[], isOverview: boolean): MapLayer {
         position: town,
         text: town.name,
         color: 'textSecondary',
-        isBelowPosition: isOverview,
+        hasDot: isOverview,
       }),
     ),
   };

@@ -1,5 +1,5 @@
 import { buildLabel } from '@components/map/labels';
-import { formatDistance } from '@i18n/format';
+import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import {
   type Coordinates,
   METRES_PER_DEGREE,
@@ -52,7 +52,7 @@ export function buildDistanceRingLayer(
     buildLabel({
       id,
       position: offsetCoordinates(center, radiusM, 0),
-      text: formatDistance(radiusM),
+      text: formatRoundDistance(radiusM),
       color: 'textTertiary',
       isBelowPosition: true,
     }),

@@ -1,25 +1,94 @@
-import { removeOverlappingLabels } from '@components/map/labels';
 import type { MapMarker, MapScene } from '@device/map';
-import { getRegionBounds, isInBounds, type MapRegion } from '@models/mapRegion';
+import {
+  createProjection,
+  type EdgePadding,
+  getRegionBounds,
+  isInBounds,
+  type MapRegion,
+  type Size,
+} from '@models/mapRegion';
+
+// A marker is larger than what it shows, and this much of each side may be overlapped.
+const MARKER_MARGIN = { x: 6, y: 2 };
 
 export interface MapLayer extends Partial<MapScene> {
   /** Markers that are left out where there is no room for them. */
   labels?: MapMarker[];
 }
 
+/** Where labels can go: inside insets, except for the bottom right corner of controlsSize. */
+interface LabelArea {
+  insets: EdgePadding;
+  controlsSize: Size;
+}
+
+type Box = Record<'left' | 'top' | 'right' | 'bottom', number>;
+
+function doBoxesOverlap(first: Box, second: Box): boolean {
+  return (
+    first.left < second.right &&
+    first.right > second.left &&
+    first.top < second.bottom &&
+    first.bottom > second.top
+  );
+}
+
+/** Keeps each label that is wholly in the area and overlaps neither a marker nor an earlier label. */
+function selectLabels(
+  labels: MapMarker[],
+  markers: MapMarker[],
+  region: MapRegion,
+  { insets, controlsSize }: LabelArea,
+): MapMarker[] {
+  const project = createProjection(region);
+  const getBox = ({ position, width, height, anchorY }: MapMarker): Box => {
+    const { x, y } = project(position);
+    return {
+      left: x - width / 2 + MARKER_MARGIN.x,
+      right: x + width / 2 - MARKER_MARGIN.x,
+      top: y - height * anchorY + MARKER_MARGIN.y,
+      bottom: y + height * (1 - anchorY) - MARKER_MARGIN.y,
+    };
+  };
+  const [right, bottom] = [region.width - insets.right, region.height - insets.bottom];
+  const controlsBox = {
+    left: right - controlsSize.width,
+    top: bottom - controlsSize.height,
+    right,
+    bottom,
+  };
+  const occupiedBoxes = [controlsBox, ...markers.map(getBox)];
+  return labels.filter((label) => {
+    const box = getBox(label);
+    const isInArea =
+      box.left >= insets.left &&
+      box.top >= insets.top &&
+      box.right <= right &&
+      box.bottom <= bottom;
+    const hasRoom = isInArea && !occupiedBoxes.some((other) => doBoxesOverlap(box, other));
+    if (hasRoom) {
+      occupiedBoxes.push(box);
+    }
+    return hasRoom;
+  });
+}
+
 /** Stacks layers from bottom to top. The labels of a higher layer have priority. */
-export function composeScene(layers: MapLayer[], region: MapRegion): MapScene {
+export function composeScene(
+  layers: MapLayer[],
+  region: MapRegion,
+  labelArea: LabelArea,
+): MapScene {
   const bounds = getRegionBounds(region);
-  const isVisible = (marker: MapMarker) => isInBounds(marker.position, bounds);
-  const markers = layers.flatMap((layer) => layer.markers ?? []).filter(isVisible);
-  const labels = [...layers]
-    .reverse()
-    .flatMap((layer) => layer.labels ?? [])
-    .filter(isVisible);
+  // A draggable marker stays mounted, or a drag beyond the edge would never end.
+  const markers = layers
+    .flatMap((layer) => layer.markers ?? [])
+    .filter((marker) => marker.onDragEnd || isInBounds(marker.position, bounds));
+  const labels = [...layers].reverse().flatMap((layer) => layer.labels ?? []);
   return {
     polygons: layers.flatMap((layer) => layer.polygons ?? []),
     polylines: layers.flatMap((layer) => layer.polylines ?? []),
     circles: layers.flatMap((layer) => layer.circles ?? []),
-    markers: [...removeOverlappingLabels(labels, markers, region), ...markers],
+    markers: [...selectLabels(labels, markers, region, labelArea), ...markers],
   };
 }

@@ -34,7 +34,7 @@ function buildClusterMarker(
     ...TOUCH_TARGET,
     id: `cluster/${items[0].id}`,
     position,
-    anchorY: 0.85,
+    anchorY: 0.65,
     content: <ClusterGlyph count={items.length} />,
     contentKey: String(items.length),
     label: i18n.t('map:cluster', { count: items.length }),

@@ -11,7 +11,6 @@ import { Notice } from '@components/ui/Notice';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { formatDayAndTime } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
-import { joinDetails } from '@utils/text';
 
 export function PackageSection({
   packages,
@@ -31,7 +30,7 @@ export function PackageSection({
             <ListRow
               key={id}
               title={formatDayAndTime(submittedAt)}
-              subtitle={joinDetails(agentName, reviewReason)}
+              subtitle={reviewReason ? `${agentName}\n${reviewReason}` : agentName}
               leading={<IconTile icon={FolderCheck} />}
               trailing={<PackageStateBadge state={state} />}
               onPress={() => navigation.navigate('ReviewPackage', { packageId: id })}

@@ -16,7 +16,12 @@ import type { TerritoryDetail } from '@models/territory';
 import { spacing } from '@theme/layout';
 import { MAP_CARD_HEIGHT } from './MapScreenSkeleton';
 
-interface TerritoryMapProps extends Pick<MapViewProps, 'fitKey' | 'isInteractive' | 'style'> {
+const CARD_FIT_PADDING = { top: 20 };
+
+interface TerritoryMapProps extends Pick<
+  MapViewProps,
+  'fitKey' | 'fitPadding' | 'isInteractive' | 'style'
+> {
   territory: TerritoryDetail;
   /** Those of the territory's providers to show, with their check-ins. */
   providers: ProviderSummary[];
@@ -56,6 +61,7 @@ export function TerritoryMapCard({ territory }: { territory: TerritoryDetail }):
         <TerritoryMap
           territory={territory}
           providers={territory.providers}
+          fitPadding={CARD_FIT_PADDING}
           isInteractive={false}
           style={styles.map}
         />
