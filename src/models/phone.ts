@@ -1,7 +1,8 @@
 import { isValidPhoneNumber, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
+/** A number copied from a contacts app can hold Unicode hyphens and invisible direction marks. */
 export function removePhoneSeparators(input: string): string {
-  return input.replace(/[\s()-]/g, '');
+  return input.replace(/[\s()\u200e-\u2015\u202a-\u202e-]/g, '');
 }
 
 /** Accepts only +234 followed by 10 digits; separators are ignored. */

@@ -1,0 +1,129 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { buildErrorResponse } from '@dev/fakes/fakeBackend';
+import { AGENT, buildProvider, PIN } from '@dev/testing/builders';
+import { failWithTimeout } from '@dev/testing/faults';
+import { renderApp } from '@dev/testing/renderApp';
+import { type PhoneOptions, setUpPhone } from '@dev/testing/setUpPhone';
+import { offsetCoordinates } from '@models/geometry';
+
+const NEAR_PROVIDER = buildProvider({
+  businessName: 'Zainab Shop',
+  ...offsetCoordinates(PIN, 40, 0),
+});
+const FAR_PROVIDER = buildProvider({
+  businessName: 'Ade Shop',
+  status: 'onboarded',
+  ...offsetCoordinates(PIN, 900, 0),
+});
+const LOCATION_BLOCKED = {
+  permissions: { camera: 'granted', calendar: 'granted', location: 'blocked' },
+} as const;
+
+async function openProspects(options: PhoneOptions = {}) {
+  const fixture = await setUpPhone({
+    serverRows: { providers: [FAR_PROVIDER, NEAR_PROVIDER] },
+    ...options,
+  });
+  await renderApp(fixture.phone, 'AgentTabs', { screen: 'Prospects' });
+  return fixture;
+}
+
+function listRowNames() {
+  return screen.getAllByText(/ Shop$/).map((element) => element.props.children);
+}
+
+async function pressText(text: string) {
+  await userEvent.press(await screen.findByText(text));
+}
+
+describe('the list', () => {
+  it('sorts again as the agent moves', async () => {
+    const { phone } = await openProspects();
+    await waitFor(() => expect(listRowNames()).toEqual(['Zainab Shop', 'Ade Shop']));
+
+    act(() => phone.controls.setState({ position: FAR_PROVIDER }));
+
+    await waitFor(() => expect(listRowNames()).toEqual(['Ade Shop', 'Zainab Shop']));
+  });
+
+  it('updates distances but keeps the order once a row is touched', async () => {
+    const { phone } = await openProspects();
+    fireEvent(await screen.findByText('40 m'), 'touchStart');
+
+    act(() => phone.controls.setState({ position: FAR_PROVIDER }));
+    await screen.findByText('860 m');
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(listRowNames()).toEqual(['Zainab Shop', 'Ade Shop']);
+    expect(screen.getByText('Sort from where I am now')).toBeOnTheScreen();
+  });
+
+  it('sorts by name, with a notice, when there is no position', async () => {
+    await openProspects({ deviceState: LOCATION_BLOCKED });
+
+    expect(await screen.findByText('Sorted by name')).toBeOnTheScreen();
+    expect(listRowNames()).toEqual(['Ade Shop', 'Zainab Shop']);
+  });
+
+  it('applies the status filter to the map', async () => {
+    await openProspects();
+
+    await pressText('Onboarded 1');
+    await userEvent.press(screen.getByLabelText('Show map'));
+
+    expect(await screen.findByLabelText('Ade Shop')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Zainab Shop')).not.toBeOnTheScreen();
+  });
+
+  it('disables nearby search offline and says why', async () => {
+    await openProspects({ deviceState: { connectionType: 'none' } });
+    await screen.findByText('40 m');
+
+    expect(screen.getByText('Nearby search needs signal')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Find nearby')).toBeDisabled();
+  });
+
+  it('tells an agent without a territory to contact operations', async () => {
+    await openProspects({ account: { ...AGENT, territoryId: null }, serverRows: {} });
+
+    expect(await screen.findByText(/^Contact operations to be assigned/)).toBeOnTheScreen();
+  });
+});
+
+describe('Find nearby', () => {
+  it('acceptance check 10: explains how to enable location when it is denied', async () => {
+    const { phone } = await openProspects({ deviceState: LOCATION_BLOCKED });
+
+    await pressText('Find nearby');
+    await screen.findByText(/Open settings, tap Location/);
+    await pressText('Open settings');
+
+    expect(phone.controls.getState().openedUrls).toEqual(['app-settings:']);
+  });
+
+  it('searches with the chosen radius and service', async () => {
+    const { backend } = await openProspects();
+    backend.stub('GET /places/nearby', () => ({ data: { items: [], hasMore: false } }));
+
+    await pressText('Find nearby');
+    await pressText('Search within 3 km');
+    await pressText('All services');
+    await pressText('Tailoring');
+
+    const request = backend.requests.findLast(({ route }) => route === 'GET /places/nearby');
+    expect(request?.config.params).toEqual({ ...PIN, radius: 3000, category: 'tailoring' });
+  });
+
+  it.each([
+    ['timeout', failWithTimeout],
+    ['refusal', () => buildErrorResponse(403, 'forbidden')],
+  ])('says that it needs signal after a %s', async (_name, handler) => {
+    const { backend } = await openProspects();
+    backend.stub('GET /places/nearby', handler);
+
+    await pressText('Find nearby');
+
+    expect(await screen.findByText('Nearby search needs signal')).toBeOnTheScreen();
+  });
+});
