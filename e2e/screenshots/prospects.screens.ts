@@ -1,10 +1,13 @@
+import { buildProvider, TERRITORY } from '@dev/testing/builders';
 import { addProvider } from '@dev/testing/workflows';
+import type { Schemas } from '@models/apiTypes';
 import { expect, seededLogins } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { fillProviderForm, openProvider, setLocationPermission } from '../support/providerSteps';
 import { test } from '../support/screenshotFixtures';
 
 const NEARBY_URL = '**/places/nearby*';
+const PULL_URL = '**/sync/pull*';
 const OUTSIDE_POSITION = { lat: 6.56, lng: 3.38 };
 
 function waitForText(phone: Phone, text: string | RegExp): Promise<void> {
@@ -37,13 +40,58 @@ test('prospects', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Menu');
 });
 
+test('prospects before and after a pull', async ({ openPhone, captureScreen, team }) => {
+  const phone = await openPhone();
+  const { page } = phone;
+  const relaunchWithChanges = async (changes: Schemas['ChangeSet']) => {
+    await page.route(PULL_URL, async (route) => {
+      const response = await route.fetch();
+      const pullPage = await response.json();
+      await route.fulfill({
+        response,
+        json: { ...pullPage, changes: { ...pullPage.changes, ...changes } },
+      });
+    });
+    await phone.launch();
+    await phone.openTab('Prospects');
+  };
+  await page.route(PULL_URL, () => undefined);
+  await phone.signIn(team.agent);
+  await phone.openTab('Prospects');
+  await captureScreen(phone, 'Loading');
+  await phone.setDeviceState({ connectionType: 'none' });
+  await captureScreen(phone, 'Not downloaded');
+  await phone.setDeviceState({ connectionType: 'wifi' });
+  await relaunchWithChanges({ territories: [] });
+  await waitForText(phone, 'You have no territory yet');
+  await captureScreen(phone, 'No territory');
+
+  const provider = buildProvider({
+    status: 'in_progress',
+    activeAgentId: 'agent-2',
+    contactName: '',
+    phone: null,
+  });
+  const changes = { territories: [TERRITORY], providers: [provider] };
+  await relaunchWithChanges(changes);
+  await openProvider(phone, provider.businessName);
+  await captureScreen(phone, 'With a colleague, no phone');
+  provider.deletionRequested = true;
+  await page.evaluate(() => window.phone.services.session?.agent?.syncEngine.sync());
+  await waitForText(phone, 'This provider is not on this phone');
+  await captureScreen(phone, 'Hidden provider');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('find nearby', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.agent);
   const { page } = phone;
   await phone.openTab('Prospects');
   await phone.tapButton('Find nearby');
   await waitForText(phone, /within 1 km$/);
-  await captureScreen(phone, 'Results');
+  await phone.setDeviceState({ position: { lat: 6.511, lng: 3.3792 } });
+  await waitForText(phone, 'Search from where I am now');
+  await captureScreen(phone, 'Results, after moving');
   await phone.tapButton('All services');
   await captureScreen(phone, 'Service filter');
   await page.getByRole('checkbox', { name: 'Roofing' }).click();

@@ -3,6 +3,7 @@
 import re
 import unicodedata
 from collections.abc import Iterable
+from contextlib import suppress
 from difflib import get_close_matches
 from hashlib import sha256
 
@@ -141,7 +142,7 @@ def remove_zero_fraction(cell: str) -> str:
 
 def parse_phone(cell: str) -> str:
     """Accept national and international forms, also without the leading 0 or +."""
-    if phonenumbers.is_possible_number_string(cell, "NG"):
+    with suppress(phonenumbers.NumberParseException):
         number = phonenumbers.parse(cell, "NG")
         phone = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
         if re.fullmatch(r"\+234[0-9]{10}", phone) and phonenumbers.is_valid_number(number):

@@ -93,7 +93,7 @@ export const checkIn = {
   movePin: {
     title: 'Move the pin here?',
     message:
-      'If you are standing at the business, move its pin so that later check-ins are in range. This check-in stays flagged.',
+      'If you are standing at the business, move its pin so that later visits are in range. This one stays flagged.',
     move: 'Move pin here',
     keep: 'Keep the pin',
   },

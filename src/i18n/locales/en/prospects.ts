@@ -15,7 +15,6 @@ export const prospects = {
   sortFromHere: 'Sort from where I am now',
   mapLabel: 'Map of prospects in {{territory}}',
   needsSignal: 'Nearby search needs signal',
-  offlineMessage: 'Anything you add is saved on this phone.',
   empty: {
     title: 'No prospects yet — find nearby or add one',
     message: 'Providers in your territory appear here, nearest first.',
@@ -45,7 +44,7 @@ export const prospects = {
     count_one: '{{count}} business within {{radius}}',
     count_other: '{{count}} businesses within {{radius}}',
     nearestCount: 'The nearest {{count}} within {{radius}}',
-    hasMore: 'There are more. Choose a service, or move on and search again.',
+    truncatedHint: 'Tap one to save it. Choose a service to see more.',
     hint: 'Tap one to save it as a prospect.',
     saved: 'Already saved',
     failedMessage: 'Your saved providers are still on this phone, and you can add one manually.',

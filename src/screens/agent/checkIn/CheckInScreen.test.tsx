@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getProvider } from '@db/repositories/providerRepository';
 import { listProviderVisits } from '@db/repositories/visitRepository';
 import type { DeviceState } from '@dev/fakes/deviceControls';
 import { buildPackageRecord, buildProvider, PIN } from '@dev/testing/builders';
+import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import type { TestPhone } from '@dev/testing/testPhone';
@@ -26,10 +27,6 @@ async function openCheckIn(
   });
   await renderApp(phone, 'CheckIn', { providerId: PROVIDER.id });
   return phone;
-}
-
-async function pressText(text: string) {
-  await userEvent.press(await screen.findByText(text));
 }
 
 function advanceSeconds(seconds: number) {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryTile } from '@components/domain/ProviderTile';
 import { ListRow } from '@components/ui/ListRow';
-import { Text } from '@components/ui/Text';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
 import type { Coordinates } from '@models/geometry';
 import type { NearbyPlace } from '@models/place';
 import { joinDetails } from '@utils/text';
 import { DistanceLabel } from './DistanceLabel';
+import { InlineStatus } from './InlineStatus';
 
 interface NearbyPlaceRowProps {
   place: NearbyPlace;
@@ -29,9 +29,7 @@ export function NearbyPlaceRow({
   const savedSubtitle = (
     <>
       {categoryName !== '' && `${categoryName} · `}
-      <Text variant="labelSemiBold" color="success">
-        {t('nearby.saved')}
-      </Text>
+      <InlineStatus label={t('nearby.saved')} color="success" />
     </>
   );
   return (

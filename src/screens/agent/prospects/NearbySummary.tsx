@@ -54,7 +54,7 @@ export function NearbySummary({
           })}
         />
         <Text variant="bodySmall" color="textSecondary">
-          {t(hasMore ? 'nearby.hasMore' : 'nearby.hint')}
+          {t(hasMore ? 'nearby.truncatedHint' : 'nearby.hint')}
         </Text>
       </Column>
     </Column>

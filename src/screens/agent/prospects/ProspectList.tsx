@@ -16,7 +16,6 @@ interface ProspectListProps {
   filter: ProspectFilter;
   position: Coordinates | null;
   listOrigin: ListOrigin;
-  header?: ReactElement;
   empty: ReactElement;
 }
 
@@ -24,7 +23,6 @@ export function ProspectList({
   filter,
   position,
   listOrigin,
-  header,
   empty,
 }: ProspectListProps): ReactNode {
   const { t } = useTranslation('prospects');
@@ -33,7 +31,6 @@ export function ProspectList({
   if (!query.data?.length) {
     return (
       <ListPlaceholder>
-        {header}
         <QueryView query={query}>{() => empty}</QueryView>
       </ListPlaceholder>
     );
@@ -48,7 +45,6 @@ export function ProspectList({
             <ProspectRow provider={provider} position={position} />
           </View>
         )}
-        header={header}
         onEndReached={loadNextPage}
         scrollResetKey={JSON.stringify([filter, origin])}
       />

@@ -33,6 +33,7 @@ export function ProspectMap({ territory, filter, position }: ProspectMapProps): 
         position: provider,
         name: provider.businessName,
         status: provider.status,
+        hasLabel: true,
         isSelected: provider.id === selectedId,
         onPress: () => setSelectedId(provider.id),
       })),

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ProviderTile } from '@components/domain/ProviderTile';
 import { PROVIDER_STATUS_APPEARANCES } from '@components/domain/StatusBadges';
 import { ListRow } from '@components/ui/ListRow';
-import { Text } from '@components/ui/Text';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
 import { useNextRevisits } from '@hooks/queries/useRevisits';
 import { useNow } from '@hooks/useNow';
@@ -14,6 +13,7 @@ import type { Coordinates } from '@models/geometry';
 import type { ProviderSummary } from '@models/provider';
 import { isRevisitDue, isRevisitOverdue, type Revisit } from '@models/revisit';
 import { DistanceLabel } from './DistanceLabel';
+import { InlineStatus } from './InlineStatus';
 
 interface ProspectRowProps {
   provider: ProviderSummary;
@@ -34,9 +34,10 @@ function ProspectRowContent({ provider, position }: ProspectRowProps): ReactNode
       {revisit ? (
         <RevisitLabel revisit={revisit} />
       ) : (
-        <Text variant="labelSemiBold" color={PROVIDER_STATUS_APPEARANCES[provider.status].color}>
-          {t(`providerStatus.${provider.status}`)}
-        </Text>
+        <InlineStatus
+          label={t(`providerStatus.${provider.status}`)}
+          color={PROVIDER_STATUS_APPEARANCES[provider.status].color}
+        />
       )}
     </>
   );
@@ -58,9 +59,9 @@ function RevisitLabel({ revisit }: { revisit: Revisit }): ReactNode {
   const when = isRevisitDue(revisit, now)
     ? formatTime(revisit.dueAt)
     : formatDay(revisit.dueAt, now);
-  return (
-    <Text variant="labelSemiBold" color={isOverdue ? 'warning' : 'primaryForeground'}>
-      {isOverdue ? t('revisitOverdue') : t('revisit', { when })}
-    </Text>
+  return isOverdue ? (
+    <InlineStatus label={t('revisitOverdue')} color="warning" />
+  ) : (
+    <InlineStatus label={t('revisit', { when })} color="primaryForeground" />
   );
 }

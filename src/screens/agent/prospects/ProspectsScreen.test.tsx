@@ -1,11 +1,14 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { CardList } from '@components/ui/CardList';
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
 import { AGENT, buildProvider, PIN } from '@dev/testing/builders';
 import { failWithTimeout } from '@dev/testing/faults';
+import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { type PhoneOptions, setUpPhone } from '@dev/testing/setUpPhone';
 import { offsetCoordinates } from '@models/geometry';
+import type { ProviderSummary } from '@models/provider';
 
 const NEAR_PROVIDER = buildProvider({
   businessName: 'Zainab Shop',
@@ -29,12 +32,11 @@ async function openProspects(options: PhoneOptions = {}) {
   return fixture;
 }
 
+/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
 function listRowNames() {
-  return screen.getAllByText(/ Shop$/).map((element) => element.props.children);
-}
-
-async function pressText(text: string) {
-  await userEvent.press(await screen.findByText(text));
+  return screen
+    .UNSAFE_getByType(CardList)
+    .props.items.map(({ businessName }: ProviderSummary) => businessName);
 }
 
 describe('the list', () => {

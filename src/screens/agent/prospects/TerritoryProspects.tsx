@@ -1,25 +1,22 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { NoPositionNotice } from '@components/domain/NoPositionNotice';
 import { IconButton } from '@components/ui/IconButton';
-import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
-import { Column } from '@components/ui/Stack';
 import { useProspectCounts } from '@hooks/queries/useProspects';
-import { useIsOffline } from '@hooks/useIsOffline';
 import { usePosition } from '@hooks/useLocation';
 import { EMPTY_PROSPECT_FILTER, type ProspectFilter } from '@models/provider';
 import type { Territory } from '@models/territory';
 import { NoProspects } from './NoProspects';
-import { ProspectActions } from './ProspectActions';
 import { ProspectFilters } from './ProspectFilters';
 import { ProspectList } from './ProspectList';
 import { ProspectMap } from './ProspectMap';
+import { ProspectsFooter } from './ProspectsFooter';
 import { useListOrigin } from './useListOrigin';
 
 interface TerritoryProspectsProps {
@@ -29,7 +26,8 @@ interface TerritoryProspectsProps {
 
 export function TerritoryProspects({ territory, hasSynced }: TerritoryProspectsProps): ReactNode {
   const { t } = useTranslation('prospects');
-  const isOffline = useIsOffline();
+  // The footer would rise with the keyboard and cover the search results.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { position, ...locationAccess } = usePosition();
   const listOrigin = useListOrigin(position);
   const [filter, setFilter] = useState(EMPTY_PROSPECT_FILTER);
@@ -59,21 +57,15 @@ export function TerritoryProspects({ territory, hasSynced }: TerritoryProspectsP
       }
     />
   );
-  const isSortedByName = hasProviders && !position;
-  const notices = (
-    <Column gap={8}>
-      {isOffline && (
-        <Notice icon={CloudOff} title={t('needsSignal')} message={t('offlineMessage')} />
-      )}
-      {isSortedByName && <NoPositionNotice title={t('sortedByName')} {...locationAccess} />}
-    </Column>
+  const positionNotice = hasProviders && !position && !isMapShown && (
+    <NoPositionNotice title={t('sortedByName')} {...locationAccess} />
   );
 
   return (
     <Screen
       header={header}
       toolbar={hasProviders && <ProspectFilters filter={filter} onChange={changeFilter} />}
-      footer={<ProspectActions isOffline={isOffline} />}
+      footer={!isKeyboardVisible && <ProspectsFooter positionNotice={positionNotice} />}
       isScrollable={false}
     >
       {isMapShown ? (
@@ -83,7 +75,6 @@ export function TerritoryProspects({ territory, hasSynced }: TerritoryProspectsP
           filter={filter}
           position={position}
           listOrigin={listOrigin}
-          header={isOffline || isSortedByName ? notices : undefined}
           empty={
             <NoProspects
               isLoading={totalCount === undefined || !hasSynced}

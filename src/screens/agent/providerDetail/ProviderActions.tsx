@@ -68,7 +68,7 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="primaryForeground" />
-      <Text variant="caption" align="center">
+      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -77,13 +77,10 @@ function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 60,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    paddingHorizontal: 4,
     paddingVertical: 10,
     borderRadius: radii.button,
     borderWidth: 1,

@@ -6,8 +6,7 @@ import { CheckInMap } from '@components/map/CheckInMap';
 import type { DevicePosition } from '@components/map/mapContent';
 import { Row } from '@components/ui/Stack';
 import { useTerritory } from '@hooks/queries/useProfile';
-import { useProspects } from '@hooks/queries/useProspects';
-import { EMPTY_PROSPECT_FILTER, type Provider } from '@models/provider';
+import type { Provider, ProviderSummary } from '@models/provider';
 import { radii, spacing } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 
@@ -16,6 +15,8 @@ const MIN_MAP_HEIGHT_FRACTION = 0.36;
 interface ProviderMapScreenProps {
   provider: Provider;
   device: DevicePosition | null;
+  /** Other providers, as landmarks. */
+  neighbors?: ProviderSummary[];
   /** Icon buttons, shown over the top corners of the map. */
   controls: ReactNode;
   /** A panel with rounded top corners. The map takes the height that it leaves. */
@@ -25,6 +26,7 @@ interface ProviderMapScreenProps {
 export function ProviderMapScreen({
   provider,
   device,
+  neighbors,
   controls,
   children,
 }: ProviderMapScreenProps): ReactNode {
@@ -32,7 +34,6 @@ export function ProviderMapScreen({
   const insets = useSafeAreaInsets();
   const mapHeight = useWindowDimensions().height * MIN_MAP_HEIGHT_FRACTION;
   const { data: territory } = useTerritory();
-  const { data: neighbors } = useProspects(EMPTY_PROSPECT_FILTER, provider).query;
   return (
     <View style={styles.screen}>
       <Row justify="space-between" style={[styles.controls, { top: insets.top }]}>

@@ -6,11 +6,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '@components/ui/Button';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
+import { useProspects } from '@hooks/queries/useProspects';
 import { useIsLocked } from '@hooks/useIsLocked';
 import type { Coordinates } from '@models/geometry';
+import { EMPTY_PROSPECT_FILTER } from '@models/provider';
 import type { LocationFix } from '@models/visit';
 import { OutsideTerritoryNotice } from './OutsideTerritoryNotice';
 import { PinMap } from './PinMap';
+
+const MAX_NEIGHBOR_COUNT = 10;
 
 interface PinPickerProps {
   initialPosition: Coordinates | null;
@@ -25,6 +29,7 @@ export function PinPicker({ initialPosition, device, onPick, onClose }: PinPicke
   const isLocked = useIsLocked();
   const [pickedPosition, setPickedPosition] = useState<Coordinates | null>(null);
   const position = pickedPosition ?? initialPosition;
+  const { data: neighbors } = useProspects(EMPTY_PROSPECT_FILTER, position).query;
   const confirmPosition = () => {
     if (pickedPosition) {
       onPick(pickedPosition);
@@ -58,6 +63,7 @@ export function PinPicker({ initialPosition, device, onPick, onClose }: PinPicke
           <PinMap
             position={position}
             center={initialPosition}
+            neighbors={neighbors?.slice(0, MAX_NEIGHBOR_COUNT)}
             device={device}
             onPress={setPickedPosition}
             onPinDragEnd={setPickedPosition}

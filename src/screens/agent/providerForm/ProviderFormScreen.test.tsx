@@ -2,6 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 
 import { listQueueItems } from '@db/repositories/queueRepository';
 import { buildProvider, PIN } from '@dev/testing/builders';
+import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { type PhoneOptions, setUpPhone } from '@dev/testing/setUpPhone';
 import type { TestPhone } from '@dev/testing/testPhone';
@@ -9,10 +10,6 @@ import { offsetCoordinates } from '@models/geometry';
 import type { ProviderUpsert } from '@models/provider';
 
 const OTHER_POSITION = offsetCoordinates(PIN, 300, 0);
-
-async function pressText(text: string) {
-  await userEvent.press(await screen.findByText(text));
-}
 
 async function fillField(label: string, text: string) {
   const field = await screen.findByLabelText(label);
