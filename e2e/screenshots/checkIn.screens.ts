@@ -37,6 +37,7 @@ test('check-in', async ({ openHeadlessAgent, openPhone, captureScreen, team }) =
   await phone.tapButton('Check in');
   await captureState('You are outside your territory');
   await phone.setDeviceState({ receiver: 'no_fix' });
+  await phone.tapButton('Try again');
   await captureState('Finding your position');
   await captureState('No GPS position');
   await phone.setDeviceState({ receiver: 'location_off' });

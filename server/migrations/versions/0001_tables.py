@@ -131,11 +131,10 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_place")),
     )
-    op.create_index(op.f("ix_place_category_id"), "place", ["category_id"], unique=False)
     op.create_index(
-        "ix_place_position",
+        "ix_place_category_id_position",
         "place",
-        [sa.literal_column("point(lat, lng)")],
+        ["category_id", sa.literal_column("point(lat, lng)")],
         unique=False,
         postgresql_using="gist",
     )

@@ -37,6 +37,7 @@ export function NearbySummary({
         <MapView
           label={t('nearby.mapLabel')}
           fitPoints={[origin, ...items]}
+          fitPadding={{ top: 32, bottom: 12 }}
           territory={territory?.polygon}
           rings={[{ center: origin, radiusM }]}
           pins={items.map((place) => ({ id: place.placeId, position: place, name: place.name }))}

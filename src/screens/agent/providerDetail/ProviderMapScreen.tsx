@@ -7,10 +7,11 @@ import type { DevicePosition } from '@components/map/mapContent';
 import { Row } from '@components/ui/Stack';
 import { useTerritory } from '@hooks/queries/useProfile';
 import type { Provider, ProviderSummary } from '@models/provider';
-import { radii, spacing } from '@theme/layout';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 
 const MIN_MAP_HEIGHT_FRACTION = 0.36;
+const CONTROL_INSET = spacing.screenMargin + MIN_TOUCH_TARGET + spacing.gap;
 
 interface ProviderMapScreenProps {
   provider: Provider;
@@ -44,6 +45,7 @@ export function ProviderMapScreen({
         device={device}
         territory={territory?.polygon}
         neighbors={neighbors}
+        fitPadding={{ top: insets.top + spacing.gap, left: CONTROL_INSET, right: CONTROL_INSET }}
         edgePadding={{ bottom: radii.sheet }}
         style={[styles.map, { flexBasis: mapHeight }]}
       />
