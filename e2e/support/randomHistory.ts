@@ -2,20 +2,25 @@
 import fc from 'fast-check';
 
 import type { ApiClient } from '@api/client';
+import {
+  fetchDeletionRequests,
+  postDeletionConfirmation,
+  postDeletionRequest,
+} from '@api/endpoints/privacy';
 import { fetchReviewQueue } from '@api/endpoints/reports';
 import { putTarget } from '@api/endpoints/targets';
+import { assignAgent } from '@api/endpoints/territories';
 import { listUndecidedPackages } from '@db/repositories/packageSummaryRepository';
 import { buildJpegPhoto } from '@dev/testing/connectedPhone';
-import { disconnectPhone, reconnectAndSync } from '@dev/testing/connectivity';
+import { reconnectAndSync } from '@dev/testing/connectivity';
 import type { TestPhone } from '@dev/testing/testPhone';
 import { addProvider, createDraft, REQUIRED_MEDIA_KINDS } from '@dev/testing/workflows';
-import type { Schemas } from '@models/apiTypes';
 import { discardDraft, reopenPackage, submitPackage } from '@services/packages/packageLifecycle';
 import { getMonthKey } from '@utils/time';
 import { decidePackage } from './trackingSteps';
 
 /** What the counting rules predict for one agent, tallied without reading the server's figures. */
-export interface ExpectedCounts {
+interface ExpectedCounts {
   targetCount: number | null;
   addedCount: number;
   visitedCount: number;
@@ -116,8 +121,9 @@ const resubmitPackage: Action = async (simulation, agent, randomIndex) => {
   return returned !== undefined;
 };
 
-const changeConnection: Action = async (_simulation, { phone }, randomIndex) => {
-  await (randomIndex % 2 === 0 ? disconnectPhone(phone) : reconnectAndSync(phone));
+const syncPhone: Action = async (_simulation, { phone }) => {
+  await reconnectAndSync(phone);
+  phone.controls.setState({ connectionType: 'none' });
   return true;
 };
 
@@ -158,10 +164,8 @@ const changeTarget: Action = async ({ reviewerApi }, { phone, expected }, random
 };
 
 const reassignAgent: Action = async ({ reviewerApi, territoryIds }, { phone }, randomIndex) => {
-  await reviewerApi.request({
-    method: 'PUT',
-    url: `/agents/${phone.agent.account.id}/territory`,
-    data: { territoryId: pickItem(territoryIds, randomIndex) },
+  await assignAgent(reviewerApi, phone.agent.account.id, {
+    territoryId: pickItem(territoryIds, randomIndex) ?? null,
   });
   return true;
 };
@@ -175,27 +179,24 @@ const eraseProvider: Action = async ({ reviewerApi, packages }, _agent, randomIn
     return false;
   }
   const { providerId, businessName } = reviewed;
-  await reviewerApi.request({
-    method: 'POST',
-    url: '/deletion-requests',
-    data: { providerId, note: null },
-  });
-  const { items } = await reviewerApi.request<Schemas['DeletionRequestPage']>({
-    url: '/deletion-requests',
-  });
+  await postDeletionRequest(reviewerApi, { providerId, note: null });
+  const { items } = await fetchDeletionRequests(reviewerApi, {});
   const request = items.find((item) => item.businessName === businessName);
-  await reviewerApi.request({ method: 'POST', url: `/deletion-requests/${request?.id}/confirm` });
+  if (!request) {
+    throw new Error(`no deletion request is listed for provider ${providerId}`);
+  }
+  await postDeletionConfirmation(reviewerApi, request.id);
   reviewed.isErased = true;
   return true;
 };
 
 const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [8, addProspect],
-  [8, prepareDraft],
-  [7, submitDraft],
+  [7, prepareDraft],
+  [5, submitDraft],
   [1, deleteDraft],
   [4, resubmitPackage],
-  [6, changeConnection],
+  [8, syncPhone],
   [4, createReviewAction('approved')],
   [1, createReviewAction('rejected')],
   [3, createReviewAction('returned')],
@@ -204,7 +205,9 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [1, eraseProvider],
 ];
 
+/** The phone has signal only during a sync action, so its work reaches the server late. */
 export function createSimulatedAgent(phone: TestPhone): SimulatedAgent {
+  phone.controls.setState({ connectionType: 'none' });
   return {
     phone,
     expected: {
@@ -244,7 +247,6 @@ export async function runRandomHistory({
     numRuns: 2 * actionCount,
   })) {
     completedCount += Number(await runAction(simulation, agent, randomIndex));
-    await agent.phone.agent.syncEngine.sync();
     if (completedCount === actionCount) {
       return;
     }
