@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@components/ui/Stack';
+import { Text } from '@components/ui/Text';
 import { formatMonth } from '@i18n/format';
 import {
   computeCumulativeCounts,
@@ -13,7 +14,7 @@ import {
 import { SECOND_MS } from '@utils/time';
 import { DayAxis, formatMonthDay, LegendItem } from './ChartLabels';
 import { ChartPlot } from './ChartPlot';
-import { createChartScale } from './chartScale';
+import { createChartScale, isTopLeftEmpty } from './chartScale';
 
 /** How long a day's values stay after the finger lifts. */
 export const SELECTION_TIMEOUT_MS = 4 * SECOND_MS;
@@ -81,6 +82,15 @@ export function ProgressChart({
           <LegendItem color="info" label={t('chart.submitted', { count: submittedCount })} />
         </Row>
         <View>
+          {targetCount !== null && (
+            <View style={isTopLeftEmpty(progress, scale) && styles.overlay}>
+              <LegendItem
+                isDashed
+                color="textTertiary"
+                label={t('chart.proratedTarget', { count: proratedCount })}
+              />
+            </View>
+          )}
           <ChartPlot
             progress={progress}
             scale={scale}
@@ -88,14 +98,15 @@ export function ProgressChart({
             lastDay={lastDay}
             selectedDay={selectedDay}
           />
-          {targetCount !== null && (
-            <View style={styles.targetLegend}>
-              <LegendItem
-                isDashed
-                color="textTertiary"
-                label={t('chart.proratedTarget', { count: proratedCount })}
-              />
-            </View>
+          {targetCount === null && progress.days.length === 0 && (
+            <Text
+              variant="bodySmall"
+              color="textTertiary"
+              align="center"
+              style={styles.emptyMessage}
+            >
+              {t('chart.empty')}
+            </Text>
           )}
         </View>
         <DayAxis month={month} now={now} scale={scale} width={width} selectedDay={selectedDay} />
@@ -107,6 +118,6 @@ export function ProgressChart({
 const styles = StyleSheet.create({
   // locationX is relative to the touched view, so no child may receive the touch.
   content: { pointerEvents: 'none' },
-  // A cumulative chart leaves this corner empty.
-  targetLegend: { position: 'absolute', top: 0, left: 0 },
+  overlay: { position: 'absolute' },
+  emptyMessage: { position: 'absolute', top: 22, left: 12, right: 12 },
 });

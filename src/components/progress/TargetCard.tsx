@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Column, Row } from '@components/ui/Stack';
@@ -55,14 +56,14 @@ export function TargetCard(props: TargetCardProps): ReactNode {
 export function TargetCardSkeleton(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SummaryCard>
+    <Card>
       <Column gap={16} accessible role="progressbar" aria-label={t('loading')}>
         <Skeleton width="35%" height={16} />
         <Skeleton width="55%" height={44} />
         <Skeleton height={CHART_HEIGHT + 40} />
         <Skeleton width="45%" height={16} />
       </Column>
-    </SummaryCard>
+    </Card>
   );
 }
 

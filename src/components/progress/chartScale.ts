@@ -1,4 +1,4 @@
-import { getMonthSpan, type MonthProgress } from '@models/progress';
+import { computeCumulativeCounts, getMonthSpan, type MonthProgress } from '@models/progress';
 
 export const CHART_HEIGHT = 96;
 // Keeps the markers at the edges of the plot inside the view.
@@ -24,4 +24,10 @@ export function createChartScale(progress: MonthProgress, now: number, width: nu
     getY: (count) => PLOT_INSET + plotHeight * (1 - count / maxCount),
     getDay: (x) => Math.round(((x - PLOT_INSET) * dayCount) / plotWidth),
   };
+}
+
+/** Whether both series stay below the top third of the plot in the first half of the month. */
+export function isTopLeftEmpty(progress: MonthProgress, { dayCount, getY }: ChartScale): boolean {
+  const { submittedCount, approvedCount } = computeCumulativeCounts(progress, dayCount / 2);
+  return getY(Math.max(submittedCount, approvedCount)) > CHART_HEIGHT / 3;
 }

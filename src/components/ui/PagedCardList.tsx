@@ -16,12 +16,15 @@ type PagedCardListProps<Item> = Pick<
 > & {
   query: UseInfiniteQueryResult<Item[]>;
   empty: ReactElement;
+  /** Shows a skeleton instead of the previous key's items while a new key loads. */
+  hidesPreviousItems?: boolean;
 };
 
 /** A CardList of a usePagedQuery result. It loads the next page at the end of the list. */
 export function PagedCardList<Item extends { id: string }>({
   query,
   empty,
+  hidesPreviousItems,
   ...listProps
 }: PagedCardListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +43,7 @@ export function PagedCardList<Item extends { id: string }>({
   );
   return (
     <CardList
-      items={items}
+      items={hidesPreviousItems && query.isPlaceholderData ? [] : items}
       getKey={(item) => item.id}
       empty={
         <QueryView query={{ data: query.data, error: query.error, refetch }}>

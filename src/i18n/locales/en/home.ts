@@ -1,10 +1,6 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   settings: 'Settings',
-  firstSync: {
-    title: 'Your figures are not here yet',
-    message: 'Your territory and target arrive when this phone has signal.',
-  },
   noTerritory: {
     title: 'No territory yet',
     message: 'Operations will assign you one. You can add providers after that.',

@@ -12,10 +12,6 @@ export const packages = {
     message: 'Check in at a provider to start your first package.',
     action: 'Go to Prospects',
   },
-  notSynced: {
-    title: 'Your packages are not here yet',
-    message: 'They arrive when this phone has signal.',
-  },
   noResults: {
     title: 'No packages match',
     message: 'Try another name, or look in all your packages.',
@@ -35,6 +31,7 @@ export const packages = {
     portfolio: 'Next: finish the portfolio',
     consent: 'Next: get the signature',
     submit: 'Next: submit it',
+    resubmit: 'Next: fix it and submit again',
   },
   conflict: 'Updated elsewhere',
   conflictMessage: 'This package was updated elsewhere. Open it to see what changed.',
@@ -69,7 +66,7 @@ export const packages = {
     reviewStep: 'Fix in {{step}}',
     approved: 'This provider is onboarded',
     approvedMessage: 'It counts towards {{month}}.',
-    queuedMessage: 'Saved on this phone. It counts as submitted once operations has it.',
+    queuedMessage: 'Saved on this phone. Operations does not have it yet.',
     uploading: 'Operations can approve it once every photo has arrived.',
     progress: 'Progress',
     identity: 'Identity',

@@ -21,6 +21,7 @@ export const performance = {
   chart: {
     approved: '{{count}} approved',
     submitted: '{{count}} submitted',
+    empty: 'Submissions and approvals appear here, with or without a target.',
     proratedTarget: '{{count}} to be on pace',
     description:
       'Chart for {{month}}. By {{day}}: {{submittedCount}} submitted, {{approvedCount}} approved.',

@@ -13,16 +13,19 @@ import { StatRow } from '@components/ui/StatRow';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { usePackageCounts } from '@hooks/queries/usePackageSummaries';
+import { useLastSyncAt } from '@hooks/queries/useProfile';
 import type { PackageCounts, StoredPackageState } from '@models/packageSummary';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@theme/layout';
 
 const OPEN_STATES = ['draft', 'queued', 'submitted', 'in_review', 'returned'] as const;
 const FINAL_STATES = ['approved', 'rejected'] as const;
 
+/** Renders nothing while a count of 0 could only mean that the first sync has not finished. */
 export function PackageCountsCard(): ReactNode {
+  const hasSynced = Boolean(useLastSyncAt().data);
   return (
     <QueryView query={usePackageCounts()} skeleton={<Skeleton height={118} radius={radii.card} />}>
-      {(counts) => <CountRows counts={counts} />}
+      {(counts) => (hasSynced || Object.keys(counts).length > 0) && <CountRows counts={counts} />}
     </QueryView>
   );
 }

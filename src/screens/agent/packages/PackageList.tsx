@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncGate } from '@components/domain/FirstSyncGate';
 import { CardList } from '@components/ui/CardList';
 import { EmptyState } from '@components/ui/EmptyState';
 import { QueryView } from '@components/ui/QueryView';
-import { ListSkeleton } from '@components/ui/Skeleton';
-import { useFirstSyncState } from '@hooks/queries/useFirstSyncState';
 import { type ActionablePackage, usePackageEntries } from '@hooks/queries/usePackageSummaries';
 import { useNow } from '@hooks/useNow';
 import type { PackageDetails } from '@models/package';
@@ -71,7 +69,6 @@ export function PackageList({
 function EmptyList({ onClearFilter }: Pick<PackageListProps, 'onClearFilter'>): ReactNode {
   const { t } = useTranslation('packages');
   const navigation = useNavigation();
-  const firstSyncState = useFirstSyncState();
   if (onClearFilter) {
     return (
       <EmptyState
@@ -82,29 +79,17 @@ function EmptyList({ onClearFilter }: Pick<PackageListProps, 'onClearFilter'>): 
       />
     );
   }
-  switch (firstSyncState) {
-    case 'running':
-      return <ListSkeleton />;
-    case 'blocked':
-      return (
-        <EmptyState
-          icon={CloudOff}
-          color="textSecondary"
-          title={t('notSynced.title')}
-          message={t('notSynced.message')}
-        />
-      );
-    case 'complete':
-      return (
-        <EmptyState
-          icon={FolderCheck}
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{
-            label: t('empty.action'),
-            onPress: () => navigation.navigate('AgentTabs', { screen: 'Prospects' }),
-          }}
-        />
-      );
-  }
+  return (
+    <FirstSyncGate>
+      <EmptyState
+        icon={FolderCheck}
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{
+          label: t('empty.action'),
+          onPress: () => navigation.navigate('AgentTabs', { screen: 'Prospects' }),
+        }}
+      />
+    </FirstSyncGate>
+  );
 }

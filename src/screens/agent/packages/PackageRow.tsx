@@ -85,7 +85,8 @@ function PackageSubtitle({ entry, now }: Pick<PackageRowProps, 'entry' | 'now'>)
   const sendBlocker = useSendBlocker();
   if (entry.draft && !entry.hasConflict) {
     const [nextStep] = evaluateChecklist(entry.draft, now).incompleteSteps;
-    return t(`nextStep.${nextStep ?? 'submit'}`);
+    const finalStep = entry.serverState === 'returned' ? 'resubmit' : 'submit';
+    return t(`nextStep.${nextStep ?? finalStep}`);
   }
   if (entry.state === 'queued') {
     return sendBlocker ? t(`sync:blockers.${sendBlocker}.short`) : t('sending');

@@ -97,6 +97,7 @@ export function TargetsScreen({ navigation, route }: StackScreenProps<'Targets'>
     <Screen header={header} footer={footer} isScrollable={false}>
       <PagedCardList
         query={listQuery}
+        hidesPreviousItems
         header={listHeader}
         renderItem={(item) => (
           <ProgressRow

@@ -20,13 +20,13 @@ export function buildTimelineEntries(details: PackageDetails): TimelineEntry[] {
   );
   if (details.state === 'queued' || isDraftState(details.state)) {
     const localState = details.state === 'queued' ? 'queued' : 'draft';
-    entries.push({
+    entries.unshift({
       ...PACKAGE_STATE_APPEARANCES[localState],
       title: t(`events.${localState}`),
       subtitle: formatDayAndTime(details.updatedAt),
     });
   }
-  return entries.reverse();
+  return entries;
 }
 
 /** The server records the check-in with the first submission. Until then the device supplies it. */
