@@ -1,7 +1,13 @@
 import { addProvider } from '@dev/testing/workflows';
 import { offsetCoordinates } from '@models/geometry';
 import { expect, test } from './support/fixtures';
-import { addOutlinePoints, choosePlace, dragBy, saveOutline } from './support/territorySteps';
+import {
+  addOutlinePoints,
+  choosePlace,
+  dragBy,
+  openTerritory,
+  saveOutline,
+} from './support/territorySteps';
 
 // Far from every seeded territory.
 const SOKOTO = { lat: 13.06, lng: 5.24 };
@@ -51,6 +57,8 @@ test('a reviewer draws a territory, assigns an agent, splits it and moves the ag
       ...offsetCoordinates(SOKOTO, 0, 800),
     });
     await context.syncEngine.sync();
+    await reviewer.tapButton('Back');
+    await openTerritory(reviewer, 'Sokoto');
     await expect(reviewer.getButton('East Barber')).toBeVisible();
   });
 

@@ -36,6 +36,9 @@ export function createFeature<Layer extends LayerName>(
 /** Returns the runs of path that lie inside the half-plane. */
 function cutPath(path: Coordinates[], { axis, limit, sign }: HalfPlane): Coordinates[][] {
   const isInside = (point: Coordinates) => (point[axis] - limit) * sign >= 0;
+  if (path.every(isInside)) {
+    return [path];
+  }
   const runs: Coordinates[][] = [[]];
   path.forEach((point, index) => {
     const previous = path[index - 1] ?? point;
@@ -58,7 +61,11 @@ function cutPath(path: Coordinates[], { axis, limit, sign }: HalfPlane): Coordin
 
 /** Sutherland-Hodgman: joins the runs of a closed ring along the half-plane's edge. */
 function cutRing(ring: Coordinates[], halfPlane: HalfPlane): Coordinates[][] {
-  const points = cutPath(ring, halfPlane).flat();
+  const runs = cutPath(ring, halfPlane);
+  if (runs[0] === ring) {
+    return runs;
+  }
+  const points = runs.flat();
   return points[0] ? [[...points, points[0]]] : [];
 }
 

@@ -111,15 +111,14 @@ export function computeBounds(points: Coordinates[]): Bounds {
   if (points.length === 0) {
     return NIGERIA_BOUNDS;
   }
-  return points.reduce(
-    (bounds, { lat, lng }) => ({
-      south: Math.min(bounds.south, lat),
-      west: Math.min(bounds.west, lng),
-      north: Math.max(bounds.north, lat),
-      east: Math.max(bounds.east, lng),
-    }),
-    { south: 90, west: 180, north: -90, east: -180 },
-  );
+  const bounds = { south: 90, west: 180, north: -90, east: -180 };
+  for (const { lat, lng } of points) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.east = Math.max(bounds.east, lng);
+  }
+  return bounds;
 }
 
 /** Returns the closest camera that shows bounds inside the padded part of a view. */

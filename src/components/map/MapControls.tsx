@@ -26,7 +26,6 @@ export function MapControls({ zoom, onScale, onReset }: MapControlsProps): React
       {onReset && <IconButton icon={Scan} label={t('reset')} onPress={onReset} />}
       {onScale && (
         <>
-          {' '}
           <IconButton
             icon={Plus}
             label={t('zoomIn')}

@@ -23,6 +23,14 @@ const LAND_RINGS = [
   ],
 ];
 
+/**
+ * MapKit ignores zIndex and raises each overlay that changes. This key changes with the basemap, so
+ * that all shapes are added again in order.
+ */
+function getShapesKey({ region, polygons, polylines }: MapRendererProps): string {
+  return JSON.stringify([region, polygons.length, polylines.map(({ paths }) => paths.length)]);
+}
+
 /** react-native-maps with the bundled tiles in place of Google's or Apple's map. */
 export function NativeMapRenderer(props: MapRendererProps): ReactNode {
   const { region, tileLayer, markers, isInteractive, onResize, onCameraChange, onPress } = props;
@@ -48,6 +56,7 @@ export function NativeMapRenderer(props: MapRendererProps): ReactNode {
     <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => onResize(layout)}>
       {region.width > 0 && (
         <MapView
+          key={tileLayer.themeName}
           style={styles.fill}
           region={toNativeRegion(region)}
           mapType={Platform.OS === 'android' ? 'none' : 'standard'}
@@ -77,7 +86,10 @@ export function NativeMapRenderer(props: MapRendererProps): ReactNode {
             useAssets
             zIndex={Z_INDEXES.tiles}
           />
-          <NativeMapShapes {...props} />
+          <NativeMapShapes
+            key={Platform.OS === 'ios' ? getShapesKey(props) : undefined}
+            {...props}
+          />
           {markers.map((marker, index) => (
             <NativeMapMarker key={marker.id} marker={forwardPress(marker)} zIndex={index} />
           ))}
