@@ -19,7 +19,7 @@ import type { Schemas } from '@models/apiTypes';
 import type { Provider, ProviderUpsert } from '@models/provider';
 import type { QueueItem } from '@models/queue';
 import { groupBy } from '@utils/collections';
-import { applyPackageRecord } from './applyPackage';
+import { applyPackageRecords } from './applyPackage';
 import { applyTombstones } from './removals';
 
 /** Stores the server's rows, from a pull or a push result, without undoing queued work. */
@@ -49,8 +49,8 @@ export async function applyChanges(
   );
   await applyIssues(transaction, changes.issues ?? [], queuedIds);
   await upsertRows(transaction, messages, changes.messages ?? []);
-  for (const record of changes.packages ?? []) {
-    await applyPackageRecord(transaction, record, queuedIds.has(record.id));
+  if (changes.packages) {
+    await applyPackageRecords(transaction, changes.packages, queuedIds);
   }
 }
 

@@ -3,6 +3,7 @@ import { inArray, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Executor } from '@db/database';
+import { isInList } from '@db/isInList';
 import { issues } from '@db/schema/issues';
 import { messages } from '@db/schema/messages';
 import { packages } from '@db/schema/packages';
@@ -39,7 +40,7 @@ export async function confirmRows(
   if ((await transaction.$count(unconfirmedRows)) > 0) {
     await transaction
       .delete(unconfirmedRows)
-      .where(inArray(unconfirmedRows.id, listRowIds(changes)));
+      .where(isInList(unconfirmedRows.id, listRowIds(changes)));
   }
 }
 

@@ -7,7 +7,7 @@ from pydantic import BaseModel, ValidationError
 
 from tabbas.accounts.models import Account
 from tabbas.errors import InvalidInputError, convert_validation_error
-from tabbas.extensions import db
+from tabbas.extensions import Base, db
 from tabbas.issues.models import Issue
 from tabbas.issues.schemas import IssueUpsert
 from tabbas.issues.service import save_issue
@@ -50,27 +50,29 @@ def parse_payload(item: PushItem, schema: type[Payload]) -> Payload:
         raise convert_validation_error(error) from None
 
 
-def apply_upsert(agent: Account, item: PushItem, clock_skew: timedelta) -> None:
+def apply_upsert(agent: Account, item: PushItem, clock_skew: timedelta) -> Base | None:
+    """Return the saved row, if the entity has one that devices hold."""
     match item.entity:
         case PushEntity.PROVIDER:
-            save_provider(agent, item.entity_id, parse_payload(item, ProviderUpsert))
+            return save_provider(agent, item.entity_id, parse_payload(item, ProviderUpsert))
         case PushEntity.VISIT:
-            save_visit(agent, item.entity_id, parse_payload(item, VisitUpsert))
+            return save_visit(agent, item.entity_id, parse_payload(item, VisitUpsert))
         case PushEntity.PACKAGE:
             if item.version is None:
                 raise InvalidInputError("version is required for a package", field="version")
             upsert = parse_payload(item, PackageUpsert)
-            save_package(agent, item.entity_id, upsert, item.version, clock_skew)
+            return save_package(agent, item.entity_id, upsert, item.version, clock_skew)
         case PushEntity.REVISIT:
-            save_revisit(agent, item.entity_id, parse_payload(item, RevisitUpsert))
+            return save_revisit(agent, item.entity_id, parse_payload(item, RevisitUpsert))
         case PushEntity.ISSUE:
-            save_issue(agent, item.entity_id, parse_payload(item, IssueUpsert))
+            return save_issue(agent, item.entity_id, parse_payload(item, IssueUpsert))
         case PushEntity.MESSAGE:
-            save_agent_message(agent, item.entity_id, parse_payload(item, MessageUpsert))
+            return save_agent_message(agent, item.entity_id, parse_payload(item, MessageUpsert))
         case PushEntity.THREAD:
             save_agent_read_position(agent, item.entity_id, parse_payload(item, ThreadUpsert))
         case PushEntity.DELETION_REQUEST:
             save_deletion_request(agent, item.entity_id, parse_payload(item, DeletionRequestUpsert))
+    return None
 
 
 def apply_delete(agent: Account, item: PushItem) -> None:
@@ -83,12 +85,12 @@ def apply_delete(agent: Account, item: PushItem) -> None:
             raise InvalidInputError(f"entity {item.entity} cannot be deleted", field="op")
 
 
-def load_current_copy(item: PushItem) -> ChangeSet:
+def load_current_copy(item: PushItem, saved_row: Base | None) -> ChangeSet:
     """The caller must have authorized the agent for item.entity_id."""
     if item.entity not in RESULT_MODELS:
         return ChangeSet()
     field_name, model = RESULT_MODELS[item.entity]
-    row = db.session.get(model, item.entity_id)
+    row = saved_row or db.session.get(model, item.entity_id)
     if row is None or (isinstance(row, Provider) and row.erased_at):
         return ChangeSet()
     return ChangeSet.model_validate({field_name: [row]})

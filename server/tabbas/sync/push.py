@@ -68,6 +68,7 @@ def apply_item_once(agent: Account, item: PushItem, clock_skew: timedelta) -> Pu
         .on_conflict_do_nothing()
         .returning(PushReceipt)
     )
+    saved_row = None
     if receipt is None:
         receipt = db.session.get_one(PushReceipt, key)
     else:
@@ -76,14 +77,14 @@ def apply_item_once(agent: Account, item: PushItem, clock_skew: timedelta) -> Pu
                 if item.op == "delete":
                     apply_delete(agent, item)
                 else:
-                    apply_upsert(agent, item, clock_skew)
+                    saved_row = apply_upsert(agent, item, clock_skew)
         except ApiError as error:
             receipt.status = get_failure_status(error)
             receipt.error = error.build_body().model_dump(mode="json")
     is_authorized = receipt.status == PushStatus.STALE or (
         receipt.status == PushStatus.APPLIED and item.op == "upsert"
     )
-    current = load_current_copy(item) if is_authorized else ChangeSet()
+    current = load_current_copy(item, saved_row) if is_authorized else ChangeSet()
     return PushResult(id=item.id, status=receipt.status, error=receipt.error, current=current)
 
 
