@@ -6,7 +6,13 @@ import type { Phone } from '../support/phone';
 import { openReview } from '../support/reviewSteps';
 import { test } from '../support/screenshotFixtures';
 import { chooseOption, scrollToText } from '../support/trackingSteps';
-import { markInReview, markResubmitted, markRisky, markUploading } from './reviewVariants';
+import {
+  markHidden,
+  markInReview,
+  markResubmitted,
+  markRisky,
+  markUploading,
+} from './reviewVariants';
 
 const BUSINESS_NAME = 'Bisi Couture';
 const REVIEW_URL = /\/api\/packages\/[0-9a-f-]{36}$/;
@@ -22,13 +28,11 @@ async function openVariant(phone: Phone, edit: (review: PackageReview) => void):
     edit(review);
     await respondWith(review)(route);
   });
-  await phone.launch();
   await openReview(phone, BUSINESS_NAME);
 }
 
 async function openWithoutData(phone: Phone, handle: (route: Route) => unknown): Promise<void> {
   await phone.page.route(REVIEW_URL, handle);
-  await phone.launch();
   await phone.tapButton('Search');
   await phone.getField('Name, phone or agent').fill(BUSINESS_NAME);
   await phone.tapButton(/^Bisi Couture/);
@@ -90,22 +94,27 @@ test('review problems', async ({ openPhone, captureScreen }) => {
 });
 
 test('review states', async ({ openPhone, captureScreen }) => {
-  const phone = await openPhone(seededLogins.reviewer);
-  await openReview(phone, BUSINESS_NAME);
-  await captureScreen(phone, 'Returned earlier');
-  await openVariant(phone, markResubmitted);
-  await captureScreen(phone, 'Resubmission');
-  await openVariant(phone, markUploading);
-  await captureScreen(phone, 'Photos still arriving');
-  await openVariant(phone, ({ provider }) => Object.assign(provider, { deletionRequested: true }));
-  await captureScreen(phone, 'Deletion requested');
+  const edits = {
+    'Returned earlier': () => undefined,
+    Resubmission: markResubmitted,
+    'Photos still arriving': markUploading,
+    'Deletion requested': markHidden,
+  };
+  for (const [label, edit] of Object.entries(edits)) {
+    const phone = await openPhone(seededLogins.reviewer);
+    await openVariant(phone, edit);
+    await captureScreen(phone, label);
+  }
 
-  await openWithoutData(phone, () => undefined);
-  await captureScreen(phone, 'Loading');
-  await openWithoutData(phone, (route) => route.abort());
-  await expect(phone.getText('No signal')).toBeVisible();
-  await captureScreen(phone, 'Offline');
-  await openWithoutData(phone, respondWith({ code: 'not_found' }, 404));
-  await expect(phone.getText('This package is no longer here')).toBeVisible();
-  await captureScreen(phone, 'Erased');
+  const handlersByHeading = {
+    'Review package': () => undefined,
+    'No signal': (route: Route) => route.abort(),
+    'This package is no longer here': respondWith({ code: 'not_found' }, 404),
+  };
+  for (const [heading, handle] of Object.entries(handlersByHeading)) {
+    const phone = await openPhone(seededLogins.reviewer);
+    await openWithoutData(phone, handle);
+    await expect(phone.getText(heading)).toBeVisible();
+    await captureScreen(phone, heading);
+  }
 });

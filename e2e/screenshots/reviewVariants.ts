@@ -61,3 +61,7 @@ export function markRisky(review: PackageReview): void {
     { kind: 'impossible_travel', distanceM: 42_000, seconds: 540 },
   ];
 }
+
+export function markHidden(review: PackageReview): void {
+  review.provider.deletionRequested = true;
+}
