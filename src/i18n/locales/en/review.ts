@@ -104,6 +104,7 @@ export const review = {
   business: {
     title: 'Business',
     open: 'Open provider',
+    name: 'Name',
     categories: 'Services',
     contactName: 'Contact',
     phone: 'Phone',
@@ -137,8 +138,8 @@ export const review = {
   },
   conflict: 'This package changed before your decision was saved. This is how it stands now.',
   approve: {
-    title: 'Approve {{name}}?',
-    message: 'The provider becomes onboarded. This cannot be undone.',
+    title: 'Approve this package?',
+    message: '{{name}} becomes onboarded. This cannot be undone.',
     allMatch: 'Every identity check matches',
     unmatched: '{{kind}}: {{status}}',
     confirmUnmatched: 'Approve anyway',
@@ -163,8 +164,8 @@ export const review = {
     },
   },
   reject: {
-    title: 'Reject {{name}}?',
-    message: 'The provider is marked as rejected. This package cannot be fixed afterwards.',
+    title: 'Reject this package?',
+    message: '{{name}} is marked as rejected. This cannot be undone.',
     presets: {
       identity: 'Identity not confirmed',
       duplicate: 'Already onboarded',

@@ -9,9 +9,9 @@ import { listUnmatchedChecks } from '@models/review';
 import { describeCheck } from '../reviewText';
 import { RiskSignalsNotice } from '../sections/RiskSignalsNotice';
 import { DecisionSheet } from './DecisionSheet';
-import type { DecisionSheetProps } from './useDecision';
+import type { DecisionFormProps } from './useDecision';
 
-export function ApproveSheet({ review, controller }: DecisionSheetProps): ReactNode {
+export function ApproveSheet({ review, controller }: DecisionFormProps): ReactNode {
   const { t } = useTranslation(['review', 'common']);
   const unmatchedChecks = listUnmatchedChecks(review);
   const isMatch = review.package.verification === 'match' && unmatchedChecks.length === 0;
@@ -19,9 +19,8 @@ export function ApproveSheet({ review, controller }: DecisionSheetProps): ReactN
     <DecisionSheet
       kind="approved"
       controller={controller}
-      title={t('approve.title', { name: review.provider.businessName })}
-      isUserText
-      message={t('approve.message')}
+      title={t('approve.title')}
+      message={t('approve.message', { name: review.provider.businessName })}
       confirm={{
         icon: isMatch ? Check : undefined,
         label: t(isMatch ? 'decision.approved' : 'approve.confirmUnmatched'),

@@ -10,7 +10,7 @@ import type { DecisionKind } from '@models/review';
 import { describeError } from '@services/describeError';
 import type { DecisionController } from './useDecision';
 
-interface SheetFrameProps extends Omit<SheetProps, 'isOpen' | 'onClose' | 'footer'> {
+interface DecisionSheetProps extends Omit<SheetProps, 'isOpen' | 'onClose' | 'footer'> {
   kind: DecisionKind;
   controller: DecisionController;
   confirm: ButtonProps;
@@ -22,7 +22,7 @@ export function DecisionSheet({
   controller,
   confirm,
   ...sheetProps
-}: SheetFrameProps): ReactNode {
+}: DecisionSheetProps): ReactNode {
   const { t } = useTranslation();
   const { openKind, isSaving, error, closeSheet } = controller;
   const footer = (

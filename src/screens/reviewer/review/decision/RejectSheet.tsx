@@ -9,11 +9,11 @@ import { canTransition } from '@models/package';
 import { applyPreset } from './applyPreset';
 import { DecisionSheet } from './DecisionSheet';
 import { ReasonField, validateReason } from './ReasonField';
-import type { DecisionSheetProps } from './useDecision';
+import type { DecisionFormProps } from './useDecision';
 
 const PRESETS = ['identity', 'duplicate', 'noBusiness', 'abandoned'] as const;
 
-export function RejectSheet({ review, controller }: DecisionSheetProps): ReactNode {
+export function RejectSheet({ review, controller }: DecisionFormProps): ReactNode {
   const { t } = useTranslation('review');
   const form = useFormik({
     initialValues: { reason: '' },
@@ -27,9 +27,8 @@ export function RejectSheet({ review, controller }: DecisionSheetProps): ReactNo
       <DecisionSheet
         kind="rejected"
         controller={controller}
-        title={t('reject.title', { name: review.provider.businessName })}
-        isUserText
-        message={t('reject.message')}
+        title={t('reject.title')}
+        message={t('reject.message', { name: review.provider.businessName })}
         confirm={{
           variant: 'destructive',
           label: t('decision.rejected'),

@@ -13,7 +13,7 @@ import { applyPreset } from './applyPreset';
 import { DecisionSheet } from './DecisionSheet';
 import { ReasonField, validateReason } from './ReasonField';
 import { StepPicker } from './StepPicker';
-import type { DecisionSheetProps } from './useDecision';
+import type { DecisionFormProps } from './useDecision';
 
 interface ReturnValues {
   reason: string;
@@ -23,7 +23,7 @@ interface ReturnValues {
 
 const PRESETS = Object.keys(RETURN_REASON_STEPS) as PresetReturnReason[];
 
-export function ReturnSheet({ review, controller }: DecisionSheetProps): ReactNode {
+export function ReturnSheet({ review, controller }: DecisionFormProps): ReactNode {
   const { t } = useTranslation(['review', 'common']);
   const form = useFormik<ReturnValues>({
     initialValues: { reason: '', reasonCode: 'other', steps: [] },

@@ -18,7 +18,7 @@ export interface DecisionController {
   saveDecision: (decision: PackageDecision) => void;
 }
 
-export interface DecisionSheetProps {
+export interface DecisionFormProps {
   review: PackageReview;
   controller: DecisionController;
 }

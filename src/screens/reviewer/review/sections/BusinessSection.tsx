@@ -15,8 +15,9 @@ export function BusinessSection({ review }: { review: PackageReview }): ReactNod
   const { t } = useTranslation('review');
   const navigation = useNavigation();
   const formatCategories = useCategoryFormatter();
-  const { id: providerId, contactName, phone, address } = review.provider;
+  const { id: providerId, businessName, contactName, phone, address } = review.provider;
   const fields = [
+    { label: t('business.name'), value: businessName },
     { label: t('business.categories'), value: formatCategories(review.package.categoryIds) },
     { label: t('business.contactName'), value: contactName },
     { label: t('business.phone'), value: phone && formatPhone(phone) },
