@@ -59,7 +59,8 @@ def summarize_month(
     totals = Counter(event.kind for event in events)
     submitted = Counter(event.day.day for event in events if event.kind == ProgressKind.SUBMITTED)
     approved = Counter(event.day.day for event in events if event.kind == ProgressKind.APPROVED)
-    reasons = Counter(event.reason_code for event in events if event.reason_code)
+    # Sorting gives equally common reasons the same order in every response.
+    reasons = Counter(sorted(event.reason_code for event in events if event.reason_code))
     return MonthProgress(
         month=month,
         target_count=target_count,
