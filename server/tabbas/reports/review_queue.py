@@ -12,12 +12,16 @@ from tabbas.reports.package_list import (
 )
 from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
 from tabbas.territories.models import Territory
+from tabbas.verification.schemas import VerificationStatus
 
 # Literal values let a prepared statement use the partial index ix_package_review_queue.
 IS_AWAITING_REVIEW = Package.state.in_(
     bindparam("states", [PackageState.SUBMITTED, PackageState.IN_REVIEW], literal_execute=True)
 )
-HAS_RISK_SIGNALS = Package.risk_signal_count > 0
+# risk_signal_count does not include a failed identity check.
+HAS_RISK_SIGNALS = (Package.risk_signal_count > 0) | Package.verification.in_(
+    [VerificationStatus.MISMATCH, VerificationStatus.ERROR]
+)
 OLDEST_FIRST = (Package.submitted_at, Package.id)
 
 

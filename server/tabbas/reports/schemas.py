@@ -47,7 +47,7 @@ class TerritoryQueueCount(ResponseModel):
     id: UUID
     name: str
     package_count: int
-    # The packages that have at least one risk signal.
+    # The packages that have a risk signal or a failed identity check.
     risk_package_count: int
 
 

@@ -51,6 +51,16 @@ def test_queue_filters_by_risk_signals(reviewer_client, agent, has_risk_signals,
     assert names == [expected]
 
 
+@pytest.mark.parametrize("verification", ["mismatch", "error"])
+def test_failed_identity_check_counts_as_a_risk_signal(reviewer_client, agent, verification):
+    package = create_named_package(agent, "Unverified")
+    package.verification, package.risk_signal_count = verification, 0
+
+    names = list_business_names(reviewer_client, "/review-queue", hasRiskSignals="true")
+
+    assert names == ["Unverified"]
+
+
 def test_queue_item_counts_the_photos_that_have_arrived(reviewer_client, agent):
     photo = create_package(agent).media[0]
     append_part(photo, 0, build_jpeg(photo.id))

@@ -6,7 +6,7 @@ export const performance = {
   awaitingReview: '{{count}} awaiting review',
   queued: '{{count}} queued to send',
   noneAwaiting: 'None awaiting review',
-  monthNotStarted: 'Nothing submitted yet',
+  monthNotStarted: 'None submitted yet',
   variance: {
     none: 'No target',
     zero: 'On pace',
@@ -30,7 +30,7 @@ export const performance = {
   },
   remaining: {
     label: 'Approvals needed',
-    rate: '{{value}} a day',
+    rate: '{{value}}/day',
     detail_one: '{{approvalCount}} to go, last day',
     detail_other: '{{approvalCount}} to go in {{count}} days',
   },
