@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
@@ -42,9 +42,7 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <GestureHandlerRootView>
-        <OpenSheet {...props} />
-      </GestureHandlerRootView>
+      <OpenSheet {...props} />
     </Modal>
   );
 }
@@ -62,38 +60,40 @@ function OpenSheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight =
-    useWindowDimensions().height - insets.top - insets.bottom - keyboardHeight - MIN_TOP_MARGIN;
+  const [modalHeight, setModalHeight] = useState(useWindowDimensions().height);
+  const maxHeight = modalHeight - insets.top - insets.bottom - keyboardHeight - MIN_TOP_MARGIN;
 
   useEffect(() => sheetRef.current?.show(), []);
 
   return (
-    <ActionSheet
-      ref={sheetRef}
-      isModal={false}
-      // The Modal handles Back. The library's listener outlives an unmount and would swallow it.
-      closeOnPressBack={false}
-      onClose={() => onClose()}
-      gestureEnabled
-      disableElevation
-      defaultOverlayOpacity={0.55}
-      backdropProps={{ role: 'button', 'aria-label': t('actions.close') }}
-      containerStyle={styles.container}
-      indicatorStyle={styles.indicator}
-    >
-      <View style={{ maxHeight }}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Column gap={4}>
-            <Text role="heading" variant="headline" isUserText={isUserText}>
-              {title}
-            </Text>
-            {Boolean(message) && <Text color="textSecondary">{message}</Text>}
-          </Column>
-          {children}
-        </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </View>
-    </ActionSheet>
+    <GestureHandlerRootView onLayout={(event) => setModalHeight(event.nativeEvent.layout.height)}>
+      <ActionSheet
+        ref={sheetRef}
+        isModal={false}
+        // The Modal handles Back. The library's listener outlives an unmount and would swallow it.
+        closeOnPressBack={false}
+        onClose={() => onClose()}
+        gestureEnabled
+        disableElevation
+        defaultOverlayOpacity={0.55}
+        backdropProps={{ role: 'button', 'aria-label': t('actions.close') }}
+        containerStyle={styles.container}
+        indicatorStyle={styles.indicator}
+      >
+        <View style={{ maxHeight }}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Column gap={4}>
+              <Text role="heading" variant="headline" isUserText={isUserText}>
+                {title}
+              </Text>
+              {Boolean(message) && <Text color="textSecondary">{message}</Text>}
+            </Column>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </ActionSheet>
+    </GestureHandlerRootView>
   );
 }
 
