@@ -1,11 +1,12 @@
 import { MIXED_TEXT } from '@dev/testing/operationsBuilders';
-import { addProvider } from '@dev/testing/workflows';
 import { MESSAGE_PAGE_SIZE } from '@models/message';
 import { sendMessage } from '@services/messages/agentThread';
 import { expect, test } from './support/fixtures';
 import {
   addIssuePhoto,
   chooseProvider,
+  getComposer,
+  sendProvider,
   sendThreadMessage,
   startThread,
 } from './support/operationsSteps';
@@ -53,6 +54,11 @@ test('an agent and a reviewer exchange messages', async ({
     await expect(reviewer.getText(`Update ${MESSAGE_PAGE_SIZE}`)).toBeInViewport();
   });
 
+  await test.step('the newest message stays visible when the composer grows', async () => {
+    await getComposer(agent).fill('1\n2\n3\n4\n5');
+    await expect(agent.getText(`Update ${MESSAGE_PAGE_SIZE}`)).toBeInViewport({ ratio: 1 });
+  });
+
   await test.step('scrolling up loads the older messages', async () => {
     for (const phone of [agent, reviewer]) {
       await phone.page.mouse.move(200, 400);
@@ -69,9 +75,7 @@ test('an issue with a photo goes from open to resolved', async ({
   openPhone,
   team,
 }) => {
-  const secondDevice = await openHeadlessAgent(team.agent);
-  await addProvider(secondDevice);
-  await secondDevice.syncEngine.sync();
+  await sendProvider(await openHeadlessAgent(team.agent));
   const [agent, reviewer] = await Promise.all([openPhone(team.agent), openPhone(team.reviewer)]);
 
   await test.step('the agent logs it without signal', async () => {

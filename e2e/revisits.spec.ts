@@ -4,7 +4,7 @@ import { offsetCoordinates } from '@models/geometry';
 import { saveRevisit } from '@services/revisits/editRevisit';
 import { getCurrentTimestamp } from '@utils/time';
 import { expect, test } from './support/fixtures';
-import { chooseProvider, listCalendarEvents } from './support/operationsSteps';
+import { chooseProvider, listCalendarEvents, sendProvider } from './support/operationsSteps';
 import { chooseOption } from './support/trackingSteps';
 
 test('an agent manages a revisit without signal', async ({
@@ -12,9 +12,7 @@ test('an agent manages a revisit without signal', async ({
   openPhone,
   team,
 }) => {
-  const secondDevice = await openHeadlessAgent(team.agent);
-  await addProvider(secondDevice);
-  await secondDevice.syncEngine.sync();
+  await sendProvider(await openHeadlessAgent(team.agent));
   const phone = await openPhone(team.agent);
   await phone.openTab('Revisits');
   await expect(phone.getText('No revisits planned')).toBeVisible();

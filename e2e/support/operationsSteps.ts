@@ -1,7 +1,15 @@
 import { expect, type Locator } from '@playwright/test';
 
+import { addProvider } from '@dev/testing/workflows';
 import type { CalendarEvent } from '@device/calendar';
+import type { AgentContext } from '@services/agentContext';
 import type { Phone } from './phone';
+
+/** Puts Kings Cut Barbers on the server. */
+export async function sendProvider(agent: AgentContext): Promise<void> {
+  await addProvider(agent);
+  await agent.syncEngine.sync();
+}
 
 /** Matches the composer of either role. */
 export function getComposer(phone: Phone): Locator {

@@ -37,7 +37,7 @@ export function useMessageDraft(threadId: string): [string, (text: string) => vo
   }, [showError, storage]);
 
   useEffect(() => {
-    const timeout = setTimeout(flushDraft, text ? SAVE_DELAY_MS : 0);
+    const timeout = setTimeout(flushDraft, SAVE_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [flushDraft, text]);
 
@@ -47,6 +47,10 @@ export function useMessageDraft(threadId: string): [string, (text: string) => vo
   const changeText = (nextText: string) => {
     unsavedText.current = nextText;
     setText(nextText);
+    // A send clears the text, and can finish after an unmount.
+    if (nextText === '') {
+      flushDraft();
+    }
   };
   return [text ?? '', changeText];
 }

@@ -1,6 +1,11 @@
 import { buildRevisit, TUESDAY_MORNING } from '@dev/testing/operationsBuilders';
 import { formatInLagos, getDayIndex, HOUR_MS, toTimestamp } from '@utils/time';
-import { getDefaultDueAt, listInvalidFields, listTimeShortcuts } from './revisitForm';
+import {
+  combineDateAndTime,
+  getDefaultDueAt,
+  listInvalidFields,
+  listTimeShortcuts,
+} from './revisitForm';
 
 const VALID_VALUES = {
   providerId: 'provider-1',
@@ -27,6 +32,12 @@ it('defaults to a future time when a past day is selected', () => {
   const dueAt = getDefaultDueAt(TUESDAY_MORNING, getDayIndex(TUESDAY_MORNING) - 3);
 
   expect(dueAt).toBeGreaterThan(TUESDAY_MORNING);
+});
+
+it('keeps the time of day when the date changes', () => {
+  const dueAt = combineDateAndTime(Date.parse('2027-02-03T00:00:00+01:00'), TUESDAY_MORNING);
+
+  expect(formatInLagos(dueAt, 'd MMM HH:mm')).toBe('3 Feb 10:00');
 });
 
 it.each([

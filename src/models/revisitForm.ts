@@ -1,4 +1,4 @@
-import { getDayIndex, HOUR_MS, toEpochMs } from '@utils/time';
+import { DAY_MS, getDayIndex, HOUR_MS, toEpochMs } from '@utils/time';
 import { getDayStart, type Revisit } from './revisit';
 
 const MORNING_HOUR = 9;
@@ -36,6 +36,11 @@ export function listTimeShortcuts(now: number): TimeShortcut[] {
 export function getDefaultDueAt(now: number, dayIndex = getDayIndex(now) + 1): number {
   const morning = getHourOfDay(dayIndex, MORNING_HOUR);
   return morning > now ? morning : Math.min(...listTimeShortcuts(now).map(({ dueAt }) => dueAt));
+}
+
+/** Returns the instant on the Lagos day of date at the time of day of time. */
+export function combineDateAndTime(date: number, time: number): number {
+  return time + (getDayIndex(date) - getDayIndex(time)) * DAY_MS;
 }
 
 export function isRescheduled(values: RevisitFormValues, savedRevisit: Revisit | null): boolean {

@@ -69,7 +69,7 @@ def load_thread_page(query: PageQuery) -> ThreadPage:
         select_thread_agents()
         .add_columns(latest_message, UNREAD_COUNT)
         .join(latest_message, true())
-        .order_by((UNREAD_COUNT > 0).desc(), latest_message.sequence.desc())
+        .order_by((UNREAD_COUNT > 0).desc(), latest_message.sent_at.desc(), Account.id)
     )
     rows = db.session.execute(query.limit_statement(statement)).all()
     return ThreadPage.model_validate(query.build_page(rows))

@@ -33,6 +33,7 @@ def save_message(agent: Account, sender: Account, message_id: UUID, body: str) -
         body=body,
     )
     db.session.add(message)
+    notify_account(agent.id)
     notify_reviewers()
     return message
 
@@ -47,9 +48,7 @@ def save_reviewer_message(
     agent = get_thread_agent(agent_id)
     if not agent.is_active:
         raise ConflictError(f"agent {agent_id} is deactivated", code="agent_inactive")
-    message = save_message(agent, reviewer, upsert.id, upsert.body)
-    notify_account(agent.id)
-    return message
+    return save_message(agent, reviewer, upsert.id, upsert.body)
 
 
 def advance_read_position(

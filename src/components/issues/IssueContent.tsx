@@ -10,7 +10,7 @@ import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Notice } from '@components/ui/Notice';
 import { SectionHeader } from '@components/ui/SectionHeader';
-import { Row } from '@components/ui/Stack';
+import { Column, Row } from '@components/ui/Stack';
 import { SummaryCard } from '@components/ui/SummaryCard';
 import { Text } from '@components/ui/Text';
 import { Timeline } from '@components/ui/Timeline';
@@ -52,7 +52,12 @@ export function IssueContent({ issue, isPhotoPending, children }: IssueContentPr
         </SummaryCard>
       )}
       <Card>
-        <Text selectable>{issue.text}</Text>
+        <Column gap={4}>
+          <Text variant="label" color="textSecondary">
+            {t('detail.description')}
+          </Text>
+          <Text selectable>{issue.text}</Text>
+        </Column>
         {issue.mediaId !== null && (
           <IssuePhoto mediaId={issue.mediaId} isPending={isPhotoPending} />
         )}

@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { Text } from '@components/ui/Text';
@@ -11,16 +10,17 @@ import { listFirstMessageIdsOfDays, type Message, type MessageHistory } from '@m
 import { spacing } from '@theme/layout';
 import { MessageBubble } from './MessageBubble';
 
-// A new message scrolls into view unless the reader is more than 30% of a screen above the end.
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+// A new message scrolls into view unless the reader is more than 240 dp above the newest one.
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 240 };
 
 interface MessageListProps extends MessageHistory {
   isOutgoing: (message: Message) => boolean;
   isLoadingOlder: boolean;
   onLoadOlder: () => void;
-  ref: Ref<FlashListRef<Message>>;
+  ref: Ref<FlatList<Message>>;
 }
 
+/** Inverted: offset 0 is the newest message, so it stays visible when the keyboard opens. */
 export function MessageList({
   messages,
   hasOlderMessages,
@@ -32,6 +32,22 @@ export function MessageList({
   const { t } = useTranslation('messages');
   const now = useNow();
   const firstIdsOfDays = listFirstMessageIdsOfDays(messages);
+  const renderMessage = (message: Message) => (
+    <View>
+      {firstIdsOfDays.has(message.id) && (
+        <Text
+          role="heading"
+          variant="caption"
+          color="textTertiary"
+          align="center"
+          style={styles.daySeparator}
+        >
+          {formatDay(message.sentAt, now)}
+        </Text>
+      )}
+      <MessageBubble message={message} isOutgoing={isOutgoing(message)} />
+    </View>
+  );
   const loadOlderButton = (
     <Button
       variant="link"
@@ -42,28 +58,16 @@ export function MessageList({
     />
   );
   return (
-    <FlashList
+    <FlatList
       ref={ref}
-      data={messages}
+      inverted
+      data={[...messages].reverse()}
       keyExtractor={(message) => message.id}
-      renderItem={({ item }) => (
-        <>
-          {firstIdsOfDays.has(item.id) && (
-            <Text
-              role="heading"
-              variant="caption"
-              color="textTertiary"
-              align="center"
-              style={styles.daySeparator}
-            >
-              {formatDay(item.sentAt, now)}
-            </Text>
-          )}
-          <MessageBubble message={item} isOutgoing={isOutgoing(item)} />
-        </>
-      )}
-      ListHeaderComponent={hasOlderMessages ? loadOlderButton : null}
-      onStartReached={hasOlderMessages && !isLoadingOlder ? onLoadOlder : null}
+      renderItem={({ item }) => renderMessage(item)}
+      ListFooterComponent={hasOlderMessages ? loadOlderButton : null}
+      onEndReached={hasOlderMessages && !isLoadingOlder ? onLoadOlder : null}
+      onEndReachedThreshold={1}
+      windowSize={7}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useContext, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type FlatList, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,12 +31,12 @@ export function ThreadLayout({
   isOutgoing,
   composer,
 }: ThreadLayoutProps): ReactNode {
-  const listRef = useRef<FlashListRef<Message>>(null);
+  const listRef = useRef<FlatList<Message>>(null);
   const insets = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const sendAndScroll = async (text: string) => {
     await composer?.onSend(text);
-    listRef.current?.scrollToEnd();
+    listRef.current?.scrollToOffset({ offset: 0 });
   };
   return (
     <KeyboardAvoidingView

@@ -32,7 +32,7 @@ export const messages = {
     emptyMessage: '{{name}} gets your message as soon as their phone has signal.',
     lastSynced: 'Synced {{timeAgo}}',
     noTerritory: 'No territory',
-    offline: 'No signal. Your draft is kept until you can send it.',
+    offline: 'No signal. Your draft is kept.',
     inactive: 'This agent’s account is deactivated, so they cannot get messages.',
   },
 } as const;

@@ -6,6 +6,7 @@ import { Button } from '@components/ui/Button';
 import { CheckCircle } from '@components/ui/CheckCircle';
 import { ListRow } from '@components/ui/ListRow';
 import { Sheet } from '@components/ui/Sheet';
+import { Text } from '@components/ui/Text';
 import { FieldMessage } from '@components/ui/TextField';
 import { Touchable } from '@components/ui/Touchable';
 import { formatTime } from '@i18n/format';
@@ -44,8 +45,8 @@ export function AddStopsSheet({
         renderRow={(providerId, content) => {
           const stop = stops.find(({ provider }) => provider.id === providerId);
           if (stop?.revisit) {
-            const time = formatTime(stop.revisit.dueAt);
-            return <ListRow {...content} subtitle={t('route.hasRevisit', { time })} />;
+            const time = <Text variant="bodySemiBold">{formatTime(stop.revisit.dueAt)}</Text>;
+            return <ListRow {...content} subtitle={t('route.hasRevisit')} trailing={time} />;
           }
           return (
             <Touchable

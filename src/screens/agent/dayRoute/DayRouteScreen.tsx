@@ -1,18 +1,14 @@
-import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
-import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstSyncGate } from '@components/domain/FirstSyncGate';
 import { NoPositionNotice } from '@components/domain/NoPositionNotice';
-import { Button } from '@components/ui/Button';
 import { RowGroup } from '@components/ui/Card';
 import { EmptyState } from '@components/ui/EmptyState';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
-import { Row } from '@components/ui/Stack';
 import { FieldMessage } from '@components/ui/TextField';
 import { useDayRoute } from '@hooks/queries/useDayRoute';
 import { useLocalMutation } from '@hooks/queries/useMutations';
@@ -22,6 +18,7 @@ import type { StackScreenProps } from '@navigation/routes';
 import { toggleRoutePick } from '@services/revisits/toggleRoutePick';
 import { formatInLagos } from '@utils/time';
 import { AddStopsSheet } from './AddStopsSheet';
+import { RouteActions } from './RouteActions';
 import { RouteMap } from './RouteMap';
 import { RouteStopRow } from './RouteStopRow';
 import { RouteSummaryCard } from './RouteSummaryCard';
@@ -37,28 +34,6 @@ export function DayRouteScreen({ navigation }: StackScreenProps<'DayRoute'>): Re
   const openProvider = (providerId: string) =>
     navigation.navigate('ProviderDetail', { providerId });
 
-  const footer = (
-    <Row gap={10}>
-      <Button
-        variant={nextStop ? 'secondary' : 'primary'}
-        icon={Plus}
-        label={t('route.addStops')}
-        onPress={() => setIsAddingStops(true)}
-        fills
-      />
-      {nextStop && (
-        <Button
-          icon={MapPinCheck}
-          label={t('actions.checkIn')}
-          accessibilityLabel={t('route.checkInAt', {
-            businessName: nextStop.provider.businessName,
-          })}
-          onPress={() => navigation.navigate('CheckIn', { providerId: nextStop.provider.id })}
-          fills
-        />
-      )}
-    </Row>
-  );
   const emptyState = (
     <FirstSyncGate>
       <EmptyState icon={Route} title={t('route.emptyTitle')} message={t('route.emptyMessage')} />
@@ -92,7 +67,7 @@ export function DayRouteScreen({ navigation }: StackScreenProps<'DayRoute'>): Re
       header={
         <ScreenHeader title={t('route.title')} subtitle={formatInLagos(now, 'EEEE d MMMM')} />
       }
-      footer={footer}
+      footer={<RouteActions nextStop={nextStop} onAddStops={() => setIsAddingStops(true)} />}
     >
       <QueryView query={query}>{(stops) => (stops.length > 0 ? content : emptyState)}</QueryView>
       <AddStopsSheet

@@ -34,14 +34,13 @@ export function RouteStopRow({
 }: RouteStopRowProps): ReactNode {
   const { t } = useTranslation('revisits');
   const styles = useStyles();
-  const subtitle = joinDetails(
+  const statusText = joinDetails(
     checkedInAt && t('route.checkedIn', { time: formatTime(checkedInAt) }),
     legDistanceM !== null &&
       t(isFromPosition ? 'route.fromYou' : 'route.fromStop', {
         distance: formatDistance(legDistanceM),
         number: number - 1,
       }),
-    revisit?.reason,
   );
   const numberBadge = (
     <View style={styles.number}>
@@ -52,15 +51,16 @@ export function RouteStopRow({
   );
   return (
     <Row gap={0} align="stretch">
-      <Column fills>
-        <ListRow
-          title={provider.businessName}
-          subtitle={subtitle}
-          leading={isDone ? <CheckCircle isChecked /> : numberBadge}
-          trailing={revisit !== null && <RevisitTime revisit={revisit} now={now} />}
-          onPress={onPress}
-        />
-      </Column>
+      <Touchable onPress={onPress} style={styles.stop}>
+        {isDone ? <CheckCircle isChecked /> : numberBadge}
+        <Column fills>
+          <ListRow
+            title={provider.businessName}
+            subtitle={[revisit?.reason, statusText].filter(Boolean).join('\n')}
+            trailing={revisit && <RevisitTime revisit={revisit} now={now} />}
+          />
+        </Column>
+      </Touchable>
       {!revisit && !isDone && (
         <Touchable
           aria-label={t('route.removeStop', { businessName: provider.businessName })}
@@ -75,6 +75,7 @@ export function RouteStopRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  stop: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.cardPadding },
   number: {
     width: 26,
     height: 26,

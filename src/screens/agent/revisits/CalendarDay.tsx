@@ -46,7 +46,7 @@ export function CalendarDay({
       onPress={onPress}
       style={styles.cell}
     >
-      <View style={[styles.number, isToday && styles.today, isSelected && styles.selected]}>
+      <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
         <Text
           variant={isOutsideMonth ? 'body' : 'bodySemiBold'}
           color={isSelected ? 'background' : unselectedColor}
@@ -54,37 +54,37 @@ export function CalendarDay({
         >
           {formatInLagos(dayStart, 'd')}
         </Text>
+        <Row gap={3} style={styles.markers}>
+          {revisits.slice(0, MAX_MARKER_COUNT).map((revisit) => (
+            <View
+              key={revisit.id}
+              style={[
+                styles.marker,
+                revisit.done && styles.doneMarker,
+                isRevisitOverdue(revisit, now) && styles.overdueMarker,
+                isSelected && styles.selectedMarker,
+              ]}
+            />
+          ))}
+        </Row>
       </View>
-      <Row gap={3} style={styles.markers}>
-        {revisits.slice(0, MAX_MARKER_COUNT).map((revisit) => (
-          <View
-            key={revisit.id}
-            style={[
-              styles.marker,
-              revisit.done && styles.doneMarker,
-              isRevisitOverdue(revisit, now) && styles.overdueMarker,
-            ]}
-          />
-        ))}
-      </Row>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', gap: 3 },
-  number: {
-    width: 36,
-    height: 36,
+  cell: { flex: 1, height: MIN_TOUCH_TARGET, padding: 2 },
+  day: {
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 12,
+    borderRadius: radii.input,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
-  markers: { height: MARKER_SIZE },
+  markers: { position: 'absolute', bottom: 4 },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,
@@ -93,4 +93,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   doneMarker: { backgroundColor: colors.success },
   overdueMarker: { backgroundColor: colors.warning },
+  selectedMarker: { backgroundColor: colors.background },
 }));

@@ -12,7 +12,7 @@ import type { DateTimePickerProps } from '@device/calendar';
 import { useNow } from '@hooks/useNow';
 import { useViews } from '@hooks/useServices';
 import { formatDay, formatTime } from '@i18n/format';
-import { listTimeShortcuts } from '@models/revisitForm';
+import { combineDateAndTime, listTimeShortcuts } from '@models/revisitForm';
 
 type PickerMode = DateTimePickerProps['mode'];
 
@@ -62,7 +62,13 @@ export function DueTimeField({ value, error, onChange }: DueTimeFieldProps): Rea
           label={t(`form.${pickerMode}`)}
           value={value}
           minimumValue={pickerMode === 'date' ? now : undefined}
-          onChange={onChange}
+          onChange={(picked) =>
+            onChange(
+              pickerMode === 'date'
+                ? combineDateAndTime(picked, value)
+                : combineDateAndTime(value, picked),
+            )
+          }
           onClose={() => setPickerMode(null)}
         />
       )}

@@ -1,9 +1,11 @@
 import { useFormik } from 'formik';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { postIssueResolution } from '@api/endpoints/issues';
+import { NetworkError } from '@api/errors';
 import { bindTextField } from '@components/ui/bindTextField';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
 import { Notice } from '@components/ui/Notice';
@@ -37,6 +39,7 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
     validate: ({ note }) => (note.trim() ? {} : { note: t('review.noteRequired') }),
     onSubmit: ({ note }) => resolve.mutate({ issueId: issue.id, note }),
   });
+  const isOffline = resolve.error instanceof NetworkError;
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -57,7 +60,11 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
         {...bindTextField(form, 'note')}
       />
       {resolve.error && (
-        <Notice icon={CircleAlert} color="error" message={describeIssueError(resolve.error)} />
+        <Notice
+          icon={isOffline ? CloudOff : CircleAlert}
+          color={isOffline ? 'textSecondary' : 'error'}
+          message={describeIssueError(resolve.error)}
+        />
       )}
     </ConfirmSheet>
   );

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { UnreadBadge } from '@components/messages/UnreadBadge';
 import { Avatar } from '@components/ui/Avatar';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
@@ -13,6 +12,7 @@ import { formatDay, formatTime } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
 import { spacing } from '@theme/layout';
 import { getDayIndex } from '@utils/time';
+import { UnreadBadge } from './UnreadBadge';
 
 interface ThreadRowProps {
   thread: Schemas['ThreadSummary'];

@@ -39,7 +39,7 @@ export function ThreadScreen({ route }: StackScreenProps<'Thread'>): ReactNode {
   const notice = isReadOnly ? (
     <Notice icon={UserX} message={t('thread.inactive')} />
   ) : (
-    isOffline && <Notice icon={CloudOff} message={t('thread.offline')} />
+    isOffline && history.query.data && <Notice icon={CloudOff} message={t('thread.offline')} />
   );
   const composer = { threadId: agentId, placeholder: t('thread.placeholder'), onSend: sendMessage };
   return (
