@@ -8,8 +8,9 @@ from tabbas.clock import get_current_time, get_lagos_date
 from tabbas.extensions import db
 from tabbas.issues.queries import count_issues_by_state
 from tabbas.messages.inbox import count_unread_messages
-from tabbas.packages.models import Package, PackageState
+from tabbas.packages.models import Package
 from tabbas.providers.models import Provider
+from tabbas.reports.review_queue import HAS_RISK_SIGNALS, IS_AWAITING_REVIEW
 from tabbas.targets.models import ProgressEvent, ProgressKind
 from tabbas.territories.models import Territory
 
@@ -24,16 +25,13 @@ QUEUE_BY_TERRITORY = (
     select(
         Territory.name,
         func.count().label("package_count"),
-        func.count().filter(Package.risk_signal_count > 0).label("flagged_count"),
+        func.count().filter(HAS_RISK_SIGNALS).label("flagged_count"),
         func.min(Package.submitted_at).label("oldest_submitted_at"),
     )
     .select_from(Package)
     .join(Provider, Provider.id == Package.provider_id)
     .join(Territory, Territory.id == Provider.territory_id)
-    .where(
-        Package.state.in_([PackageState.SUBMITTED, PackageState.IN_REVIEW]),
-        Provider.deletion_requested.is_(False),
-    )
+    .where(IS_AWAITING_REVIEW, Provider.deletion_requested.is_(False))
     .group_by(Territory.id)
     .order_by("oldest_submitted_at")
 )
