@@ -8,8 +8,8 @@ import { Button } from '@components/ui/Button';
 import { Chip, ChipBar } from '@components/ui/Chip';
 import { Sheet } from '@components/ui/Sheet';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
+import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import { NEARBY_RADII_M, type NearbyFilter } from '@models/place';
-import { formatRadius } from './formatRadius';
 
 interface NearbyFiltersProps {
   filter: NearbyFilter;
@@ -38,7 +38,7 @@ export function NearbyFilters({ filter, onChange }: NearbyFiltersProps): ReactNo
         {NEARBY_RADII_M.map((radiusM) => (
           <Chip
             key={radiusM}
-            label={formatRadius(radiusM)}
+            label={formatRoundDistance(radiusM)}
             isSelected={radiusM === filter.radiusM}
             onPress={() => onChange({ ...filter, radiusM })}
           />

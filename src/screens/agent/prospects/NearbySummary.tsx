@@ -8,10 +8,10 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useTerritory } from '@hooks/queries/useProfile';
+import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import type { Coordinates } from '@models/geometry';
 import type { NearbyPlaceList } from '@models/place';
 import type { LocationFix } from '@models/visit';
-import { formatRadius } from './formatRadius';
 
 export const NEARBY_MAP_HEIGHT = 200;
 
@@ -51,7 +51,7 @@ export function NearbySummary({
         <SectionHeader
           title={t(hasMore ? 'nearby.nearestCount' : 'nearby.count', {
             count: items.length,
-            radius: formatRadius(radiusM),
+            radius: formatRoundDistance(radiusM),
           })}
         />
         <Text variant="bodySmall" color="textSecondary">

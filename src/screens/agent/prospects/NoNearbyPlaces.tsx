@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
 import { useTerritory } from '@hooks/queries/useProfile';
+import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import { type Coordinates, isPointInPolygon } from '@models/geometry';
 import { NEARBY_RADII_M, type NearbyFilter } from '@models/place';
-import { formatRadius } from './formatRadius';
 
 interface NoNearbyPlacesProps {
   origin: Coordinates;
@@ -21,7 +21,7 @@ export function NoNearbyPlaces({ origin, filter, onChangeFilter }: NoNearbyPlace
   return (
     <EmptyState
       icon={Radar}
-      title={t('nearby.emptyTitle', { radius: formatRadius(filter.radiusM) })}
+      title={t('nearby.emptyTitle', { radius: formatRoundDistance(filter.radiusM) })}
       message={
         territory && !isPointInPolygon(origin, territory.polygon)
           ? t('nearby.outsideMessage', { territory: territory.name })
@@ -30,7 +30,7 @@ export function NoNearbyPlaces({ origin, filter, onChangeFilter }: NoNearbyPlace
       action={
         widerRadiusM
           ? {
-              label: t('nearby.widen', { radius: formatRadius(widerRadiusM) }),
+              label: t('nearby.widen', { radius: formatRoundDistance(widerRadiusM) }),
               onPress: () => onChangeFilter({ ...filter, radiusM: widerRadiusM }),
             }
           : undefined
