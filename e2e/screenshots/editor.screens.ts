@@ -1,9 +1,9 @@
 import { createDeviceControls } from '@dev/fakes/deviceControls';
 import partnerNumbers from '@dev/partnerNumbers.json';
 import { buildJpegPhoto } from '@dev/testing/connectedPhone';
-import { createDraft } from '@dev/testing/workflows';
+import { createDraft, REQUIRED_MEDIA_KINDS } from '@dev/testing/workflows';
 import { updatePackageFields } from '@services/packages/editPackage';
-import { requestVerification } from '@services/packages/packageLifecycle';
+import { requestVerification, submitPackage } from '@services/packages/packageLifecycle';
 import {
   acceptPrivacyNotice,
   completePackage,
@@ -183,7 +183,7 @@ test('editor changes', async ({ openPhone, openHeadlessAgent, team, captureScree
 
   const otherDevice = await openHeadlessAgent(team.agent);
   const { packageId } = await createDraft(otherDevice, {
-    photos: [await buildJpegPhoto('signature')],
+    photos: await Promise.all(REQUIRED_MEDIA_KINDS.map((kind) => buildJpegPhoto(kind))),
   });
   await requestVerification(otherDevice, packageId);
   await otherDevice.syncEngine.sync();
@@ -192,7 +192,12 @@ test('editor changes', async ({ openPhone, openHeadlessAgent, team, captureScree
   await phone.tapButton(/^Kings Cut Barbers/);
   await selectCategory(phone, 'Hair styling');
   await updatePackageFields(otherDevice, packageId, { fullName: 'Kingsley Obi' });
-  await requestVerification(otherDevice, packageId);
+  await submitPackage(otherDevice, packageId);
   await expect(phone.getButton('Continue with the latest version')).toBeVisible();
   await captureScreen(phone, 'Updated elsewhere');
+  await phone.tapButton('Continue with the latest version');
+  await expect(phone.getButton('View package')).toBeVisible();
+  await captureScreen(phone, 'Already submitted');
+  await phone.tapButton('View package');
+  await captureScreen(phone, 'View package');
 });

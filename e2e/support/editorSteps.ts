@@ -54,7 +54,7 @@ async function takeAndUsePhoto(phone: Phone, cameraButtonName: string): Promise<
   await expect(phone.page.getByRole('tab', { name: 'Review step' })).toBeVisible();
 }
 
-export async function addDocument(phone: Phone, name: DocumentName = 'NIN card'): Promise<void> {
+async function addDocument(phone: Phone, name: DocumentName = 'NIN card'): Promise<void> {
   await openStep(phone, 'Documents');
   await takeAndUsePhoto(phone, `Add ${name}`);
 }
@@ -64,7 +64,7 @@ export async function retakeDocument(phone: Phone, name: DocumentName = 'NIN car
   await takeAndUsePhoto(phone, `Retake ${name}`);
 }
 
-export async function addProfilePhoto(phone: Phone): Promise<void> {
+async function addProfilePhoto(phone: Phone): Promise<void> {
   await openStep(phone, 'Profile photo');
   await takeAndUsePhoto(phone, 'Open camera');
 }
@@ -75,7 +75,7 @@ export async function selectCategory(phone: Phone, name = 'Barbing'): Promise<vo
 }
 
 /** Expects an empty portfolio. */
-export async function addPortfolioPhoto(phone: Phone, caption = 'Low fade'): Promise<void> {
+async function addPortfolioPhoto(phone: Phone, caption = 'Low fade'): Promise<void> {
   await openStep(phone, 'Portfolio');
   await phone.tapButton('Take photos');
   await phone.tapButton('Take photo');

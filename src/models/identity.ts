@@ -29,7 +29,7 @@ export function isValidIdentityNumber(digits: string): boolean {
   return /^\d+$/.test(digits) && digits.length === IDENTITY_NUMBER_LENGTH;
 }
 
-export function isValidCacNumber(cacNumber: string): boolean {
+function isValidCacNumber(cacNumber: string): boolean {
   return /^(RC|BN)\d{1,8}$/.test(cacNumber);
 }
 

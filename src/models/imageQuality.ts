@@ -16,7 +16,7 @@ const IGNORED_BORDER_RATIO = 0.1;
 const MIN_MEAN_LUMINANCE = 42;
 // From `npm run bench:image-quality`. A strip has the print size of a card.
 // A page has smaller print than a card, so less blur makes it unreadable.
-const MIN_SHARPNESS: Record<DocumentShape, number> = { card: 0.104, strip: 0.104, page: 0.198 };
+const MIN_SHARPNESS: Record<DocumentShape, number> = { card: 0.09, strip: 0.09, page: 0.198 };
 
 /** Returns the luminance without the border, which shows the surface under the document. */
 export function extractLuminance({ data, width, height, channelOrder }: PixelData): GrayImage {

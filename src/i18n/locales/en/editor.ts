@@ -222,7 +222,7 @@ export const editor = {
     phone: 'Phone number',
     distance: '{{distance}} from the pin',
     flagged: 'flagged',
-    numbers: 'BVN ••{{bvn}} · NIN ••{{nin}}',
+    numbers: 'BVN\u00a0••{{bvn}} · NIN\u00a0••{{nin}}',
     defects: { blurry: '{{label}} (blurry)', dark: '{{label}} (dark)' },
     profileTaken: 'Taken on site',
     photoCount_one: '{{count}} photo',

@@ -12,6 +12,8 @@ import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useTextWidth } from '@hooks/useTextWidth';
+import { NARROW_TEXT_WIDTH } from '@theme/layout';
 import { joinDetails } from '@utils/text';
 import { EditorNotices } from './EditorNotices';
 import { StepBar } from './StepBar';
@@ -45,6 +47,7 @@ interface StepLayoutProps extends StepProps {
 
 export function StepLayout({ editor, footer, children }: StepLayoutProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
+  const isWide = useTextWidth() >= NARROW_TEXT_WIDTH;
   const position = t('stepPosition', {
     number: EDITOR_STEPS.indexOf(editor.step) + 1,
     count: EDITOR_STEPS.length,
@@ -53,7 +56,7 @@ export function StepLayout({ editor, footer, children }: StepLayoutProps): React
     <>
       <ScreenHeader
         title={t(`common:packageStep.${editor.step}`)}
-        subtitle={joinDetails(position, editor.details.provider.businessName)}
+        subtitle={joinDetails(position, isWide && editor.details.provider.businessName)}
         trailing={<SaveStatus editor={editor} />}
       />
       <StepBar editor={editor} />

@@ -1,19 +1,48 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { StatusAppearance } from '@components/ui/Badge';
 import { Icon } from '@components/ui/Icon';
 import { ListRow } from '@components/ui/ListRow';
+import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { Touchable } from '@components/ui/Touchable';
 import { getTint } from '@theme/colors';
-import { radii } from '@theme/layout';
+import { radii, spacing } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 
-type RowProps = ComponentProps<typeof ListRow>;
+interface StepRowProps {
+  title: string;
+  subtitle: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
 
-export function CompleteStepRow(props: RowProps): ReactNode {
-  return <ListRow leading={<Icon icon={CircleCheck} color="success" size={22} />} {...props} />;
+/** The icon is outside ListRow, which would omit it on a narrow screen. */
+function StepRow({
+  icon,
+  color,
+  onPress,
+  ...rowProps
+}: StepRowProps & StatusAppearance): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <Row gap={0} style={styles.row}>
+      <Icon icon={icon} color={color} size={22} />
+      <View style={styles.text}>
+        <ListRow {...rowProps} />
+      </View>
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+export function CompleteStepRow({ trailing, ...props }: StepRowProps): ReactNode {
+  const chevron = props.onPress && <Icon icon={ChevronRight} color="textTertiary" />;
+  return <StepRow icon={CircleCheck} color="success" trailing={trailing ?? chevron} {...props} />;
 }
 
 /** The whole row is the button; actionLabel only looks like one. */
@@ -21,7 +50,7 @@ export function IncompleteStepRow({
   actionLabel,
   isPrimary,
   ...props
-}: RowProps & { actionLabel: string; isPrimary: boolean }): ReactNode {
+}: StepRowProps & { actionLabel: string; isPrimary: boolean }): ReactNode {
   const styles = useStyles();
   const action = (
     <View style={[styles.action, isPrimary && styles.primaryAction]}>
@@ -31,18 +60,16 @@ export function IncompleteStepRow({
     </View>
   );
   return (
-    <View style={styles.row}>
-      <ListRow
-        leading={<Icon icon={CircleAlert} color="error" size={22} />}
-        trailing={action}
-        {...props}
-      />
+    <View style={styles.incomplete}>
+      <StepRow icon={CircleAlert} color="error" trailing={action} {...props} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { backgroundColor: getTint(colors.error) },
+  row: { paddingLeft: spacing.cardPadding },
+  text: { flex: 1, marginLeft: spacing.gap - spacing.cardPadding },
+  incomplete: { backgroundColor: getTint(colors.error) },
   action: {
     minWidth: 60,
     paddingHorizontal: 12,
