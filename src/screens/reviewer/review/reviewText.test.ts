@@ -15,7 +15,7 @@ it.each<[string, RiskSignal]>([
   ['The pin was moved 4 min before the check-in', { kind: 'pin_moved', seconds: 240 }],
   ['The phone’s clock was 2 h behind', { kind: 'clock_behind', seconds: 7200 }],
   [
-    'The agent also checked in 42 km away within 9 min',
+    'The agent also checked in 42\u00a0km away within 9 min',
     { kind: 'impossible_travel', distanceM: 42_000, seconds: 540 },
   ],
   [
