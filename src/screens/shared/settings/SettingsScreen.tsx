@@ -17,6 +17,7 @@ import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { Text } from '@components/ui/Text';
+import { useTilePack } from '@hooks/queries/useTilePack';
 import { useServices, useSession } from '@hooks/useServices';
 import { useSignOutPrompt } from '@hooks/useSignOutPrompt';
 import type { StackScreenProps } from '@navigation/routes';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   const { t } = useTranslation('settings');
   const { config } = useServices();
   const { agent } = useSession();
+  const tilePack = useTilePack();
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <AccountCard />
@@ -58,7 +60,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         />
         <ListRow
           title={t('mapData')}
-          subtitle={'Natural Earth · GeoNames'}
+          subtitle={tilePack?.attribution}
           leading={<IconTile icon={MapIcon} />}
         />
         <ListRow
