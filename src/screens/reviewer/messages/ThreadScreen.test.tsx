@@ -5,12 +5,13 @@ import { failWithTimeout } from '@dev/testing/faults';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import type { Schemas } from '@models/apiTypes';
+import { unlockWithPassword } from '@services/session/passwords';
 import { SECOND_MS } from '@utils/time';
 
 const MESSAGES_PATH = `/threads/${AGENT.id}/messages`;
 
 async function openThread({ isActive = true } = {}) {
-  const { phone, backend } = await setUpPhone({ account: REVIEWER });
+  const { phone, backend, password } = await setUpPhone({ account: REVIEWER });
   const thread: Schemas['ThreadDetails'] = {
     id: AGENT.id,
     agentCode: AGENT.agentCode,
@@ -24,7 +25,7 @@ async function openThread({ isActive = true } = {}) {
   backend.stub(`GET ${MESSAGES_PATH}`, () => ({ data: { items: [], hasMore: false } }));
   await renderApp(phone, 'Thread', { agentId: AGENT.id });
   await screen.findByText(AGENT.displayName);
-  return { phone, backend };
+  return { phone, backend, password };
 }
 
 it('retries a timed-out message with the same id and text', async () => {
@@ -42,12 +43,13 @@ it('retries a timed-out message with the same id and text', async () => {
 });
 
 it("restores a reviewer's draft after a relaunch", async () => {
-  const { phone } = await openThread();
+  const { phone, password } = await openThread();
   fireEvent.changeText(screen.getByLabelText('Write a message'), 'Half a sente');
   await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
   screen.unmount();
 
   await phone.relaunch();
+  await unlockWithPassword(phone.services, REVIEWER.id, password);
   await renderApp(phone, 'Thread', { agentId: AGENT.id });
 
   expect(await screen.findByDisplayValue('Half a sente')).toBeOnTheScreen();
