@@ -9,6 +9,7 @@ import type { MapLine, MapPin } from './mapContent';
 import { MapView, type MapViewProps } from './MapView';
 
 const MAX_NEIGHBOR_COUNT = 6;
+const MIN_PIN_SPACING_M = 80;
 
 type MappedProvider = Pick<Provider, 'businessName' | 'lat' | 'lng'>;
 type Neighbor = MappedProvider & Pick<Provider, 'id' | 'status'>;
@@ -18,23 +19,30 @@ interface CheckInMapProps extends Pick<
   'device' | 'checkIns' | 'territory' | 'fitPadding' | 'edgePadding' | 'isInteractive' | 'style'
 > {
   provider: MappedProvider;
-  /** Other providers. The nearest few outside the geofence are shown as landmarks. */
+  /** Other providers. The nearest few that do not overlap are shown as landmarks. */
   neighbors?: Neighbor[];
 }
 
 function buildNeighborPins(provider: MappedProvider, neighbors: Neighbor[]): MapPin[] {
-  return neighbors
+  const nearestFirst = neighbors
     .map((neighbor) => ({ neighbor, distanceM: computeHaversineDistanceM(provider, neighbor) }))
-    .filter(({ distanceM }) => distanceM > GEOFENCE_RADIUS_M)
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(0, MAX_NEIGHBOR_COUNT)
-    .map(({ neighbor }) => ({
-      id: neighbor.id,
-      position: neighbor,
-      name: neighbor.businessName,
-      status: neighbor.status,
-      hasLabel: true,
-    }));
+    .sort((first, second) => first.distanceM - second.distanceM);
+  const shownNeighbors: Neighbor[] = [];
+  for (const { neighbor } of nearestFirst) {
+    const hasRoom = [provider, ...shownNeighbors].every(
+      (other) => computeHaversineDistanceM(neighbor, other) >= MIN_PIN_SPACING_M,
+    );
+    if (hasRoom && shownNeighbors.length < MAX_NEIGHBOR_COUNT) {
+      shownNeighbors.push(neighbor);
+    }
+  }
+  return shownNeighbors.map((neighbor) => ({
+    id: neighbor.id,
+    position: neighbor,
+    name: neighbor.businessName,
+    status: neighbor.status,
+    hasLabel: true,
+  }));
 }
 
 /** A provider's pin and geofence, with the distance to where the phone is or was. */
@@ -52,6 +60,7 @@ export function CheckInMap({
     device && distanceM > GEOFENCE_RADIUS_M
       ? [{ points: [device, provider], color: 'warning', label: formatDistance(distanceM) }]
       : [];
+  const hasLineToSouth = lines.some(({ points }) => points.some(({ lat }) => lat < provider.lat));
   return (
     <MapView
       label={t('providerMap', { name: provider.businessName })}
@@ -61,7 +70,12 @@ export function CheckInMap({
         { id: 'provider', position: provider, name: provider.businessName, isSelected: true },
       ]}
       rings={[
-        { center: provider, radiusM: GEOFENCE_RADIUS_M, label: formatDistance(GEOFENCE_RADIUS_M) },
+        {
+          center: provider,
+          radiusM: GEOFENCE_RADIUS_M,
+          label: formatDistance(GEOFENCE_RADIUS_M),
+          isLabelAtTop: hasLineToSouth,
+        },
       ]}
       lines={lines}
       device={device}

@@ -5,7 +5,8 @@ import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import { getMetresPerPixel, getRoundDistanceM, type MapCamera } from '@models/mapRegion';
-import { createThemedStyles } from '@theme/theme';
+import { mapColors } from '@theme/mapStyle';
+import { createThemedStyles, useTheme } from '@theme/theme';
 import { MAX_CELL_SIZE } from './layers/gridLayer';
 
 export const FOOTER_HEIGHT = 28;
@@ -18,6 +19,7 @@ interface MapFooterProps {
 /** The scale bar and the credit for the map data. */
 export function MapFooter({ camera, attribution }: MapFooterProps): ReactNode {
   const styles = useStyles();
+  const backgroundColor = `${mapColors[useTheme().name].land}CC`;
   const distanceM = getRoundDistanceM(camera, MAX_CELL_SIZE);
   return (
     <Row gap={8} align="flex-end" justify="space-between" style={styles.footer}>
@@ -32,7 +34,7 @@ export function MapFooter({ camera, attribution }: MapFooterProps): ReactNode {
         color="textTertiary"
         align="right"
         allowFontScaling={false}
-        style={styles.attribution}
+        style={[styles.attribution, { backgroundColor }]}
       >
         {attribution}
       </Text>
@@ -49,5 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 0,
     borderColor: colors.textSecondary,
   },
-  attribution: { flexShrink: 1 },
+  attribution: { flexShrink: 1, borderRadius: 4 },
 }));

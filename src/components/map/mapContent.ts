@@ -35,6 +35,7 @@ export interface MapRing {
   center: Coordinates;
   radiusM: number;
   label?: string;
+  isLabelAtTop?: boolean;
 }
 
 /** A dotted line. */

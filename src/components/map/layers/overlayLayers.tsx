@@ -11,6 +11,7 @@ import type { MapLayer } from './mapLayer';
 const DOT_FRAME = { width: 28, height: 24, anchorY: 0.5 };
 // Closer up the territory fills the view, and a tint would only dull the map.
 const MAX_TINTED_ZOOM = 14.5;
+const RING_LABEL_OFFSET = 0.72;
 
 export function buildOutlineLayer(
   id: string,
@@ -32,11 +33,15 @@ export function buildTerritoryLayer(polygon: Polygon, zoom: number, colors: Colo
 }
 
 export function buildRingLayer(
-  { center, radiusM, label }: MapRing,
+  { center, radiusM, label, isLabelAtTop }: MapRing,
   id: string,
   colors: Colors,
 ): MapLayer {
-  const position = offsetCoordinates(center, -0.68 * radiusM, 0);
+  const position = offsetCoordinates(
+    center,
+    (isLabelAtTop ? 1 : -1) * RING_LABEL_OFFSET * radiusM,
+    0,
+  );
   return {
     circles: [
       {

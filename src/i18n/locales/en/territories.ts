@@ -75,9 +75,9 @@ export const territories = {
     later: 'Not now',
     moved_one: '{{count}} provider moved',
     moved_other: '{{count}} providers moved',
-    notice_one: '{{count}} provider is in another territory’s outline',
-    notice_other: '{{count}} providers are in another territory’s outline',
-    noticeHint: 'Check-ins there are flagged until you move them.',
+    notice_one: '{{count}} provider to move',
+    notice_other: '{{count}} providers to move',
+    noticeHint: 'The outlines put them in another territory.',
   },
   editor: {
     name: 'Territory name',

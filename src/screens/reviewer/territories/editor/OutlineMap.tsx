@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { MapView } from '@components/map/MapView';
 import { IconButton } from '@components/ui/IconButton';
@@ -16,7 +16,8 @@ import {
   snapToCorner,
 } from '@models/outlineEditor';
 import type { Territory, TerritoryDetail } from '@models/territory';
-import { useTheme } from '@theme/theme';
+import { radii } from '@theme/layout';
+import { createThemedStyles, useTheme } from '@theme/theme';
 import { buildDraftLayer, buildNeighborLayers, buildProviderDotLayer } from './editorLayers';
 import { buildHandleLayer } from './handleLayer';
 
@@ -42,6 +43,7 @@ export function OutlineMap({
 }: OutlineMapProps): ReactNode {
   const { t } = useTranslation(['territories', 'common']);
   const { colors } = useTheme();
+  const styles = useStyles();
   const { haptics } = useDevice();
   const corners = neighbors.flatMap((neighbor) => neighbor.polygon);
   const addVertex = (position: Coordinates, zoom: number) => {
@@ -70,12 +72,14 @@ export function OutlineMap({
         ]}
       />
       <Row gap={6} style={styles.tools}>
-        <IconButton
-          icon={Undo2}
-          label={t('common:actions.undo')}
-          isDisabled={draft.undoStack.length === 0}
-          onPress={() => dispatch({ type: 'undo' })}
-        />
+        <View style={styles.opaque}>
+          <IconButton
+            icon={Undo2}
+            label={t('common:actions.undo')}
+            isDisabled={draft.undoStack.length === 0}
+            onPress={() => dispatch({ type: 'undo' })}
+          />
+        </View>
         {draft.selectedIndex !== null && (
           <IconButton
             icon={Trash}
@@ -88,4 +92,8 @@ export function OutlineMap({
   );
 }
 
-const styles = StyleSheet.create({ tools: { position: 'absolute', left: 12, bottom: 38 } });
+const useStyles = createThemedStyles((colors) => ({
+  tools: { position: 'absolute', left: 12, bottom: 38 },
+  // A disabled button is translucent.
+  opaque: { borderRadius: radii.input, backgroundColor: colors.surface },
+}));
