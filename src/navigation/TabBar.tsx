@@ -10,10 +10,13 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 
 const MAX_BADGE_COUNT = 99;
+// Five labels share the width of the window.
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function buildTabOptions(
   title: string,
@@ -37,6 +40,7 @@ export function renderTabBar(props: BottomTabBarProps): ReactNode {
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -72,6 +76,8 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
               color={isSelected ? 'textPrimary' : 'textTertiary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              style={isNarrow && styles.condensedLabel}
             >
               {title}
             </Text>
@@ -99,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
   },
   selectedPill: { backgroundColor: colors.primary },
+  condensedLabel: { letterSpacing: -0.4 },
   badge: {
     position: 'absolute',
     top: -4,

@@ -39,7 +39,21 @@ export const lightColors: Colors = {
 
 export const SUMMARY_GRADIENT = { start: '#1E2C4C', end: '#111A2D' };
 
+const TINT_ALPHA = 0x1f;
+
 /** Returns hexColor at 12% opacity, the background for text or an icon in that colour. */
 export function getTint(hexColor: string): string {
-  return `${hexColor}1F`;
+  return `${hexColor}${TINT_ALPHA.toString(16)}`;
+}
+
+/** Returns the tint of hexColor over surfaceHexColor, which looks the same on any background. */
+export function getOpaqueTint(hexColor: string, surfaceHexColor: string): string {
+  const opacity = TINT_ALPHA / 0xff;
+  const channels = [1, 3, 5].map((offset) => {
+    const readChannel = (color: string) => parseInt(color.slice(offset, offset + 2), 16);
+    return Math.round(
+      readChannel(hexColor) * opacity + readChannel(surfaceHexColor) * (1 - opacity),
+    );
+  });
+  return `rgb(${channels.join(', ')})`;
 }

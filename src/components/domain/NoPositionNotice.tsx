@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@components/ui/Notice';
-import { Text } from '@components/ui/Text';
-import { Touchable } from '@components/ui/Touchable';
 import type { LocationAccess } from '@hooks/useLocation';
 import { useLocationRemedy } from './useLocationRemedy';
 
@@ -20,12 +18,11 @@ export function NoPositionNotice({
     return <Notice icon={Locate} title={title} message={t('range.locating')} />;
   }
   return (
-    <Notice icon={LocateOff} title={title} message={remedy.summary}>
-      <Touchable hitSlop={15} onPress={() => remedy.action.onPress()}>
-        <Text variant="labelSemiBold" color="primaryForeground">
-          {remedy.action.label}
-        </Text>
-      </Touchable>
-    </Notice>
+    <Notice
+      icon={LocateOff}
+      title={title ?? t('range.no_fix')}
+      message={remedy.summary}
+      action={remedy.action}
+    />
   );
 }

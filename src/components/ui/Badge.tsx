@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, getTint } from '@theme/colors';
+import { type ColorName, getOpaqueTint } from '@theme/colors';
 import { radii } from '@theme/layout';
 import { useTheme } from '@theme/theme';
 import { Icon, type IconComponent } from './Icon';
@@ -17,7 +17,10 @@ export interface StatusAppearance {
 export function Badge({ icon, color, label }: StatusAppearance & { label: string }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row gap={4} style={[styles.badge, { backgroundColor: getTint(colors[color]) }]}>
+    <Row
+      gap={4}
+      style={[styles.badge, { backgroundColor: getOpaqueTint(colors[color], colors.surface) }]}
+    >
       <Icon icon={icon} color={color} size={13} />
       <Text variant="captionSemiBold" color={color} numberOfLines={1}>
         {label}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { type ColorName, getTint } from '@theme/colors';
 import { CONTROL_HEIGHT, radii } from '@theme/layout';
 import { createThemedStyles, useTheme } from '@theme/theme';
+import { NarrowButtonRowContext } from './ButtonRow';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -23,7 +24,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Shares the width of a Row with its siblings. */
+  /** Shares the width of a ButtonRow with its siblings. */
   fills?: boolean;
   accessibilityLabel?: string;
 }
@@ -41,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isInNarrowRow = useContext(NarrowButtonRowContext);
   const color = isDisabled ? 'textTertiary' : LABEL_COLORS[variant];
   return (
     <Touchable
@@ -55,10 +57,11 @@ export function Button({
         isCompact && styles.compact,
         isDisabled && variant !== 'link' && styles.disabled,
         fills && styles.fill,
+        fills && variant === 'primary' && !isInNarrowRow && styles.primaryFill,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon icon={icon} size={18} color={color} />}
+      {icon && !isLoading && !isInNarrowRow && <Icon icon={icon} size={18} color={color} />}
       <Text
         variant={isCompact ? 'bodySemiBold' : 'button'}
         color={color}
@@ -91,5 +94,7 @@ const useStyles = createThemedStyles((colors) => ({
   compact: { minHeight: 44, paddingHorizontal: 16, borderRadius: radii.input },
   disabled: { backgroundColor: colors.surfaceVariant, borderColor: 'transparent' },
   fill: { flexGrow: 1, flexShrink: 1 },
+  // A short label such as Next must not make the primary action the smaller button.
+  primaryFill: { minWidth: '46%' },
   label: { flexShrink: 1 },
 }));

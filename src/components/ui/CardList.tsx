@@ -22,7 +22,7 @@ interface CardListProps<Item> {
 }
 
 // Rows that are added above the first one must appear instead of staying scrolled out of view.
-const DISABLED = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** A virtualized list whose rows look like a RowGroup. */
 export function CardList<Item>({
@@ -67,7 +67,7 @@ export function CardList<Item>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={DISABLED}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
@@ -76,7 +76,7 @@ export function CardList<Item>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingHorizontal: spacing.screenMargin },
+  content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
   header: { paddingBottom: spacing.gap },
   row: {
     overflow: 'hidden',

@@ -7,7 +7,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const VERTICAL_HIT_SLOP = 6;
+export const CHIP_HIT_SLOP = 6;
 
 interface ChipProps {
   label: string;
@@ -32,7 +32,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      hitSlop={{ top: VERTICAL_HIT_SLOP, bottom: VERTICAL_HIT_SLOP }}
+      hitSlop={{ top: CHIP_HIT_SLOP, bottom: CHIP_HIT_SLOP }}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={15} color={color} />}
@@ -86,11 +86,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 0,
     flexShrink: 0,
     marginHorizontal: -spacing.screenMargin,
-    marginVertical: -VERTICAL_HIT_SLOP,
+    marginVertical: -CHIP_HIT_SLOP,
   },
   barContent: {
     gap: 8,
     paddingHorizontal: spacing.screenMargin,
-    paddingVertical: VERTICAL_HIT_SLOP,
+    paddingVertical: CHIP_HIT_SLOP,
   },
 }));

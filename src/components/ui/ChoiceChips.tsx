@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Chip, ChipBar } from './Chip';
+import { Chip, CHIP_HIT_SLOP, ChipBar } from './Chip';
 
 interface ChoiceChipsProps<Value> {
   choices: { value: Value; label: string }[];
@@ -61,4 +61,6 @@ export function ChoiceChips<Value>({
 }
 
 // A chip's hit slop does not extend past its parent, so the parent covers it.
-const styles = StyleSheet.create({ slot: { marginVertical: -6, paddingVertical: 6 } });
+const styles = StyleSheet.create({
+  slot: { marginVertical: -CHIP_HIT_SLOP, paddingVertical: CHIP_HIT_SLOP },
+});

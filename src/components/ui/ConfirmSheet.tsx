@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Sheet, type SheetProps } from './Sheet';
-import { Row } from './Stack';
 
 interface ConfirmSheetProps extends Omit<SheetProps, 'footer'> {
   confirm: ButtonProps;
@@ -17,7 +17,7 @@ export function ConfirmSheet({
 }: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       <Button
         variant="secondary"
         label={cancelLabel ?? t('actions.cancel')}
@@ -25,7 +25,7 @@ export function ConfirmSheet({
         fills
       />
       <Button fills {...confirm} />
-    </Row>
+    </ButtonRow>
   );
   return <Sheet footer={footer} {...sheetProps} />;
 }

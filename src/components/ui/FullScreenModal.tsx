@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 
 import { useIsLocked } from '@hooks/useIsLocked';
+import { ToastOutlet } from './ToastOutlet';
 
 interface FullScreenModalProps {
   isOpen: boolean;
@@ -11,7 +12,7 @@ interface FullScreenModalProps {
   children: ReactNode;
 }
 
-/** Covers the screen and its toasts. Its children are mounted only while it is open. */
+/** Covers the screen. Its children are mounted only while it is open. */
 export function FullScreenModal({
   isOpen,
   label,
@@ -30,6 +31,7 @@ export function FullScreenModal({
         onRequestClose={onClose}
       >
         {children}
+        <ToastOutlet />
       </Modal>
     )
   );

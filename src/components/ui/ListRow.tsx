@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useTextWidth } from '@hooks/useTextWidth';
-import { NARROW_TEXT_WIDTH, spacing } from '@theme/layout';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
+import { spacing } from '@theme/layout';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -13,18 +13,30 @@ interface ListRowProps {
   title: string;
   /** A string, or nested Text elements. */
   subtitle?: ReactNode;
-  /** Decorative: a narrow screen omits it when the row also has trailing content. */
+  /** Decorative: a narrow screen omits it when the row also has trailing or action. */
   leading?: ReactNode;
-  /** Defaults to a chevron on a pressable row. */
+  /** Shows leading on a narrow screen too, to align with rows that have no trailing content. */
+  keepsLeading?: boolean;
+  /** Defaults to a chevron on a pressable row without action. */
   trailing?: ReactNode;
+  /** A button of its own, beside the pressable part of the row. */
+  action?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRowProps): ReactNode {
-  const isCrowded = useTextWidth() < NARROW_TEXT_WIDTH && Boolean(trailing);
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  keepsLeading,
+  trailing,
+  action,
+  onPress,
+}: ListRowProps): ReactNode {
+  const isLeadingHidden = useIsNarrowWindow() && !keepsLeading && Boolean(trailing || action);
   const content = (
     <Row style={styles.row}>
-      {!isCrowded && leading}
+      {!isLeadingHidden && leading}
       <Column gap={2} fills>
         <Text variant="bodySemiBold" numberOfLines={2}>
           {title}
@@ -35,12 +47,22 @@ export function ListRow({ title, subtitle, leading, trailing, onPress }: ListRow
           </Text>
         )}
       </Column>
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="textTertiary" />)}
+      {trailing ?? (onPress && !action && <Icon icon={ChevronRight} color="textTertiary" />)}
     </Row>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  const row = onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+  if (!action) {
+    return row;
+  }
+  return (
+    <Row gap={0} style={styles.rowWithAction}>
+      <Column fills>{row}</Column>
+      {action}
+    </Row>
+  );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingHorizontal: spacing.cardPadding, paddingVertical: 12 },
+  rowWithAction: { paddingRight: spacing.cardPadding },
 });

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, getTint } from '@theme/colors';
+import { type ColorName, getOpaqueTint } from '@theme/colors';
 import { radii } from '@theme/layout';
 import { useTheme } from '@theme/theme';
 import { Icon, type IconComponent } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { TextLink, type TextLinkProps } from './TextLink';
 
 interface NoticeProps {
   icon: IconComponent;
   color?: ColorName;
   title?: string;
   message?: string;
+  action?: TextLinkProps;
   children?: ReactNode;
 }
 
@@ -21,6 +23,7 @@ export function Notice({
   color = 'textSecondary',
   title,
   message,
+  action,
   children,
 }: NoticeProps): ReactNode {
   const { colors } = useTheme();
@@ -30,11 +33,18 @@ export function Notice({
       aria-live="polite"
       gap={10}
       align="flex-start"
-      style={[styles.notice, { backgroundColor: getTint(colors[color]) }]}
+      style={[styles.notice, { backgroundColor: getOpaqueTint(colors[color], colors.surface) }]}
     >
       <Icon icon={icon} color={color} size={18} />
       <Column gap={2} fills>
-        {Boolean(title) && <Text variant="labelSemiBold">{title}</Text>}
+        {Boolean(title || action) && (
+          <Row gap={2} justify="space-between" wraps>
+            <Text variant="labelSemiBold" style={styles.title}>
+              {title}
+            </Text>
+            {action && <TextLink {...action} />}
+          </Row>
+        )}
         {Boolean(message) && <Text variant="bodySmall">{message}</Text>}
         {children}
       </Column>
@@ -44,4 +54,5 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 12, paddingVertical: 10, borderRadius: radii.input },
+  title: { flexShrink: 1 },
 });

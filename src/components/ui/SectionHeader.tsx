@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { TextLink } from './TextLink';
 
 interface SectionHeaderProps {
   title: string;
@@ -13,22 +13,19 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, detail, onDetailPress }: SectionHeaderProps): ReactNode {
-  const detailText = detail ? (
-    <Text variant="labelSemiBold" color={onDetailPress ? 'primaryForeground' : 'textTertiary'}>
-      {detail}
-    </Text>
-  ) : null;
   return (
     <Row justify="space-between" style={styles.header}>
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
-      {onDetailPress ? (
-        <Touchable onPress={onDetailPress} hitSlop={15}>
-          {detailText}
-        </Touchable>
+      {detail && onDetailPress ? (
+        <TextLink label={detail} onPress={onDetailPress} />
       ) : (
-        detailText
+        Boolean(detail) && (
+          <Text variant="labelSemiBold" color="textTertiary">
+            {detail}
+          </Text>
+        )
       )}
     </Row>
   );

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { CONTROL_HEIGHT, radii } from '@theme/layout';
-import { createThemedStyles } from '@theme/theme';
+import { CONTROL_HEIGHT } from '@theme/layout';
+import { FIELD_PADDING, FieldFrame, FieldLabel } from './Field';
 import { Icon, type IconComponent } from './Icon';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -30,13 +31,10 @@ export function SelectField({
   trailing,
   onPress,
 }: SelectFieldProps): ReactNode {
-  const styles = useStyles();
   return (
     <Column gap={6}>
-      <Text variant="label" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
-      <Row style={[styles.field, isActive && styles.active, isInvalid && styles.invalid]}>
+      <FieldLabel aria-hidden>{label}</FieldLabel>
+      <FieldFrame isActive={isActive} isInvalid={isInvalid}>
         <Touchable
           aria-label={`${label}: ${value ?? placeholder}`}
           onPress={() => onPress()}
@@ -48,29 +46,21 @@ export function SelectField({
           </Text>
         </Touchable>
         {trailing}
-      </Row>
+      </FieldFrame>
     </Column>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  field: {
-    paddingRight: 14,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  active: { borderColor: colors.primaryForeground },
-  invalid: { borderColor: colors.error },
+const styles = StyleSheet.create({
   button: {
     flex: 1,
     minHeight: CONTROL_HEIGHT - 2,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingLeft: 14,
+    marginLeft: -FIELD_PADDING,
+    paddingLeft: FIELD_PADDING,
     paddingVertical: 8,
   },
   value: { flex: 1 },
-}));
+});

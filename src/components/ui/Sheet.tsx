@@ -7,10 +7,12 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLocked } from '@hooks/useIsLocked';
+import type { Size } from '@models/mapRegion';
 import { radii, spacing } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { ToastOutlet } from './ToastOutlet';
 
 const MIN_TOP_MARGIN = 56;
 
@@ -22,6 +24,8 @@ export interface SheetProps {
   /** Set when title shows a name or other user text. */
   isUserText?: boolean;
   message?: string;
+  /** Fixed above the footer, where the user sees it without scrolling. */
+  notice?: ReactNode;
   /** Fixed below the scrolling children. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -43,6 +47,7 @@ export function Sheet({ isOpen, ...props }: SheetProps): ReactNode {
       onRequestClose={props.onClose}
     >
       <OpenSheet {...props} />
+      <ToastOutlet />
     </Modal>
   );
 }
@@ -52,6 +57,7 @@ function OpenSheet({
   title,
   isUserText,
   message,
+  notice,
   footer,
   children,
 }: Omit<SheetProps, 'isOpen'>): ReactNode {
@@ -60,13 +66,15 @@ function OpenSheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const [modalHeight, setModalHeight] = useState(useWindowDimensions().height);
-  const maxHeight = modalHeight - insets.top - insets.bottom - keyboardHeight - MIN_TOP_MARGIN;
+  // ActionSheet repositions only when its own size changes. A size that follows the measured modal
+  // makes that happen after a window resize, once ActionSheet has the new height.
+  const [modalSize, setModalSize] = useState<Size>(useWindowDimensions());
+  const maxHeight = modalSize.height - insets.top - insets.bottom - keyboardHeight - MIN_TOP_MARGIN;
 
   useEffect(() => sheetRef.current?.show(), []);
 
   return (
-    <GestureHandlerRootView onLayout={(event) => setModalHeight(event.nativeEvent.layout.height)}>
+    <GestureHandlerRootView onLayout={(event) => setModalSize(event.nativeEvent.layout)}>
       <ActionSheet
         ref={sheetRef}
         isModal={false}
@@ -77,7 +85,7 @@ function OpenSheet({
         disableElevation
         defaultOverlayOpacity={0.55}
         backdropProps={{ role: 'button', 'aria-label': t('actions.close') }}
-        containerStyle={styles.container}
+        containerStyle={{ ...styles.container, width: modalSize.width }}
         indicatorStyle={styles.indicator}
       >
         <View style={{ maxHeight }}>
@@ -90,7 +98,12 @@ function OpenSheet({
             </Column>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {Boolean(notice || footer) && (
+            <View style={styles.footer}>
+              {notice}
+              {footer}
+            </View>
+          )}
         </View>
       </ActionSheet>
     </GestureHandlerRootView>

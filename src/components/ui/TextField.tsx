@@ -1,11 +1,12 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { CONTROL_HEIGHT, radii } from '@theme/layout';
+import { CONTROL_HEIGHT } from '@theme/layout';
 import { createThemedStyles, useTheme } from '@theme/theme';
 import { fonts } from '@theme/typography';
+import { FIELD_PADDING, FieldFrame, FieldLabel } from './Field';
 import { Icon, type IconComponent } from './Icon';
-import { Column, Row } from './Stack';
+import { Column } from './Stack';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -38,15 +39,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Column gap={6}>
-      {!isLabelHidden && (
-        <Text variant="label" color="textSecondary" aria-hidden>
-          {label}
-        </Text>
-      )}
-      <Row
-        gap={10}
-        style={[styles.field, isFocused && styles.focused, Boolean(error) && styles.invalid]}
-      >
+      {!isLabelHidden && <FieldLabel aria-hidden>{label}</FieldLabel>}
+      <FieldFrame isActive={isFocused} isInvalid={Boolean(error)}>
         {icon && <Icon icon={icon} color="textTertiary" />}
         <TextInput
           aria-label={label}
@@ -70,7 +64,7 @@ export function TextField({
           {...inputProps}
         />
         {trailing}
-      </Row>
+      </FieldFrame>
       <FieldMessage error={error} hint={hint} />
     </Column>
   );
@@ -108,15 +102,6 @@ export function FieldButton({ icon, label, onPress }: FieldButtonProps): ReactNo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: {
-    paddingHorizontal: 14,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  focused: { borderColor: colors.primaryForeground },
-  invalid: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,
@@ -130,5 +115,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   monospace: { fontFamily: fonts.monospace, fontSize: 16 },
   multiline: { minHeight: 96, paddingVertical: 14, textAlignVertical: 'top' },
-  button: { padding: 14, marginHorizontal: -14 },
+  button: { padding: FIELD_PADDING, marginHorizontal: -FIELD_PADDING },
 }));

@@ -51,6 +51,7 @@ export function ToggleRow({
         title={title}
         subtitle={subtitle}
         leading={<IconTile icon={icon} />}
+        keepsLeading
         trailing={toggle}
       />
     </Touchable>

@@ -1,10 +1,6 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   settings: 'Settings',
-  noTerritory: {
-    title: 'No territory yet',
-    message: 'Operations will assign you one. You can add providers after that.',
-  },
   counts: {
     draft: 'Drafts',
     queued: 'Queued',

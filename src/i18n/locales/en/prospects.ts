@@ -26,12 +26,8 @@ export const prospects = {
   },
   noTerritory: {
     title: 'You have no territory yet',
-    message: 'Contact operations to be assigned one. Its providers will then appear here.',
+    message: 'Contact operations to get one. You can add providers after that.',
     action: 'Message operations',
-  },
-  notDownloaded: {
-    title: 'Your territory has not downloaded yet',
-    message: 'It will appear here as soon as the phone has signal.',
   },
   nearby: {
     subtitle: 'Around you in {{territory}}',

@@ -5,6 +5,7 @@ export const sync = {
   badge: {
     label: 'Sync status: {{status}}',
     queued: '{{count}} queued',
+    refused: '{{count}} not sent',
     synced: 'Synced',
     syncing: 'Syncing',
     offline: 'Offline',

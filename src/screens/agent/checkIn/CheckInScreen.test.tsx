@@ -62,6 +62,14 @@ describe('check-in', () => {
     ]);
   });
 
+  it('asks for the typed reason as soon as Other is selected', async () => {
+    await openCheckIn({ position: DISTANT_POSITION });
+
+    await pressText('Other');
+
+    expect(await screen.findByText('Why check in from here?')).toBeOnTheScreen();
+  });
+
   it('refuses an empty typed reason', async () => {
     await openCheckIn({ position: DISTANT_POSITION });
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { Sheet, type SheetProps } from '@components/ui/Sheet';
-import { Row } from '@components/ui/Stack';
 
 interface MovePinSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   onAnswer: (movesPin: boolean) => void;
@@ -12,10 +12,10 @@ interface MovePinSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 export function MovePinSheet({ onAnswer, ...sheetProps }: MovePinSheetProps): ReactNode {
   const { t } = useTranslation('checkIn');
   const footer = (
-    <Row gap={10} align="stretch">
+    <ButtonRow>
       <Button variant="secondary" label={t('movePin.keep')} onPress={() => onAnswer(false)} fills />
       <Button label={t('movePin.move')} onPress={() => onAnswer(true)} fills />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Sheet

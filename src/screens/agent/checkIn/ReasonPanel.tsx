@@ -51,6 +51,12 @@ export function ReasonPanel({
     const reason = preset === 'other' ? draft.text.trim() : t(`reasons.presets.${preset}`);
     checkIn.saveVisit({ reason, movesPin });
   };
+  const selectPreset = (selectedPreset: ReasonPreset) => {
+    onChangeDraft({ ...draft, preset: selectedPreset });
+    if (selectedPreset === 'other') {
+      setOpenSheet('typedReason');
+    }
+  };
   const logReason = () => {
     if (preset === 'other') {
       setOpenSheet('typedReason');
@@ -87,7 +93,7 @@ export function ReasonPanel({
       <ReasonChips
         selectedPreset={draft.preset}
         hasReturnedPackage={hasReturnedPackage}
-        onSelect={(selectedPreset) => onChangeDraft({ ...draft, preset: selectedPreset })}
+        onSelect={selectPreset}
       />
       {preset === 'returned_package' && <FieldMessage hint={t('reasons.returnedHint')} />}
       <TypedReasonSheet

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 
 import type { StatusAppearance } from '@components/ui/Badge';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { IconTile } from '@components/ui/IconTile';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { MapPanel } from '@screens/agent/providerDetail/MapPanel';
 
 interface StatusPanelProps extends StatusAppearance {
@@ -25,17 +27,14 @@ export function StatusPanel({
   actions,
   children,
 }: StatusPanelProps): ReactNode {
-  const footer = actions && (
-    <Row gap={10} align="stretch">
-      {actions}
-    </Row>
-  );
+  const isNarrow = useIsNarrowWindow();
+  const footer = actions && <ButtonRow>{actions}</ButtonRow>;
   return (
     <MapPanel variant="sheet" footer={footer}>
       <Row>
         <IconTile icon={icon} color={color} />
         <Column gap={0} fills>
-          <Text role="heading" aria-live="polite" variant="headline">
+          <Text role="heading" aria-live="polite" variant={isNarrow ? 'heading' : 'headline'}>
             {title}
           </Text>
           {Boolean(subtitle) && (

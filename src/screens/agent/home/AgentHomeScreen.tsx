@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@components/ui/IconButton';
-import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
 import { useLastSyncAt, useTerritory } from '@hooks/queries/useProfile';
@@ -18,6 +16,7 @@ import { SyncWarnings } from '@screens/agent/syncStatus/SyncWarnings';
 import { joinDetails } from '@utils/text';
 import { formatInLagos } from '@utils/time';
 import { CurrentMonthCard } from './CurrentMonthCard';
+import { NoTerritoryCard } from './NoTerritoryCard';
 import { PackageCountsCard } from './PackageCountsCard';
 import { RequiredActions } from './RequiredActions';
 
@@ -48,13 +47,7 @@ export function AgentHomeScreen(): ReactNode {
   return (
     <Screen header={header}>
       <SyncWarnings />
-      {Boolean(lastSyncAt) && territory === null && (
-        <Notice
-          icon={MapPinOff}
-          title={t('noTerritory.title')}
-          message={t('noTerritory.message')}
-        />
-      )}
+      {Boolean(lastSyncAt) && territory === null && <NoTerritoryCard />}
       <CurrentMonthCard now={now} />
       <PackageCountsCard />
       <RequiredActions />

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { RowGroup } from '@components/ui/Card';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { Column, Row } from '@components/ui/Stack';
 import { type ActionablePackage, useActionablePackages } from '@hooks/queries/usePackageSummaries';
+import { RequiredActionButton } from '@screens/agent/packages/RequiredActionButton';
 import {
   ACTION_APPEARANCES,
   describeRequiredAction,
-  RequiredActionButton,
-} from '@screens/agent/packages/RequiredActionButton';
-import { spacing } from '@theme/layout';
+} from '@screens/agent/packages/requiredActions';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -51,19 +48,12 @@ function RequiredActionRow({ summary, action }: ActionablePackage): ReactNode {
   const navigation = useNavigation();
   const reason = describeRequiredAction(action, summary);
   return (
-    <Row gap={0} style={styles.row}>
-      <Column fills>
-        <ListRow
-          title={summary.provider.businessName}
-          subtitle={t(`actions.${action.kind}`, { reason })}
-          leading={<IconTile {...ACTION_APPEARANCES[action.kind]} />}
-          trailing={false}
-          onPress={() => navigation.navigate('PackageDetail', { packageId: summary.id })}
-        />
-      </Column>
-      <RequiredActionButton packageId={summary.id} kind={action.kind} />
-    </Row>
+    <ListRow
+      title={summary.provider.businessName}
+      subtitle={t(`actions.${action.kind}`, { reason })}
+      leading={<IconTile {...ACTION_APPEARANCES[action.kind]} />}
+      action={<RequiredActionButton packageId={summary.id} kind={action.kind} />}
+      onPress={() => navigation.navigate('PackageDetail', { packageId: summary.id })}
+    />
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingRight: spacing.cardPadding } });

@@ -3,8 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PackageStateBadge } from '@components/domain/StatusBadges';
-import { EmptyState } from '@components/ui/EmptyState';
-import { QueryView } from '@components/ui/QueryView';
+import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SectionHeader } from '@components/ui/SectionHeader';
@@ -30,17 +29,11 @@ export function PackageDetailScreen({ route }: StackScreenProps<'PackageDetail'>
     return <LoadedPackage details={detailsQuery.data} />;
   }
   return (
-    <Screen header={<ScreenHeader title={t('detail.title')} />}>
-      <QueryView query={detailsQuery}>
-        {() => (
-          <EmptyState
-            icon={FolderX}
-            title={t('detail.missingTitle')}
-            message={t('detail.missing')}
-          />
-        )}
-      </QueryView>
-    </Screen>
+    <QueryFallbackScreen
+      title={t('detail.title')}
+      query={detailsQuery}
+      notFound={{ icon: FolderX, title: t('detail.missingTitle'), message: t('detail.missing') }}
+    />
   );
 }
 

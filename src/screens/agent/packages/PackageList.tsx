@@ -73,6 +73,7 @@ function EmptyList({ onClearFilter }: Pick<PackageListProps, 'onClearFilter'>): 
     return (
       <EmptyState
         icon={SearchX}
+        color="textSecondary"
         title={t('noResults.title')}
         message={t('noResults.message')}
         action={{ label: t('noResults.action'), onPress: onClearFilter }}

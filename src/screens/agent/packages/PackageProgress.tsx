@@ -1,4 +1,4 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -64,7 +64,7 @@ export function DraftProgress({ draft, now, onDiscard }: DraftProgressProps): Re
         onPress={onDiscard}
         style={styles.discardButton}
       >
-        <Icon icon={Trash2} size={18} color="textTertiary" />
+        <Icon icon={Trash} size={18} color="textTertiary" />
       </Touchable>
     </Row>
   );

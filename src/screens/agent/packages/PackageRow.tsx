@@ -21,11 +21,8 @@ import {
 } from '@models/packageSummary';
 import { spacing } from '@theme/layout';
 import { DraftProgress, PhotoProgress } from './PackageProgress';
-import {
-  ACTION_APPEARANCES,
-  describeRequiredAction,
-  RequiredActionButton,
-} from './RequiredActionButton';
+import { RequiredActionButton } from './RequiredActionButton';
+import { ACTION_APPEARANCES, describeRequiredAction } from './requiredActions';
 
 interface PackageRowProps {
   entry: PackageListEntry;
@@ -63,8 +60,8 @@ export function PackageRow({ entry, action, now, onDiscard }: PackageRowProps): 
           {action.kind === 'returned' && (
             <RequiredActionButton packageId={packageId} kind="returned" icon={Pencil} />
           )}
-          {action.kind === 'refused' && (
-            <RequiredActionButton packageId={packageId} kind="refused" />
+          {(action.kind === 'refused' || action.kind === 'conflict') && (
+            <RequiredActionButton packageId={packageId} kind={action.kind} />
           )}
         </Row>
       )}

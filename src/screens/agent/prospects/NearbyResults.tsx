@@ -6,17 +6,16 @@ import { useTranslation } from 'react-i18next';
 
 import { CardList } from '@components/ui/CardList';
 import { EmptyState } from '@components/ui/EmptyState';
-import { ListSkeleton, Skeleton } from '@components/ui/Skeleton';
+import { ListSkeleton } from '@components/ui/Skeleton';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { useNearbyPlaces, useSavedPlaceIds } from '@hooks/queries/useNearbyPlaces';
 import { computeHaversineDistanceM } from '@models/geometry';
 import type { NearbyFilter } from '@models/place';
 import type { LocationFix } from '@models/visit';
 import { savePlace } from '@services/providers/savePlace';
-import { radii } from '@theme/layout';
 import { ListPlaceholder } from './ListPlaceholder';
 import { NearbyPlaceRow } from './NearbyPlaceRow';
-import { NEARBY_MAP_HEIGHT, NearbySummary } from './NearbySummary';
+import { NearbySummary, NearbySummarySkeleton } from './NearbySummary';
 import { NoNearbyPlaces } from './NoNearbyPlaces';
 import { OriginResetChip } from './OriginResetChip';
 
@@ -52,7 +51,7 @@ export function NearbyResults({ position, filter, onChangeFilter }: NearbyResult
           />
         ) : (
           <>
-            <Skeleton height={NEARBY_MAP_HEIGHT} radius={radii.card} />
+            <NearbySummarySkeleton />
             <ListSkeleton />
           </>
         )}

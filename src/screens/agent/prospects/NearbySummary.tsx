@@ -1,19 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { MapView } from '@components/map/MapView';
 import { RowGroup } from '@components/ui/Card';
 import { SectionHeader } from '@components/ui/SectionHeader';
+import { Skeleton } from '@components/ui/Skeleton';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useTerritory } from '@hooks/queries/useProfile';
+import { useIsShortWindow } from '@hooks/useBreakpoints';
 import { formatRoundDistance } from '@i18n/formatRoundDistance';
 import type { Coordinates } from '@models/geometry';
 import type { NearbyPlaceList } from '@models/place';
 import type { LocationFix } from '@models/visit';
+import { radii } from '@theme/layout';
 
-export const NEARBY_MAP_HEIGHT = 200;
+const MAP_HEIGHT = 200;
+const COMPACT_MAP_HEIGHT = 128;
+
+function useMapHeight(): number {
+  return useIsShortWindow() ? COMPACT_MAP_HEIGHT : MAP_HEIGHT;
+}
 
 interface NearbySummaryProps {
   results: NearbyPlaceList;
@@ -30,6 +37,7 @@ export function NearbySummary({
 }: NearbySummaryProps): ReactNode {
   const { t } = useTranslation('prospects');
   const { data: territory } = useTerritory();
+  const mapHeight = useMapHeight();
   const { items, hasMore } = results;
   return (
     <Column>
@@ -44,7 +52,7 @@ export function NearbySummary({
           isClustered
           device={position}
           isInteractive={false}
-          style={styles.map}
+          style={{ height: mapHeight }}
         />
       </RowGroup>
       <Column gap={2}>
@@ -62,4 +70,6 @@ export function NearbySummary({
   );
 }
 
-const styles = StyleSheet.create({ map: { height: NEARBY_MAP_HEIGHT } });
+export function NearbySummarySkeleton(): ReactNode {
+  return <Skeleton height={useMapHeight()} radius={radii.card} />;
+}

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstSyncGate } from '@components/domain/FirstSyncGate';
 import { EmptyState } from '@components/ui/EmptyState';
 import { ListSkeleton } from '@components/ui/Skeleton';
 
@@ -33,6 +34,8 @@ export function NoProspects({
   return isLoading ? (
     <ListSkeleton />
   ) : (
-    <EmptyState icon={MapPin} title={t('empty.title')} message={t('empty.message')} />
+    <FirstSyncGate skeleton={<ListSkeleton />}>
+      <EmptyState icon={MapPin} title={t('empty.title')} message={t('empty.message')} />
+    </FirstSyncGate>
   );
 }

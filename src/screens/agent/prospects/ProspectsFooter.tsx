@@ -6,38 +6,35 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
-import { Notice } from '@components/ui/Notice';
-import { Row } from '@components/ui/Stack';
+import { ButtonRow } from '@components/ui/ButtonRow';
+import { StatusLine } from '@components/ui/StatusLine';
 import { useIsOffline } from '@hooks/useIsOffline';
-import { useTextWidth } from '@hooks/useTextWidth';
-import { NARROW_TEXT_WIDTH } from '@theme/layout';
 
 /** Notices go below the list, where no row moves when the signal or the position comes and goes. */
 export function ProspectsFooter({ positionNotice }: { positionNotice: ReactNode }): ReactNode {
   const { t } = useTranslation('prospects');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const isNarrow = useTextWidth() < NARROW_TEXT_WIDTH;
   return (
     <>
       {positionNotice}
-      {isOffline && <Notice icon={CloudOff} title={t('needsSignal')} />}
-      <Row gap={10} align="stretch">
+      {isOffline && <StatusLine icon={CloudOff} color="textSecondary" label={t('needsSignal')} />}
+      <ButtonRow>
         <Button
           variant={isOffline ? 'primary' : 'secondary'}
-          icon={isNarrow ? undefined : Plus}
+          icon={Plus}
           label={t('addManually')}
           onPress={() => navigation.navigate('ProviderForm')}
           fills
         />
         <Button
-          icon={isNarrow ? undefined : Radar}
+          icon={Radar}
           label={t('findNearby')}
           onPress={() => navigation.navigate('FindNearby')}
           isDisabled={isOffline}
           fills
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

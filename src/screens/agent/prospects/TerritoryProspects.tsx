@@ -19,12 +19,7 @@ import { ProspectMap } from './ProspectMap';
 import { ProspectsFooter } from './ProspectsFooter';
 import { useListOrigin } from './useListOrigin';
 
-interface TerritoryProspectsProps {
-  territory: Territory;
-  hasSynced: boolean;
-}
-
-export function TerritoryProspects({ territory, hasSynced }: TerritoryProspectsProps): ReactNode {
+export function TerritoryProspects({ territory }: { territory: Territory }): ReactNode {
   const { t } = useTranslation('prospects');
   // The footer would rise with the keyboard and cover the search results.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
@@ -77,7 +72,7 @@ export function TerritoryProspects({ territory, hasSynced }: TerritoryProspectsP
           listOrigin={listOrigin}
           empty={
             <NoProspects
-              isLoading={totalCount === undefined || !hasSynced}
+              isLoading={totalCount === undefined}
               hasProviders={hasProviders}
               onClearFilter={() => changeFilter(EMPTY_PROSPECT_FILTER)}
             />

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
-import { Row } from '@components/ui/Stack';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { useProviderProgress } from '@hooks/queries/useProviderDetails';
 import type { LiveLocation } from '@hooks/useLocation';
 import type { ProviderDetails } from '@models/providerProgress';
@@ -32,7 +32,7 @@ export function NextStepFooter({ details, location }: NextStepFooterProps): Reac
   return (
     <>
       <RangeIndicator provider={details.provider} location={location} />
-      <Row gap={10} align="stretch">
+      <ButtonRow>
         {requiresCheckIn && packageAction?.kind !== 'start' && packageButton}
         <Button
           variant={requiresCheckIn ? 'primary' : 'secondary'}
@@ -42,7 +42,7 @@ export function NextStepFooter({ details, location }: NextStepFooterProps): Reac
           fills
         />
         {!requiresCheckIn && packageButton}
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
 import { useAction } from '@hooks/queries/useMutations';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { useDevice } from '@hooks/useServices';
 import { useToast } from '@hooks/useToast';
 import type { Provider } from '@models/provider';
@@ -22,13 +23,14 @@ export function ProviderActions({ provider }: { provider: Provider }): ReactNode
   const { t } = useTranslation('providers');
   const navigation = useNavigation();
   const showToast = useToast();
+  const isNarrow = useIsNarrowWindow();
   const { links } = useDevice();
   const { mutate: openUrl } = useAction((url: string) => links.openUrl(url), {
     onError: () => showToast({ kind: 'error', message: t('detail.noApp') }),
   });
   const { id: providerId, phone } = provider;
   return (
-    <Row gap={8} align="stretch">
+    <Row gap={isNarrow ? 4 : 8} align="stretch">
       <ActionTile
         icon={Phone}
         label={t('detail.call')}

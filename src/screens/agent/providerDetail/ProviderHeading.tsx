@@ -9,11 +9,13 @@ import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
 import { useProviderProgress } from '@hooks/queries/useProviderDetails';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import type { ProviderDetails } from '@models/providerProgress';
 import { joinDetails } from '@utils/text';
 
 export function ProviderHeading({ details }: { details: ProviderDetails }): ReactNode {
   const { t } = useTranslation('providers');
+  const isNarrow = useIsNarrowWindow();
   const formatCategories = useCategoryFormatter();
   const { isColleagueInProgress } = useProviderProgress(details);
   const { address, businessName, categoryIds, status } = details.provider;
@@ -22,7 +24,12 @@ export function ProviderHeading({ details }: { details: ProviderDetails }): Reac
     <>
       <Column gap={4}>
         <Row gap={6} justify="space-between" wraps>
-          <Text role="heading" variant="headline" isUserText style={styles.name}>
+          <Text
+            role="heading"
+            variant={isNarrow ? 'heading' : 'headline'}
+            isUserText
+            style={styles.name}
+          >
             {businessName}
           </Text>
           <ProviderStatusBadge status={status} />

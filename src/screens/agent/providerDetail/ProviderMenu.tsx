@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +39,7 @@ export function ProviderMenu({ provider }: { provider: Provider }): ReactNode {
           <ListRow
             title={t('detail.requestDeletion')}
             subtitle={t('detail.requestDeletionHint')}
-            leading={<IconTile icon={Trash2} color="error" />}
+            leading={<IconTile icon={Trash} color="error" />}
             onPress={openDeletionRequest}
           />
         </RowGroup>

@@ -37,6 +37,7 @@ export function ProviderRows({
           title={t('detail.package')}
           subtitle={formatDayAndTime(updatedAt)}
           leading={<IconTile icon={FolderCheck} />}
+          keepsLeading
           trailing={<PackageStateBadge state={state} />}
           onPress={() => navigation.navigate('PackageDetail', { packageId: id })}
         />

@@ -77,6 +77,7 @@ function VisitRow({ visit }: { visit: Visit }): ReactNode {
           <Icon icon={MapPinCheck} color="success" />
         )
       }
+      keepsLeading
       trailing={visit.flagged && <Badge icon={Flag} color="warning" label={t('visits.flagged')} />}
     />
   );

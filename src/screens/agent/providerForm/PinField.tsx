@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import { NoPositionNotice } from '@components/domain/NoPositionNotice';
 import { RowGroup } from '@components/ui/Card';
 import { Chip } from '@components/ui/Chip';
+import { FieldLabel } from '@components/ui/Field';
 import { Notice } from '@components/ui/Notice';
 import { Column, Row } from '@components/ui/Stack';
-import { Text } from '@components/ui/Text';
 import { formatDistance } from '@i18n/format';
 import type { ProviderPin } from '@models/provider';
 import { MAX_ACCURACY_M } from '@models/visit';
@@ -36,9 +36,7 @@ export function PinField({ pin, onChange }: PinFieldProps): ReactNode {
   const openPicker = () => setIsPickerOpen(true);
   return (
     <Column gap={8}>
-      <Text variant="label" color="textSecondary">
-        {pin ? t(`pinSource.${pin.pinSource}`) : t('pin.none')}
-      </Text>
+      <FieldLabel>{pin ? t(`pinSource.${pin.pinSource}`) : t('pin.none')}</FieldLabel>
       {isWaitingForFix && <NoPositionNotice {...location} />}
       {isInaccurate && (
         <Notice

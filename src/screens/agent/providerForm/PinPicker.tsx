@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@components/ui/Button';
+import { FullScreenModal } from '@components/ui/FullScreenModal';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { useProspects } from '@hooks/queries/useProspects';
-import { useIsLocked } from '@hooks/useIsLocked';
 import type { Coordinates } from '@models/geometry';
 import { EMPTY_PROSPECT_FILTER } from '@models/provider';
 import type { LocationFix } from '@models/visit';
@@ -26,7 +25,6 @@ interface PinPickerProps {
 /** A full-screen map, because a map inside the scrolling form cannot also pan. */
 export function PinPicker({ initialPosition, device, onPick, onClose }: PinPickerProps): ReactNode {
   const { t } = useTranslation('providers');
-  const isLocked = useIsLocked();
   const [pickedPosition, setPickedPosition] = useState<Coordinates | null>(null);
   const position = pickedPosition ?? initialPosition;
   const { data: neighbors } = useProspects(EMPTY_PROSPECT_FILTER, position).query;
@@ -50,14 +48,7 @@ export function PinPicker({ initialPosition, device, onPick, onClose }: PinPicke
     </>
   );
   return (
-    <Modal
-      visible={!isLocked}
-      animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('pin.pickerTitle')}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal isOpen label={t('pin.pickerTitle')} onClose={onClose}>
       <GestureHandlerRootView>
         <Screen header={header} footer={footer} isScrollable={false}>
           <PinMap
@@ -70,6 +61,6 @@ export function PinPicker({ initialPosition, device, onPick, onClose }: PinPicke
           />
         </Screen>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }

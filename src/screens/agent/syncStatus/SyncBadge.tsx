@@ -42,9 +42,11 @@ export function SyncBadge(): ReactNode {
 
   const onlineState = groups.length > 0 || !lastSyncAt ? 'syncing' : 'synced';
   const state = isOffline ? 'offline' : onlineState;
-  const hasRefusal = groups.some((group) => group.failedItem?.isRefused);
-  const status =
-    groups.length > 0 ? t('badge.queued', { count: groups.length }) : t(`badge.${state}`);
+  const refusedCount = groups.filter((group) => group.failedItem?.isRefused).length;
+  const queuedCount = groups.length - refusedCount;
+  const idleStatus =
+    refusedCount > 0 ? t('badge.refused', { count: refusedCount }) : t(`badge.${state}`);
+  const status = queuedCount > 0 ? t('badge.queued', { count: queuedCount }) : idleStatus;
   return (
     <Touchable
       aria-label={t('badge.label', { status })}
@@ -52,7 +54,7 @@ export function SyncBadge(): ReactNode {
       hitSlop={2}
       style={styles.badge}
     >
-      <Icon {...APPEARANCES[hasRefusal ? 'refused' : state]} size={18} />
+      <Icon {...APPEARANCES[refusedCount > 0 ? 'refused' : state]} size={18} />
       <View>
         <Text variant="captionSemiBold">{status}</Text>
         <Text variant="caption" color="textSecondary">

@@ -1,9 +1,6 @@
-import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Signal from 'lucide-react-native/icons/signal';
-import Wifi from 'lucide-react-native/icons/wifi';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,29 +11,25 @@ import { Button } from '@components/ui/Button';
 import { RowGroup } from '@components/ui/Card';
 import { CardList } from '@components/ui/CardList';
 import { EmptyState } from '@components/ui/EmptyState';
-import { Notice } from '@components/ui/Notice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
-import { SectionHeader } from '@components/ui/SectionHeader';
 import { ListSkeleton } from '@components/ui/Skeleton';
-import { Column } from '@components/ui/Stack';
 import { useLastSyncAt } from '@hooks/queries/useProfile';
 import { useQueueGroups, useSendBlocker } from '@hooks/queries/useSyncStatus';
 import { useNow } from '@hooks/useNow';
 import { useAgentContext, useServices } from '@hooks/useServices';
 import { formatTimeAgo } from '@i18n/format';
 import type { QueueItem } from '@models/queue';
-import { describeSyncFailure } from '@services/describeSyncFailure';
 import { spacing } from '@theme/layout';
 import { DiscardItemSheet } from './DiscardItemSheet';
 import { QueueGroupRow } from './QueueGroupRow';
-import { QueueSummaryCard } from './QueueSummaryCard';
+import { QueueHeader } from './QueueHeader';
 
 export function SyncStatusScreen(): ReactNode {
   const { t } = useTranslation('sync');
   const { syncEngine } = useAgentContext();
-  const { isSyncing, lastError } = useStore(useServices().syncStore);
+  const isSyncing = useStore(useServices().syncStore, (state) => state.isSyncing);
   const now = useNow();
   const blocker = useSendBlocker();
   const { data: lastSyncAt } = useLastSyncAt();
@@ -44,31 +37,15 @@ export function SyncStatusScreen(): ReactNode {
   const [itemToDiscard, setItemToDiscard] = useState<QueueItem | null>(null);
 
   const groups = groupsQuery.data ?? [];
-  const hasWork = groups.length > 0;
-  const allowMobileData = hasWork && blocker === 'wifi_only';
+  const hasQueuedItems = groups.length > 0;
+  const allowMobileData = hasQueuedItems && blocker === 'wifi_only';
   const syncButton = (
     <Button
-      label={allowMobileData ? t('sendOnMobileData') : t(hasWork ? 'retryNow' : 'syncNow')}
+      label={allowMobileData ? t('sendOnMobileData') : t(hasQueuedItems ? 'retryNow' : 'syncNow')}
       icon={allowMobileData ? Signal : RefreshCw}
       isLoading={isSyncing}
       onPress={() => syncEngine.sync({ ignoreBackoff: true, ignoreOffline: true, allowMobileData })}
     />
-  );
-  const listHeader = (
-    <Column>
-      {hasWork && <QueueSummaryCard groups={groups} />}
-      {blocker && (hasWork || blocker === 'offline') && (
-        <Notice
-          icon={blocker === 'offline' ? CloudOff : Wifi}
-          title={t(`blockers.${blocker}.title`)}
-          message={t(`blockers.${blocker}.message`)}
-        />
-      )}
-      {lastError && !groups.some((group) => group.failedItem) && (
-        <Notice icon={ClockAlert} color="warning" message={describeSyncFailure(lastError, false)} />
-      )}
-      {hasWork && <SectionHeader title={t('queue')} />}
-    </Column>
   );
 
   return (
@@ -90,23 +67,21 @@ export function SyncStatusScreen(): ReactNode {
         items={groups}
         getKey={(group) => group.id}
         renderItem={(group) => <QueueGroupRow group={group} onDiscard={setItemToDiscard} />}
-        header={listHeader}
+        header={<QueueHeader groups={groups} />}
         empty={
-          <View style={styles.section}>
-            <QueryView query={groupsQuery} skeleton={<ListSkeleton rowCount={2} />}>
-              {() => (
-                <EmptyState
-                  icon={CloudCheck}
-                  color="success"
-                  title={t('summary.allSent')}
-                  message={t('summary.allSentMessage')}
-                />
-              )}
-            </QueryView>
-          </View>
+          <QueryView query={groupsQuery} skeleton={<ListSkeleton rowCount={2} />}>
+            {() => (
+              <EmptyState
+                icon={CloudCheck}
+                color="success"
+                title={t('summary.allSent')}
+                message={t('summary.allSentMessage')}
+              />
+            )}
+          </QueryView>
         }
         footer={
-          <View style={styles.section}>
+          <View style={styles.footer}>
             <RowGroup>
               <WifiOnlyRow />
             </RowGroup>
@@ -118,4 +93,4 @@ export function SyncStatusScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ section: { paddingBottom: spacing.screenMargin } });
+const styles = StyleSheet.create({ footer: { paddingBottom: spacing.screenMargin } });

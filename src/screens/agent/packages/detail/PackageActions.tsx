@@ -5,7 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
-import { Column, Row } from '@components/ui/Stack';
+import { ButtonRow } from '@components/ui/ButtonRow';
+import { Column } from '@components/ui/Stack';
 import type { PackageDetails } from '@models/package';
 import { DiscardPackageSheet, getDiscardKind } from '../DiscardPackageSheet';
 import { RequiredActionButton } from '../RequiredActionButton';
@@ -23,7 +24,7 @@ export function PackageActions({ details }: { details: PackageDetails }): ReactN
   if (details.state === 'returned') {
     const reason = serverCopy?.reviewReason ?? undefined;
     return (
-      <Row gap={10}>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon={CalendarPlus}
@@ -38,11 +39,11 @@ export function PackageActions({ details }: { details: PackageDetails }): ReactN
             isCompact={false}
           />
         </Column>
-      </Row>
+      </ButtonRow>
     );
   }
   return (
-    <Row gap={10}>
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t(`${getDiscardKind(details)}.action`)}
@@ -57,6 +58,6 @@ export function PackageActions({ details }: { details: PackageDetails }): ReactN
       {isDiscarding && (
         <DiscardPackageSheet draft={details} onClose={() => setIsDiscarding(false)} />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

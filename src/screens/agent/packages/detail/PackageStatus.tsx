@@ -15,7 +15,7 @@ import { countUploads, findRefusal, hasPendingUploads } from '@models/packageSum
 import { describeSyncFailure } from '@services/describeSyncFailure';
 import { getMonthKey } from '@utils/time';
 import { PhotoProgress } from '../PackageProgress';
-import { ACTION_APPEARANCES } from '../RequiredActionButton';
+import { ACTION_APPEARANCES } from '../requiredActions';
 import { ReviewReasonCard } from './ReviewReasonCard';
 
 /** What the agent most needs to know about the package now. */
