@@ -49,9 +49,14 @@ it('applies the row limit after sorting', async () => {
 it.each([
   ['FURN olayinka', 'Ọláyínká Furniture'],
   ['%', '100% Cotton'],
+  ["mama's", 'Mama’s Kitchen'],
 ])('finds only the provider that contains the text "%s"', async (text, expected) => {
   const { phone } = await setUpPhone({
-    serverRows: buildPackageRows({ 'Ọláyínká Furniture': {}, '100% Cotton': {} }),
+    serverRows: buildPackageRows({
+      'Ọláyínká Furniture': {},
+      '100% Cotton': {},
+      'Mama’s Kitchen': {},
+    }),
   });
 
   expect(await listNames(phone.agent, { text })).toEqual([expected]);

@@ -13,9 +13,8 @@ import type {
   PackageListEntry,
   PackageSummary,
 } from '@models/packageSummary';
-import { foldText } from '@utils/text';
 import { listPackageDetails } from './packageRepository';
-import { isProviderVisible } from './providerRepository';
+import { buildSearchCondition, isProviderVisible } from './providerRepository';
 
 const hasVisibleProvider = and(eq(providers.id, packages.providerId), isProviderVisible);
 
@@ -87,17 +86,13 @@ export async function listPackageEntries(
   { state, text }: PackageFilter,
   rowLimit: number,
 ): Promise<PackageListEntry[]> {
-  const containsTerms = foldText(text)
-    .split(/\s+/)
-    .filter(Boolean)
-    .map((term) => sql`instr(${providers.searchText}, ${term}) > 0`);
   const isListed = inArray(
     packages.id,
     executor
       .select({ id: packages.id })
       .from(packages)
       .innerJoin(providers, hasVisibleProvider)
-      .where(and(state && eq(packages.state, state), ...containsTerms))
+      .where(and(state && eq(packages.state, state), buildSearchCondition(text)))
       .orderBy(...LIST_ORDER)
       .limit(rowLimit),
   );

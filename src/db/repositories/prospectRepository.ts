@@ -5,14 +5,8 @@ import type { Executor } from '@db/database';
 import { providers } from '@db/schema/providers';
 import { DUPLICATE_RADIUS_M, type ProviderIdentity } from '@models/duplicateProvider';
 import { type Coordinates, offsetCoordinates, toRadians } from '@models/geometry';
-import {
-  parseSearchTerms,
-  type ProspectFilter,
-  type Provider,
-  type ProviderStatus,
-  type ProviderSummary,
-} from '@models/provider';
-import { isProviderVisible } from './providerRepository';
+import type { ProspectFilter, Provider, ProviderStatus, ProviderSummary } from '@models/provider';
+import { buildSearchCondition, isProviderVisible } from './providerRepository';
 
 export const PROSPECT_PAGE_SIZE = 50;
 
@@ -100,10 +94,7 @@ export async function listSavedPlaceIds(executor: Executor, placeIds: string[]):
 
 function buildCondition(query: ProspectQuery): SQL | undefined {
   return and(
-    // Unlike LIKE, instr gives % and _ no special meaning.
-    ...parseSearchTerms(query.searchText).map(
-      (term) => sql`instr(${providers.searchText}, ${term})`,
-    ),
+    buildSearchCondition(query.searchText),
     query.status ? eq(status, query.status) : undefined,
     eq(providers.territoryId, query.territoryId),
     isProviderVisible,

@@ -1,12 +1,19 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '@db/database';
 import { providers } from '@db/schema/providers';
 import { upsertRows } from '@db/upsertRows';
-import { buildSearchText, type Provider } from '@models/provider';
+import { buildSearchText, parseSearchTerms, type Provider } from '@models/provider';
 
 /** A deletion request hides the provider and everything that refers to it. */
 export const isProviderVisible = eq(providers.deletionRequested, false);
+
+/** Matches the providers that contain every term. Unlike LIKE, instr has no wildcard characters. */
+export function buildSearchCondition(searchText: string): SQL | undefined {
+  return and(
+    ...parseSearchTerms(searchText).map((term) => sql`instr(${providers.searchText}, ${term})`),
+  );
+}
 
 /** Returns a hidden provider too. */
 export async function findProvider(
