@@ -83,7 +83,7 @@ export function findInsertionIndex(polygon: Polygon, position: Coordinates): num
   return findIndexOfMinimum(distances) + 1;
 }
 
-/** Returns the nearest of corners if it is under the finger, so that neighbours meet exactly. */
+/** Returns the nearest of corners if it is within SNAP_DISTANCE, so that neighbours meet exactly. */
 export function snapToCorner(position: Coordinates, corners: Vertex[], zoom: number): Vertex {
   const pixel = projectToWorld(position, zoom);
   const distances = corners.map((corner) => {
@@ -91,6 +91,6 @@ export function snapToCorner(position: Coordinates, corners: Vertex[], zoom: num
     return Math.hypot(x - pixel.x, y - pixel.y);
   });
   const index = findIndexOfMinimum(distances);
-  const isUnderFinger = (distances[index] ?? Infinity) <= SNAP_DISTANCE;
-  return (isUnderFinger && corners[index]) || [position.lat, position.lng];
+  const isWithinSnapDistance = (distances[index] ?? Infinity) <= SNAP_DISTANCE;
+  return (isWithinSnapDistance && corners[index]) || [position.lat, position.lng];
 }

@@ -1,12 +1,12 @@
 /** Mutations. A failure shows a toast unless the caller passes its own onError. */
-import { useMutation, type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import type { ApiClient } from '@api/client';
 import { useAgentContext, useSession } from '@hooks/useServices';
 import { useToast } from '@hooks/useToast';
 import type { AgentContext } from '@services/agentContext';
 import { describeError } from '@services/describeError';
-import { queryKeys } from './queryKeys';
+import { useRemoteRefetch } from './useRemoteRefetch';
 
 interface MutationCallbacks<Result, Input> {
   onSuccess?: (result: Result, input: Input) => void;
@@ -40,9 +40,12 @@ export function useRemoteMutation<Result, Input = void>(
   callbacks?: MutationCallbacks<Result, Input>,
 ): UseMutationResult<Result, Error, Input> {
   const { api } = useSession();
-  const queryClient = useQueryClient();
-  const invalidateRemoteQueries = () => {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.remote() });
-  };
-  return useAction((input: Input) => run(api, input).finally(invalidateRemoteQueries), callbacks);
+  const refetchRemoteQueries = useRemoteRefetch();
+  return useAction(
+    (input: Input) =>
+      run(api, input).finally(() => {
+        void refetchRemoteQueries();
+      }),
+    callbacks,
+  );
 }

@@ -1,8 +1,4 @@
-import {
-  type UseInfiniteQueryResult,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import {
@@ -16,9 +12,9 @@ import { useIsScreenActive } from '@hooks/useIsScreenActive';
 import { useDevice, useSession } from '@hooks/useServices';
 import type { Schemas } from '@models/apiTypes';
 import type { Message } from '@models/message';
-import { queryKeys } from './queryKeys';
 import { useRemoteMutation } from './useMutations';
 import { usePagedQuery, useRemoteQuery } from './useRemoteQuery';
+import { useRemoteRefetch } from './useRemoteRefetch';
 
 export function useThreads(): UseInfiniteQueryResult<Schemas['ThreadSummary'][]> {
   return usePagedQuery({ key: ['threads'], loadPage: fetchThreadPage });
@@ -52,7 +48,7 @@ export function useReadPositionUpdates(agentId: string, messages: Message[] = []
 export function useReviewerMessageSender(agentId: string): (body: string) => Promise<void> {
   const { api } = useSession();
   const { crypto } = useDevice();
-  const queryClient = useQueryClient();
+  const refetchRemoteQueries = useRemoteRefetch();
   const unconfirmedMessage = useRef<Schemas['ReviewerMessageUpsert'] | null>(null);
   return async (body) => {
     if (unconfirmedMessage.current?.body !== body) {
@@ -60,6 +56,6 @@ export function useReviewerMessageSender(agentId: string): (body: string) => Pro
     }
     await postMessage(api, agentId, unconfirmedMessage.current);
     unconfirmedMessage.current = null;
-    void queryClient.invalidateQueries({ queryKey: queryKeys.remote() });
+    void refetchRemoteQueries();
   };
 }
