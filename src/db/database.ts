@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { type Observable, Subject } from 'rxjs';
 
 import type { SqlDriver, SqlValue } from '@device/storage';
+import { getRootCause } from '@utils/errors';
 import migrations from './migrations/statements.json';
 
 /** What a repository runs its statements on: `LocalDatabase.reader` or a transaction. */
@@ -52,13 +53,7 @@ export async function openLocalDatabase(driver: SqlDriver): Promise<LocalDatabas
 }
 
 export function isStorageFullError(error: unknown): boolean {
-  if (!(error instanceof Error)) {
-    return false;
-  }
-  return (
-    /database or disk is full/.test(error.message) ||
-    ('cause' in error && isStorageFullError(error.cause))
-  );
+  return String(getRootCause(error)).includes('database or disk is full');
 }
 
 function createExecutor(

@@ -21,6 +21,7 @@ import type { QueueItem } from '@models/queue';
 import { groupBy } from '@utils/collections';
 import { applyPackageRecords } from './applyPackage';
 import { applyTombstones } from './removals';
+import { listRowIds } from './unconfirmedRows';
 
 /** Stores the server's rows, from a pull or a push result, without undoing queued work. */
 export async function applyChanges(
@@ -31,8 +32,14 @@ export async function applyChanges(
   const queuedIds = new Set(queue.map((item) => item.entityId));
   const itemsByProvider = groupBy(queue, (item) => item.providerId);
 
-  // A row that the same page also carries is newer than its tombstone.
-  await applyTombstones(transaction, changes.tombstones ?? [], queuedIds);
+  if (changes.tombstones) {
+    // A row that changes also carries is newer than its tombstone.
+    const retainedIds = new Set([
+      ...listRowIds(changes),
+      ...queue.flatMap((item) => [item.entityId, ...item.dependencyIds]),
+    ]);
+    await applyTombstones(transaction, changes.tombstones, retainedIds);
+  }
   await applyProfile(transaction, changes);
   await saveProviders(
     transaction,

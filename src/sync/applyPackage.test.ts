@@ -1,9 +1,11 @@
 import { mediaBlobs } from '@db/schema/media';
+import { buildMediaRecord, buildPackageRecord, buildProvider } from '@dev/testing/builders';
 import { disconnectPhone, reconnectAndSync } from '@dev/testing/connectivity';
-import { failWithTimeout } from '@dev/testing/faults';
-import { listPushedItems, readPackage } from '@dev/testing/inspection';
+import { dropResponse, failWithTimeout } from '@dev/testing/faults';
+import { listPushedItems, readPackage, readQueue } from '@dev/testing/inspection';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft, createSubmission } from '@dev/testing/workflows';
+import { setConsent } from '@services/packages/consent';
 import { updatePackageFields } from '@services/packages/editPackage';
 import {
   discardDraft,
@@ -31,6 +33,32 @@ it('sends no identity data before Verify now or Submit', async () => {
   await phone.agent.syncEngine.sync();
 
   expect(listPushedItems(backend).map((item) => item.entity)).not.toContain('package');
+});
+
+describe('consent that is withdrawn after an offline Verify now', () => {
+  async function setUpWithdrawal() {
+    const fixture = await setUpPhone({ deviceState: { connectionType: 'none' } });
+    const { packageId } = await createDraft(fixture.phone.agent);
+    await requestVerification(fixture.phone.agent, packageId);
+    await setConsent(fixture.phone.agent, packageId, false);
+    return fixture;
+  }
+
+  it('keeps the identity data on the device', async () => {
+    const { phone, backend } = await setUpWithdrawal();
+
+    await reconnectAndSync(phone);
+
+    expect(listPushedItems(backend).map((item) => item.entity)).toEqual(['provider', 'visit']);
+  });
+
+  it('keeps the signature on the device', async () => {
+    const { phone, receivedBytesById } = await setUpWithdrawal();
+
+    await reconnectAndSync(phone);
+
+    expect(receivedBytesById.size).toBe(0);
+  });
 });
 
 it('uploads only the signature for Verify now', async () => {
@@ -73,6 +101,51 @@ it('deletes a discarded draft on the server', async () => {
   await phone.agent.syncEngine.sync();
 
   expect(backend.store.listRows('packages')).toEqual([]);
+});
+
+it('uploads the photos of a submission whose draft another device had discarded', async () => {
+  const { phone, backend, receivedBytesById, packageId } = await setUpVerifiedDraft();
+  await disconnectPhone(phone);
+  await submitPackage(phone.agent, packageId);
+  backend.store.save({ tombstones: [{ kind: 'package_deleted', entityId: packageId }] });
+
+  await reconnectAndSync(phone);
+
+  expect(receivedBytesById.size).toBe(4);
+});
+
+it('accepts a resubmission after a lost Verify now response and Discard changes', async () => {
+  const { phone, backend } = await setUpPhone();
+  const { packageId } = await createSubmission(phone.agent);
+  await phone.agent.syncEngine.sync();
+  changeServerPackage(backend, { state: 'returned', version: 3 });
+  await phone.agent.syncEngine.sync();
+  const removeFault = backend.stub('', dropResponse);
+  await requestVerification(phone.agent, packageId);
+  await disconnectPhone(phone);
+  removeFault();
+
+  await restoreServerCopy(phone.agent, packageId);
+  await updatePackageFields(phone.agent, packageId, { categoryIds: ['tailoring'] });
+  await submitPackage(phone.agent, packageId);
+  await reconnectAndSync(phone);
+
+  expect(await readPackage(phone, packageId)).toMatchObject({
+    state: 'submitted',
+    hasConflict: false,
+  });
+});
+
+it('queues no upload for a signature whose bytes are only on another device', async () => {
+  const provider = buildProvider();
+  const media = [buildMediaRecord('signature', { isUploaded: false })];
+  const record = buildPackageRecord({ providerId: provider.id, state: 'draft', media });
+  const { phone } = await setUpPhone({ serverRows: { providers: [provider], packages: [record] } });
+
+  await requestVerification(phone.agent, record.id);
+  await phone.agent.syncEngine.sync();
+
+  expect(await readQueue(phone)).toEqual([]);
 });
 
 describe("another device's edit, after this device's first request was lost", () => {

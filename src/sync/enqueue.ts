@@ -1,3 +1,5 @@
+import type { Executor } from '@db/database';
+import { hasMediaBytes } from '@db/repositories/mediaRepository';
 import {
   deleteQueueItems,
   insertQueueItem,
@@ -25,8 +27,8 @@ function isReplaceable(item: QueueItem): boolean {
   return item.attempts === 0 || item.isRefused;
 }
 
-async function removeReplaceableItems(
-  { transaction }: QueueWriter,
+export async function removeReplaceableItems(
+  transaction: Executor,
   entityId: string,
 ): Promise<QueueItem[]> {
   const items = (await listEntityItems(transaction, entityId)).filter(isReplaceable);
@@ -53,7 +55,7 @@ function insertRecordItem(
 
 /** Queues the whole state of a row, after the items of the rows that it refers to. */
 export async function enqueueRecord(writer: QueueWriter, change: RecordChange): Promise<void> {
-  await removeReplaceableItems(writer, change.entityId);
+  await removeReplaceableItems(writer.transaction, change.entityId);
   await insertRecordItem(writer, change);
 }
 
@@ -63,7 +65,7 @@ export async function enqueueProvider(
   providerId: string,
   upsert: ProviderUpsert,
 ): Promise<void> {
-  const replacedItems = await removeReplaceableItems(writer, providerId);
+  const replacedItems = await removeReplaceableItems(writer.transaction, providerId);
   const payload = [...replacedItems.map((item) => item.payload as ProviderUpsert), upsert].reduce(
     (earlier, later) => ({
       ...later,
@@ -78,7 +80,10 @@ export async function enqueueProvider(
   );
 }
 
-/** Queues the photos that the server lacks. They wait for ownerId, their package or issue. */
+/**
+ * Queues the photos that this device has and the server lacks. They wait for ownerId, their
+ * package or issue.
+ */
 export async function enqueueUploads(
   { transaction, crypto }: QueueWriter,
   ownerId: string,
@@ -86,7 +91,8 @@ export async function enqueueUploads(
 ): Promise<void> {
   for (const photo of photos.filter((item) => item.uploadState !== 'uploaded')) {
     const existingItems = await listEntityItems(transaction, photo.id);
-    if (existingItems.every((item) => item.isRefused)) {
+    const isQueued = existingItems.some((item) => !item.isRefused);
+    if (!isQueued && (await hasMediaBytes(transaction, photo.id))) {
       await deleteQueueItems(transaction, existingItems);
       await insertQueueItem(transaction, {
         id: crypto.generateUuid(),

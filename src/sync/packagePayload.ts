@@ -1,6 +1,9 @@
+import type { Executor } from '@db/database';
+import { deleteEntityItems } from '@db/repositories/queueRepository';
 import type { Schemas } from '@models/apiTypes';
+import { findPhoto } from '@models/media';
 import type { PackageDetails } from '@models/package';
-import { enqueueRecord, enqueueUploads } from './enqueue';
+import { enqueueRecord, enqueueUploads, removeReplaceableItems } from './enqueue';
 import type { QueueWriter } from './syncContext';
 
 interface Submission {
@@ -19,7 +22,7 @@ export async function enqueuePackage(
   submission: Submission | null,
 ): Promise<void> {
   const { id, providerId, consentAt, consentNoticeVersion } = details;
-  const signature = details.media.find((item) => item.kind === 'signature');
+  const signature = findPhoto(details.media, 'signature');
   if (!signature || !consentAt || !consentNoticeVersion) {
     throw new Error(`package ${id} cannot be queued without signed consent`);
   }
@@ -55,4 +58,16 @@ export async function enqueuePackage(
     payload,
   });
   await enqueueUploads(writer, id, photos);
+}
+
+/** An attempted item is still replayed, but the server calls no partner without the signature. */
+export async function cancelVerificationRequest(
+  transaction: Executor,
+  { id, media }: PackageDetails,
+): Promise<void> {
+  await removeReplaceableItems(transaction, id);
+  const signature = findPhoto(media, 'signature');
+  if (signature) {
+    await deleteEntityItems(transaction, signature.id);
+  }
 }

@@ -24,15 +24,34 @@ it('follows hasMore until every page has arrived', async () => {
   expect(await readProviderNames(phone)).toHaveLength(600);
 });
 
-it('rolls rows and cursor back together when applying a page throws', async () => {
-  const { phone, backend } = await setUpPhone();
-  const position = await storedPullPosition.read(phone.agent.database.reader);
-  backend.store.save({ providers: [buildProvider()], visits: [buildVisit({ at: null })] });
+describe('an exception while a page is applied', () => {
+  async function setUpInvalidPage() {
+    const { phone, backend } = await setUpPhone();
+    backend.store.save({ providers: [buildProvider()], visits: [buildVisit({ at: null })] });
+    return { phone, consoleError: jest.spyOn(console, 'error').mockImplementation() };
+  }
 
-  await phone.agent.syncEngine.sync();
+  afterEach(() => jest.mocked(console.error).mockRestore());
 
-  expect(await readProviderNames(phone)).toEqual([]);
-  expect(await storedPullPosition.read(phone.agent.database.reader)).toEqual(position);
+  it('rolls rows and cursor back together', async () => {
+    const { phone } = await setUpInvalidPage();
+    const position = await storedPullPosition.read(phone.agent.database.reader);
+
+    await phone.agent.syncEngine.sync();
+
+    expect(await readProviderNames(phone)).toEqual([]);
+    expect(await storedPullPosition.read(phone.agent.database.reader)).toEqual(position);
+  });
+
+  it("is logged without the statement's parameters", async () => {
+    const { phone, consoleError } = await setUpInvalidPage();
+
+    await phone.agent.syncEngine.sync();
+
+    expect(consoleError.mock.calls).toEqual([
+      ['sync failed: Error: NOT NULL constraint failed: visit.at'],
+    ]);
+  });
 });
 
 it('does not bring back a revisit whose deletion is queued', async () => {

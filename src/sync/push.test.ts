@@ -1,7 +1,8 @@
+import { getProvider } from '@db/repositories/providerRepository';
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
 import { buildProvider } from '@dev/testing/builders';
-import { reconnectAndSync } from '@dev/testing/connectivity';
-import { dropResponse, refuseEntity } from '@dev/testing/faults';
+import { disconnectPhone, reconnectAndSync } from '@dev/testing/connectivity';
+import { dropResponse, failWithTimeout, refuseEntity } from '@dev/testing/faults';
 import {
   listPushedItems,
   readPackage,
@@ -13,7 +14,7 @@ import { addProvider, createSubmission } from '@dev/testing/workflows';
 import { MIN_BACKOFF_MS } from '@models/queue';
 import { commitAndSync } from '@services/agentContext';
 import { describeError } from '@services/describeError';
-import { updateProvider } from '@services/providers/saveProvider';
+import { saveProviderFields, updateProvider } from '@services/providers/saveProvider';
 import { discardRefusedItem } from '@services/queue/refusedItems';
 import { enqueueMessage } from './recordPayloads';
 
@@ -73,6 +74,21 @@ describe('delivery', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(backend.store.listRows('providers')).toMatchObject([{ businessName: 'Renamed' }]);
+  });
+
+  it('leaves an attempted item unchanged when its row is edited', async () => {
+    const { phone, backend } = await setUpPhone();
+    backend.stub('POST /sync/push', failWithTimeout);
+    const providerId = await addProvider(phone.agent);
+    await disconnectPhone(phone);
+    const [attemptedItem] = await readQueue(phone);
+
+    await updateProvider(phone.agent, providerId, { contactName: 'Bisi' });
+
+    expect(await readQueue(phone)).toMatchObject([
+      attemptedItem,
+      { payload: { changes: { contactName: 'Bisi' } } },
+    ]);
   });
 
   it('merges two offline edits into the item that creates the provider', async () => {
@@ -149,6 +165,34 @@ describe('a refused item', () => {
     await phone.agent.syncEngine.sync();
 
     expect(await readPackage(phone, packageId)).toMatchObject({ state: 'submitted' });
+  });
+
+  it('is replaced by an edit that was queued before the refusal arrived', async () => {
+    const { phone, backend } = await setUpPhone();
+    const removeRefusal = refuseEntity(backend, 'provider', 'invalid_input');
+    const removeStub = backend.stub('POST /sync/push', async ({ body }, respond) => {
+      removeStub();
+      removeRefusal();
+      await updateProvider(phone.agent, body.items[0].entityId, { address: 'Corrected' });
+      return respond();
+    });
+
+    await addProvider(phone.agent, { businessName: 'Bisi Couture' });
+    await phone.agent.syncEngine.sync();
+
+    expect(backend.store.listRows('providers')).toMatchObject([
+      { businessName: 'Bisi Couture', address: 'Corrected' },
+    ]);
+  });
+
+  it('is sent again when the provider form is saved without a change', async () => {
+    const { phone, providerId } = await setUpRefusal('provider');
+    const provider = await getProvider(phone.agent.database.reader, providerId);
+
+    await saveProviderFields(phone.agent, provider, provider);
+    await phone.agent.syncEngine.sync();
+
+    expect(await readQueue(phone)).toEqual([]);
   });
 
   it('removes a provider that the server never had when it is discarded', async () => {

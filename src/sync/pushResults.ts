@@ -8,18 +8,18 @@ import {
   updateQueueItem,
 } from '@db/repositories/queueRepository';
 import type { Schemas } from '@models/apiTypes';
+import type { ProviderUpsert } from '@models/provider';
 import type { QueueItem } from '@models/queue';
 import { applyChanges } from './applyChanges';
+import { enqueueProvider } from './enqueue';
 import { convertErrorResponse } from './failures';
 import { eraseProvider } from './removals';
 import type { QueueWriter } from './syncContext';
 
 type PushResult = Schemas['PushResult'];
 
-export async function applyPushResults(
-  { transaction, crypto }: QueueWriter,
-  results: PushResult[],
-): Promise<void> {
+export async function applyPushResults(writer: QueueWriter, results: PushResult[]): Promise<void> {
+  const { transaction, crypto } = writer;
   const itemsById = new Map((await listQueueItems(transaction)).map((item) => [item.id, item]));
   const refusedIds = new Set<string>();
   for (const result of results) {
@@ -48,7 +48,7 @@ export async function applyPushResults(
             version: null,
           });
         } else {
-          await refuseItem(transaction, item, result);
+          await refuseItem(writer, item, result);
         }
         refusedIds.add(item.entityId);
         break;
@@ -78,22 +78,31 @@ async function markConflict(transaction: Executor, packageId: string): Promise<v
   });
 }
 
+/** A later edit of the row replaces the refused item, as if it had been made after the refusal. */
+async function supersedeItem(writer: QueueWriter, item: QueueItem): Promise<void> {
+  if (item.entity === 'provider') {
+    // A provider item holds only some fields, so the two items are merged.
+    const { territoryId } = item.payload as ProviderUpsert;
+    await enqueueProvider(writer, item.entityId, { territoryId, changes: {} });
+  } else {
+    await deleteQueueItems(writer.transaction, [item]);
+  }
+}
+
 async function refuseItem(
-  transaction: Executor,
+  writer: QueueWriter,
   item: QueueItem,
   { error }: PushResult,
 ): Promise<void> {
-  const hasLaterItem = (await listEntityItems(transaction, item.entityId)).length > 1;
-  // A later item holds the row's whole state and supersedes this one, except for a provider.
-  if (hasLaterItem && item.entity !== 'provider') {
-    await deleteQueueItems(transaction, [item]);
-    return;
-  }
+  const { transaction } = writer;
   await updateQueueItem(transaction, item.id, {
     isRefused: true,
     lastError: error && convertErrorResponse(error),
   });
-  if (item.entity === 'package') {
+  const hasLaterItem = (await listEntityItems(transaction, item.entityId)).length > 1;
+  if (hasLaterItem) {
+    await supersedeItem(writer, item);
+  } else if (item.entity === 'package') {
     await updatePackage(transaction, item.entityId, { state: 'draft', hasUnsentEdits: true });
   }
 }

@@ -6,30 +6,18 @@ import { enqueueRecord, enqueueUploads } from './enqueue';
 import type { QueueWriter } from './syncContext';
 
 export function enqueueVisit(writer: QueueWriter, visit: Visit): Promise<void> {
-  const {
-    id,
+  const { id, providerId } = visit;
+  const payload: Schemas['VisitUpsert'] = {
     providerId,
-    territoryId,
-    lat,
-    lng,
-    pinLat,
-    pinLng,
-    accuracyM,
-    isMocked,
-    flagReason,
-    at,
-  } = visit;
-  const payload = {
-    providerId,
-    territoryId,
-    lat,
-    lng,
-    pinLat,
-    pinLng,
-    accuracyM,
-    isMocked,
-    flagReason,
-    at,
+    territoryId: visit.territoryId,
+    lat: visit.lat,
+    lng: visit.lng,
+    pinLat: visit.pinLat,
+    pinLng: visit.pinLng,
+    accuracyM: visit.accuracyM,
+    isMocked: visit.isMocked,
+    flagReason: visit.flagReason,
+    at: visit.at,
   };
   return enqueueRecord(writer, { entity: 'visit', entityId: id, providerId, payload });
 }

@@ -12,16 +12,16 @@ import { revisits } from '@db/schema/revisits';
 import { visits } from '@db/schema/visits';
 import type { Schemas } from '@models/apiTypes';
 
-/** Only an erasure overrides unsent work. */
+/** Only an erasure removes unsent work or a row in retainedIds. */
 export async function applyTombstones(
   transaction: Executor,
   tombstones: Schemas['TombstoneRecord'][],
-  queuedIds: Set<string>,
+  retainedIds: Set<string>,
 ): Promise<void> {
   for (const { kind, entityId } of tombstones) {
     if (kind === 'provider_erased') {
       await eraseProvider(transaction, entityId);
-    } else if (queuedIds.has(entityId)) {
+    } else if (retainedIds.has(entityId)) {
       continue;
     } else if (kind === 'provider_moved') {
       await dropUnreferencedProviders(transaction, eq(providers.id, entityId));

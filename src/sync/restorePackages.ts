@@ -20,6 +20,10 @@ export async function requeuePackage(
 ): Promise<void> {
   const { transaction } = writer;
   const { id, serverCopy: lostRecord } = localCopy;
+  if (!restoredRecord && !isQueued && localCopy.state === 'draft') {
+    await detachFromServer(transaction, id);
+    return;
+  }
   const version = restoredRecord?.version ?? 0;
   await updatePackage(transaction, id, {
     baseVersion: version,

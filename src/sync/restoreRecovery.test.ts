@@ -1,6 +1,12 @@
 import { buildProvider } from '@dev/testing/builders';
 import { disconnectPhone, reconnectAndSync } from '@dev/testing/connectivity';
-import { listPushedItems, readPackage, readProviderNames } from '@dev/testing/inspection';
+import { failWithTimeout } from '@dev/testing/faults';
+import {
+  listPushedItems,
+  readPackage,
+  readProviderNames,
+  readQueue,
+} from '@dev/testing/inspection';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft, createSubmission } from '@dev/testing/workflows';
 import { requestVerification, submitPackage } from '@services/packages/packageLifecycle';
@@ -88,6 +94,45 @@ it('sends a lost provider and visit ahead of the queued package that needs them'
       .slice(-3)
       .map((item) => item.entity),
   ).toEqual(['provider', 'visit', 'package']);
+});
+
+it('sends a visit once when it was still queued at the restore', async () => {
+  const { phone, backend } = await setUpPhone({ deviceState: { connectionType: 'none' } });
+  const restoreBackup = backend.store.createBackup();
+  await createDraft(phone.agent);
+
+  restoreBackup();
+  await reconnectAndSync(phone);
+
+  const visitItems = listPushedItems(backend).filter((item) => item.entity === 'visit');
+  expect(new Set(visitItems.map((item) => item.id)).size).toBe(1);
+});
+
+it('keeps one upload for each photo that was still queued at the restore', async () => {
+  const { phone, backend } = await setUpPhone();
+  const restoreBackup = backend.store.createBackup();
+  backend.stub('POST /media', failWithTimeout);
+  await createSubmission(phone.agent);
+  await disconnectPhone(phone);
+
+  restoreBackup();
+  await reconnectAndSync(phone);
+
+  expect(await readQueue(phone)).toHaveLength(4);
+});
+
+it('does not upload the signature of a draft that the backup lacks', async () => {
+  const { phone, backend, receivedBytesById } = await setUpPhone();
+  const restoreBackup = backend.store.createBackup();
+  const { packageId } = await createDraft(phone.agent);
+  await requestVerification(phone.agent, packageId);
+  await disconnectPhone(phone);
+
+  restoreBackup();
+  receivedBytesById.clear();
+  await reconnectAndSync(phone);
+
+  expect(receivedBytesById.size).toBe(0);
 });
 
 it('turns a lost package whose photos were deleted at approval into a draft', async () => {

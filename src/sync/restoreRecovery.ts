@@ -1,6 +1,8 @@
 /** After the server was restored from a backup, queues again whatever the backup lacks. */
-import { and, eq } from 'drizzle-orm';
+import { and, eq, not } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import { isInList } from '@db/isInList';
 import { findMedia } from '@db/repositories/mediaRepository';
 import { findPackage } from '@db/repositories/packageRepository';
 import { findProvider } from '@db/repositories/providerRepository';
@@ -62,13 +64,28 @@ export async function requeueOutdatedRows(
 /** Queues the rows that the pull did not deliver, ahead of the unsent work that depends on them. */
 export async function requeueMissingRows(writer: QueueWriter, accountId: string): Promise<void> {
   const { transaction } = writer;
-  const unsentItems = await listQueueItems(transaction);
+  // An upload waits for its owner wherever it is in the queue, so only records move to the end.
+  const unsentItems = (await listQueueItems(transaction)).filter(({ op }) => op !== 'upload');
+  const queuedIds = unsentItems.map((item) => item.entityId);
   await deleteQueueItems(transaction, unsentItems);
 
-  for (const provider of await transaction
-    .select()
-    .from(providers)
-    .where(isUnconfirmed(transaction, providers.id))) {
+  await requeueMissingProviders(writer);
+  await requeueMissingRecords(writer, accountId, queuedIds);
+  const isMissingPackage = isUnconfirmed(transaction, packages.id);
+  for (const localCopy of await transaction.select().from(packages).where(isMissingPackage)) {
+    await requeuePackage(writer, localCopy, null, queuedIds.includes(localCopy.id));
+  }
+
+  for (const item of unsentItems) {
+    await insertQueueItem(transaction, { ...item, sequence: undefined });
+  }
+  await requeueStoredPhotos(writer);
+}
+
+async function requeueMissingProviders(writer: QueueWriter): Promise<void> {
+  const { transaction } = writer;
+  const isMissing = isUnconfirmed(transaction, providers.id);
+  for (const provider of await transaction.select().from(providers).where(isMissing)) {
     // A colleague may have sent the provider again already, and edited it since.
     await enqueueProvider(writer, provider.id, {
       territoryId: provider.territoryId,
@@ -76,55 +93,37 @@ export async function requeueMissingRows(writer: QueueWriter, accountId: string)
       changes: {},
     });
   }
-  const isMissingVisit = and(isUnconfirmed(transaction, visits.id), eq(visits.agentId, accountId));
+}
+
+/** Skips the rows in queuedIds, because an item of these entities holds the whole row. */
+async function requeueMissingRecords(
+  writer: QueueWriter,
+  accountId: string,
+  queuedIds: string[],
+): Promise<void> {
+  const { transaction } = writer;
+  const isMissing = (idColumn: SQLiteColumn) =>
+    and(isUnconfirmed(transaction, idColumn), not(isInList(idColumn, queuedIds)));
+
+  const isMissingVisit = and(isMissing(visits.id), eq(visits.agentId, accountId));
   for (const visit of await transaction.select().from(visits).where(isMissingVisit)) {
     await enqueueVisit(writer, visit);
   }
-  for (const localCopy of await transaction
-    .select()
-    .from(packages)
-    .where(isUnconfirmed(transaction, packages.id))) {
-    await requeuePackage(
-      writer,
-      localCopy,
-      null,
-      unsentItems.some((item) => item.entityId === localCopy.id),
-    );
-  }
-  for (const revisit of await transaction
-    .select()
-    .from(revisits)
-    .where(isUnconfirmed(transaction, revisits.id))) {
+  for (const revisit of await transaction.select().from(revisits).where(isMissing(revisits.id))) {
     await enqueueRevisit(writer, revisit);
   }
-  for (const issue of await transaction
-    .select()
-    .from(issues)
-    .where(isUnconfirmed(transaction, issues.id))) {
-    await enqueueIssue(
-      writer,
-      issue,
-      issue.mediaId ? await findMedia(transaction, issue.mediaId) : null,
-    );
+  for (const issue of await transaction.select().from(issues).where(isMissing(issues.id))) {
+    const photo = issue.mediaId ? await findMedia(transaction, issue.mediaId) : null;
+    await enqueueIssue(writer, issue, photo);
   }
-  const isMissingMessage = and(
-    isUnconfirmed(transaction, messages.id),
-    eq(messages.senderId, accountId),
-  );
-  for (const message of await transaction
+  const missingMessages = await transaction
     .select()
     .from(messages)
-    .where(isMissingMessage)
-    .orderBy(messages.sequence)) {
-    if (message.sequence !== null) {
-      await enqueueMessage(writer, message);
-    }
+    .where(and(isMissing(messages.id), eq(messages.senderId, accountId)))
+    .orderBy(messages.sequence);
+  for (const message of missingMessages) {
+    await enqueueMessage(writer, message);
   }
-
-  for (const item of unsentItems) {
-    await insertQueueItem(transaction, { ...item, sequence: undefined });
-  }
-  await requeueStoredPhotos(writer);
 }
 
 function selectAgentFields(provider: Provider): ProviderChanges {

@@ -7,7 +7,7 @@ import { clearBackoff } from '@db/repositories/queueRepository';
 import type { NetworkMonitor } from '@device/network';
 import type { SettingsState } from '@store/settingsStore';
 import type { SyncState } from '@store/syncStore';
-import { convertError } from './failures';
+import { convertError, logUnexpectedError } from './failures';
 import { pullNextPage } from './pull';
 import { pushNextBatch } from './push';
 import type { SyncContext } from './syncContext';
@@ -65,9 +65,7 @@ export class SyncEngine {
     const tracker: UploadTracker = { statuses: new Map(), activeMediaIds: new Set() };
     do {
       this.hasPendingRequest = false;
-      await this.runPass(tracker).catch((error: unknown) =>
-        this.publishState({ lastError: convertError(error) }),
-      );
+      await this.runPass(tracker).catch((error: unknown) => this.reportFailure(error));
     } while (this.hasPendingRequest);
     this.options = {};
     this.activeSync = null;
@@ -148,6 +146,14 @@ export class SyncEngine {
       return false;
     }
     return this.canPull();
+  }
+
+  private reportFailure(error: unknown): void {
+    // After stop, the closed database fails the pass that was running.
+    if (!this.isStopped) {
+      logUnexpectedError(error);
+      this.publishState({ lastError: convertError(error) });
+    }
   }
 
   private publishState(state: Partial<SyncState>): void {

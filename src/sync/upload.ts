@@ -14,7 +14,7 @@ import { queueItems } from '@db/schema/queue';
 import type { Schemas } from '@models/apiTypes';
 import type { Media } from '@models/media';
 import type { QueueItem } from '@models/queue';
-import { scheduleRetry } from './failures';
+import { logUnexpectedError, scheduleRetry } from './failures';
 import { eraseProvider } from './removals';
 import { selectDueUploads } from './selectItems';
 import type { SyncContext } from './syncContext';
@@ -139,6 +139,7 @@ async function recordFailure(
     await eraseProvider(transaction, item.providerId);
     return;
   }
+  logUnexpectedError(error);
   await scheduleRetry(transaction, { ...item, attempts: item.attempts + 1 }, error);
   if (hasStatus(error, 403, 413, 422)) {
     const isHashMismatch = error.body.code === 'hash_mismatch';

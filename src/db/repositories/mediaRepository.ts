@@ -23,6 +23,10 @@ export async function findMediaBytes(
   return row?.bytes ?? null;
 }
 
+export async function hasMediaBytes(executor: Executor, mediaId: string): Promise<boolean> {
+  return (await executor.$count(mediaBlobs, eq(mediaBlobs.mediaId, mediaId))) > 0;
+}
+
 /** Resolves the media ids of the profile photos whose bytes are stored, by provider id. */
 export async function listStoredProfilePhotoIds(
   executor: Executor,

@@ -3,6 +3,7 @@ import { PROVIDER_NOTICE_VERSION } from '@i18n/locales/en/editor';
 import type { EncodedPhoto, NewPhoto } from '@models/media';
 import type { AgentContext } from '@services/agentContext';
 import { buildMediaRow } from '@services/media/photos';
+import { cancelVerificationRequest } from '@sync/packagePayload';
 import { getCurrentTimestamp } from '@utils/time';
 import { commitPackageEdit, updatePackageFields, writePackagePhoto } from './editPackage';
 
@@ -14,17 +15,19 @@ export function recordNoticeRead(context: AgentContext, packageId: string): Prom
   return updatePackageFields(context, packageId, { noticeReadAt: getCurrentTimestamp() });
 }
 
-/** Stores the state of the consent box. */
+/** Stores the state of the consent box. Clearing it cancels a queued Verify now. */
 export function setConsent(
   context: AgentContext,
   packageId: string,
   isGiven: boolean,
 ): Promise<void> {
-  return updatePackageFields(
-    context,
-    packageId,
-    isGiven ? buildConsentFields() : { consentAt: null, consentNoticeVersion: null },
-  );
+  if (isGiven) {
+    return updatePackageFields(context, packageId, buildConsentFields());
+  }
+  return commitPackageEdit(context, packageId, async (transaction, details) => {
+    await updatePackage(transaction, packageId, { consentAt: null, consentNoticeVersion: null });
+    await cancelVerificationRequest(transaction, details);
+  });
 }
 
 /** Stores the signature, and dates the consent to it. */

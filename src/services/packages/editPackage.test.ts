@@ -85,13 +85,21 @@ it('imports the other picked photos when one cannot be decoded', async () => {
   expect(await listMedia()).toHaveLength(1);
 });
 
-it('drops a returned photo that is neither on this phone nor on the server', async () => {
-  const provider = buildProvider();
-  const media = [buildMediaRecord('nin_card', { isUploaded: false }), buildMediaRecord('profile')];
-  const record = buildPackageRecord({ providerId: provider.id, state: 'returned', media });
-  const { phone } = await setUpPhone({ serverRows: { providers: [provider], packages: [record] } });
+it.each(['returned', 'draft'])(
+  'drops from a pulled %s package a photo that is neither on this phone nor on the server',
+  async (state) => {
+    const provider = buildProvider();
+    const media = [
+      buildMediaRecord('nin_card', { isUploaded: false }),
+      buildMediaRecord('profile'),
+    ];
+    const record = buildPackageRecord({ providerId: provider.id, state, media });
+    const { phone } = await setUpPhone({
+      serverRows: { providers: [provider], packages: [record] },
+    });
 
-  await reopenPackage(phone.agent, record.id);
+    await reopenPackage(phone.agent, record.id);
 
-  expect((await readPackage(phone, record.id)).media).toMatchObject([{ kind: 'profile' }]);
-});
+    expect((await readPackage(phone, record.id)).media).toMatchObject([{ kind: 'profile' }]);
+  },
+);

@@ -42,8 +42,8 @@ export function commitPackageEdit<Result>(
   return database.transact(async (transaction) => {
     const details = await getEditablePackage(transaction, account.id, packageId);
     const result = await edit(transaction, details);
-    if (details.state === 'returned') {
-      // Another phone may have submitted it and never uploaded a photo, which must be retaken.
+    if (!details.hasUnsentEdits) {
+      // Another phone may have sent this copy and never uploaded a photo, which must be retaken.
       await deleteUnavailableMedia(transaction, packageId);
     }
     await updatePackage(transaction, packageId, {

@@ -12,7 +12,7 @@ import { canTransition } from '@models/package';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
 import { writeProviderChanges } from '@services/providers/saveProvider';
 import { replaceWithServerCopy } from '@sync/applyPackage';
-import { enqueueRecord } from '@sync/enqueue';
+import { enqueueRecord, removeReplaceableItems } from '@sync/enqueue';
 import { enqueuePackage } from '@sync/packagePayload';
 import { getCurrentTimestamp } from '@utils/time';
 import { commitPackageEdit, getEditablePackage } from './editPackage';
@@ -90,7 +90,8 @@ export function restoreServerCopy({ database }: AgentContext, packageId: string)
     if (!localCopy?.serverCopy) {
       throw new Error(`package ${packageId} has no server copy`);
     }
-    await deleteEntityItems(transaction, packageId);
+    // An attempted item stays: without its result, the next Submit would reuse its version.
+    await removeReplaceableItems(transaction, packageId);
     await replaceWithServerCopy(transaction, localCopy.serverCopy, localCopy);
   });
 }

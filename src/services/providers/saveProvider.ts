@@ -1,5 +1,6 @@
 import { storedTerritory } from '@db/repositories/profileRepository';
 import { getProvider, saveProviders } from '@db/repositories/providerRepository';
+import { listEntityItems } from '@db/repositories/queueRepository';
 import type { Provider, ProviderChanges } from '@models/provider';
 import { diffProviderFields, type ProviderFields } from '@models/providerForm';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
@@ -64,7 +65,9 @@ export async function saveProviderFields(
     return createProvider(context, fields);
   }
   const changes = diffProviderFields(original, fields, getCurrentTimestamp());
-  if (Object.keys(changes).length > 0) {
+  const queuedItems = await listEntityItems(context.database.reader, original.id);
+  // The cause of a refusal can be on the server, so a save without a change sends the item again.
+  if (Object.keys(changes).length > 0 || queuedItems.some((item) => item.isRefused)) {
     await updateProvider(context, original.id, changes);
   }
   return original.id;
