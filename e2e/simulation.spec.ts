@@ -62,7 +62,7 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
 
     for (const { login, phone, ledger } of actors) {
       const newPhone = await connectPhone(stack.apiUrl, login);
-      await expectLedgerOnServer(ledger, newPhone);
+      await expectLedgerOnServer(ledger, newPhone, reviewerApi);
       await expectAgreementWithServer(phone, newPhone);
       await Promise.all([phone.close(), newPhone.close()]);
     }

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 
+import type { ApiClient } from '@api/client';
 import { fetchMediaContent } from '@api/endpoints/media';
 import { storedProgress } from '@db/repositories/profileRepository';
 import { issues } from '@db/schema/issues';
@@ -27,10 +28,6 @@ async function pullSyncedRows({ agent }: TestPhone) {
   };
 }
 
-async function downloadDigest({ agent }: TestPhone, mediaId: string): Promise<string> {
-  return agent.device.crypto.computeSha256(await fetchMediaContent(agent.api, mediaId, false));
-}
-
 /** newPhone has only ever pulled, so it holds exactly the server's rows. */
 export async function expectAgreementWithServer(
   phone: TestPhone,
@@ -45,7 +42,12 @@ export async function expectAgreementWithServer(
 export async function expectLedgerOnServer(
   ledger: AgentLedger,
   newPhone: TestPhone,
+  reviewerApi: ApiClient,
 ): Promise<void> {
+  const { crypto } = newPhone.agent.device;
+  // Only a reviewer can download the identity documents of a decided package.
+  const downloadDigest = async (mediaId: string) =>
+    crypto.computeSha256(await fetchMediaContent(reviewerApi, mediaId, false));
   const rows = await pullSyncedRows(newPhone);
   const ownProviders = rows.providers.filter(
     (row) => row.createdBy === newPhone.agent.account.id && !row.externalPlaceId,
@@ -60,13 +62,10 @@ export async function expectLedgerOnServer(
   };
   for (const { id, events, media } of rows.packages.filter((row) => row.submittedAt)) {
     stored.submissionCounts.set(id, events.filter((event) => event.kind === 'submitted').length);
-    stored.photoDigests.set(
-      id,
-      await Promise.all(media.map((photo) => downloadDigest(newPhone, photo.id))),
-    );
+    stored.photoDigests.set(id, await Promise.all(media.map((photo) => downloadDigest(photo.id))));
   }
   for (const { id, mediaId } of rows.issues) {
-    stored.issueDigests.set(id, await downloadDigest(newPhone, mediaId ?? ''));
+    stored.issueDigests.set(id, await downloadDigest(mediaId ?? ''));
   }
   expect(stored).toEqual(ledger);
 }

@@ -3,6 +3,7 @@
 from typing import Any
 
 from flask import Response
+from flask.json.provider import DefaultJSONProvider
 from flask_openapi3 import APIBlueprint, Info, OpenAPI
 from pydantic import BaseModel
 
@@ -13,8 +14,19 @@ from tabbas.schemas import ErrorResponse
 API_MARKER_HEADER = "Tabbas-Api"
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError:
+            # Flask treats only a ValueError as a malformed body.
+            raise ValueError("JSON is nested too deeply") from None
+
+
 class ApiApplication(OpenAPI):
     """Accepts a pydantic model, alone or with a status code, as a route's return value."""
+
+    json_provider_class = JsonProvider
 
     def __init__(self) -> None:
         super().__init__(

@@ -24,8 +24,8 @@ from tabbas.task_queue import configure_celery
 PACKAGE_DIRECTORY = Path(__file__).parent
 MAX_JSON_BODY_BYTES = 1_000_000
 # Both are below the app's 20 s request timeout, so that it receives the 503.
-DATABASE_CONNECT_TIMEOUT_S = 5
-DATABASE_POOL_TIMEOUT_S = 15
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
+DATABASE_POOL_TIMEOUT_SECONDS = 15
 
 
 def import_feature_modules(module_name: str) -> list[ModuleType]:
@@ -38,10 +38,10 @@ def configure_database(app: Flask, settings: Settings) -> None:
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_S},
+            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
             "hide_parameters": True,
             "pool_pre_ping": True,
-            "pool_timeout": DATABASE_POOL_TIMEOUT_S,
+            "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
         },
     )
     db.init_app(app)

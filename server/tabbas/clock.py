@@ -13,6 +13,14 @@ def get_lagos_date(instant: datetime) -> date:
     return instant.astimezone(LAGOS_TIMEZONE).date()
 
 
+def get_current_date() -> date:
+    return get_lagos_date(get_current_time())
+
+
+def get_current_month() -> str:
+    return format_month(get_current_date())
+
+
 def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, LAGOS_TIMEZONE)
 
@@ -25,6 +33,11 @@ def get_month_start(day: date, month_offset: int = 0) -> date:
 
 def format_month(day: date) -> str:
     return f"{day:%Y-%m}"
+
+
+def parse_month(month: str) -> date:
+    """Return the first day of month, which is YYYY-MM."""
+    return date.fromisoformat(f"{month}-01")
 
 
 def compute_age(date_of_birth: date, today: date) -> int:

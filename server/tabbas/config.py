@@ -64,12 +64,12 @@ class Settings(BaseSettings):
     @field_validator("encryption_keys")
     @classmethod
     def check_encryption_keys(cls, value: SecretStr) -> SecretStr:
-        for position, key in enumerate(value.get_secret_value().split(","), start=1):
+        for key_number, key in enumerate(value.get_secret_value().split(","), start=1):
             try:
                 Fernet(key.strip())
             except ValueError:
                 raise ValueError(
-                    f"key {position} is malformed; expected one from `flask keys generate`"
+                    f"key {key_number} is malformed; expected one from `flask keys generate`"
                 ) from None
         return value
 

@@ -3,8 +3,9 @@
 import logging
 
 from flask import Flask, Response, current_app
+from psycopg.errors import UniqueViolation
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import IntegrityError, OperationalError, SQLAlchemyError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
@@ -66,11 +67,16 @@ class UnavailableError(ApiError):
     code = "unavailable"
 
 
+def format_field_path(location: tuple[int | str, ...]) -> str:
+    # The client chooses the name of an unknown field, and a push receipt cannot store NUL.
+    return ".".join(map(str, location)).replace("\x00", "\N{REPLACEMENT CHARACTER}") or "body"
+
+
 def convert_validation_error(error: ValidationError) -> InvalidInputError:
     """Name each invalid field without its value, which may be an identity number."""
     fields = [
         FieldError(
-            field=".".join(map(str, item["loc"])) or "body",
+            field=format_field_path(item["loc"]),
             message=item["msg"].removeprefix("Value error, "),
         )
         for item in error.errors()
@@ -101,13 +107,21 @@ def handle_connection_error(error: ServiceConnectionError) -> Response:
     return handle_api_error(UnavailableError("the database is unavailable; retry later"))
 
 
-def handle_transient_database_error(error: OperationalError | PoolTimeoutError) -> Response:
+def handle_transient_database_error(error: SQLAlchemyError) -> Response:
     """Answer 503 after a lost connection, a deadlock or an exhausted connection pool."""
     logger.error("transient database error", exc_info=error)
     return handle_api_error(UnavailableError("the database is busy; retry later"))
 
 
+def handle_integrity_error(error: IntegrityError) -> Response:
+    """Answer 503 when a concurrent request inserted the same key. A retry finds that row."""
+    if not isinstance(error.orig, UniqueViolation):
+        raise error
+    return handle_transient_database_error(error)
+
+
 def register_error_handlers(app: Flask) -> None:
+    app.register_error_handler(IntegrityError, handle_integrity_error)
     app.register_error_handler(ServiceConnectionError, handle_connection_error)
     app.register_error_handler(OperationalError, handle_transient_database_error)
     app.register_error_handler(PoolTimeoutError, handle_transient_database_error)

@@ -10,6 +10,10 @@ logger = logging.getLogger(__name__)
 
 Callback = Callable[[], object]
 
+# Values of with_for_update. FOR NO KEY UPDATE does not block the insert of a child row.
+FOR_NO_KEY_UPDATE = {"key_share": True}
+FOR_KEY_SHARE = {"read": True, "key_share": True}
+
 
 def get_pending_callbacks() -> list[Callback]:
     callbacks: list[Callback] = db.session.info.setdefault("after_commit_callbacks", [])

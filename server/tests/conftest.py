@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from celery import Task
 from flask.testing import FlaskClient
@@ -5,12 +7,13 @@ from hypothesis import settings as hypothesis_settings
 from pydantic import SecretStr
 from sqlalchemy import text
 
-from dev_database import create_database, drop_database, migrate_database
+from dev_database import connect_to_cluster, create_database, drop_database, migrate_database
 from dev_environment import generate_temporary_database_url, load_dev_settings
 from tabbas.accounts.sessions import start_session
 from tabbas.app import create_app
 from tabbas.extensions import db, socketio
 from tests.factories import create_agent, create_reviewer, create_territory
+from tests.privacy_factories import create_provider_records
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -44,6 +47,9 @@ def settings(tmp_path_factory):
 @pytest.fixture(scope="session")
 def app(settings):
     create_database(settings)
+    with connect_to_cluster(settings) as connection:
+        database_name = settings.sqlalchemy_url.database
+        connection.execute(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
     app = create_app(settings)
     app.test_client_class = IsolatedClient
     migrate_database(app)
@@ -51,17 +57,24 @@ def app(settings):
     drop_database(settings)
 
 
+def delete_test_rows():
+    """Empty the tables in one round trip. TRUNCATE would wait for the disk."""
+    table_names = [table.name for table in reversed(db.metadata.sorted_tables)]
+    statements = [
+        "ALTER TABLE audit_event DISABLE TRIGGER refuse_audit_change",
+        *(f"DELETE FROM {name}" for name in table_names if name not in MIGRATED_DATA_TABLES),
+        "ALTER TABLE audit_event ENABLE TRIGGER refuse_audit_change",
+    ]
+    db.session.execute(text("; ".join(statements)))
+    db.session.commit()
+
+
 @pytest.fixture(autouse=True)
 def app_context(app):
     with app.app_context():
         yield
         db.session.rollback()
-        # The audit log refuses DELETE.
-        db.session.execute(text("TRUNCATE audit_event"))
-        for table in reversed(db.metadata.sorted_tables):
-            if table.name not in MIGRATED_DATA_TABLES:
-                db.session.execute(table.delete())
-        db.session.commit()
+        delete_test_rows()
 
 
 @pytest.fixture(autouse=True)
@@ -87,13 +100,23 @@ def territory():
 
 
 @pytest.fixture
-def agent(territory):
-    return create_agent(territory)
+def password():
+    return uuid4().hex
+
+
+@pytest.fixture
+def agent(territory, password):
+    return create_agent(territory, password=password)
 
 
 @pytest.fixture
 def reviewer():
     return create_reviewer()
+
+
+@pytest.fixture
+def records(agent):
+    return create_provider_records(agent)
 
 
 @pytest.fixture

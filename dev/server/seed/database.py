@@ -26,7 +26,7 @@ def seed_database() -> None:
     if db.session.scalar(select(Account.id).limit(1)):
         return
     reviewer, fieldworks = seed_accounts()
-    main, *others, newcomer = fieldworks
+    main, *others, new_agent_fieldwork = fieldworks
 
     for plan in packages.plan_main_agent_packages():
         packages.seed_package(main, reviewer, plan)
@@ -48,7 +48,7 @@ def seed_database() -> None:
         seed_target(fieldwork, 14)
         seed_earlier_months(fieldwork, 12)
 
-    seed_target(newcomer, 10)
+    seed_target(new_agent_fieldwork, 10)
     for fieldwork in fieldworks:
         fieldwork.import_places(40)
     db.session.commit()

@@ -8,7 +8,7 @@ from seed.fieldwork import Fieldwork
 from seed.photos import draw_package_photos, draw_signature_photo
 from seed.timeline import commit_at, get_time_ago, get_time_of_day
 from tabbas.accounts.models import Account
-from tabbas.clock import get_current_time, get_lagos_date
+from tabbas.clock import get_current_date
 from tabbas.packages.models import PackageState
 from tabbas.reviews.decisions import decide_package
 from tabbas.reviews.schemas import PackageDecision
@@ -40,7 +40,7 @@ class PackagePlan:
 
 def plan_approvals(approvals_per_day: float) -> list[PackagePlan]:
     """Spread approvals unevenly over the mornings of this month, up to yesterday."""
-    elapsed_days = get_lagos_date(get_current_time()).day - 1
+    elapsed_days = get_current_date().day - 1
     return [
         PackagePlan(
             PackageState.APPROVED,

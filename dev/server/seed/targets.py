@@ -2,7 +2,11 @@ from datetime import timedelta
 from uuid import uuid4
 
 from seed.fieldwork import Fieldwork
-from tabbas.clock import format_month, get_current_time, get_lagos_date, get_month_start
+from tabbas.clock import (
+    format_month,
+    get_current_date,
+    get_month_start,
+)
 from tabbas.extensions import db
 from tabbas.targets.models import ProgressEvent, ProgressKind, Target
 
@@ -25,7 +29,7 @@ RETURN_REASON_CODES = [
 
 
 def seed_target(fieldwork: Fieldwork, target_count: int, month_offset: int = 0) -> None:
-    month = format_month(get_month_start(get_lagos_date(get_current_time()), month_offset))
+    month = format_month(get_month_start(get_current_date(), month_offset))
     db.session.add(
         Target(
             agent_id=fieldwork.agent.id,
@@ -41,7 +45,7 @@ def seed_earlier_months(fieldwork: Fieldwork, target_count: int) -> None:
     random = fieldwork.random
     for month_offset in range(-5, 0):
         seed_target(fieldwork, target_count, month_offset)
-        month_start = get_month_start(get_lagos_date(get_current_time()), month_offset)
+        month_start = get_month_start(get_current_date(), month_offset)
         approved_count = target_count * (1.13 + month_offset * 0.08 + random.uniform(-0.04, 0.04))
         # Events with the same index belong to one provider, whose steps follow in order.
         start_days = [random.randrange(25) for _ in range(round(approved_count * 2))]

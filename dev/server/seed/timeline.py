@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 
 import time_machine
 
-from tabbas.clock import get_current_time, get_day_start, get_lagos_date
+from tabbas.clock import get_current_date, get_current_time, get_day_start
 from tabbas.extensions import db
 from tabbas.transactions import get_pending_callbacks
 
@@ -24,6 +24,4 @@ def get_time_ago(hours: float) -> datetime:
 
 def get_time_of_day(day_offset: int, hour: float) -> datetime:
     """Return hour o'clock in Lagos, day_offset days after today."""
-    return get_day_start(get_lagos_date(get_current_time())) + timedelta(
-        days=day_offset, hours=hour
-    )
+    return get_day_start(get_current_date()) + timedelta(days=day_offset, hours=hour)

@@ -597,6 +597,7 @@ def upgrade() -> None:
         sa.Column("bytes", sa.Integer(), nullable=False),
         sa.Column("received_bytes", sa.Integer(), nullable=False),
         sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("restricted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("caption", sa.Text(), nullable=True),
         sa.Column("sort_order", sa.Integer(), nullable=False),
         sa.Column(

@@ -8,7 +8,7 @@ from tabbas.config import get_settings
 from tabbas.connections import ServiceConnectionError
 from tabbas.extensions import db
 
-REDIS_TIMEOUT_S = 2
+REDIS_TIMEOUT_SECONDS = 2
 
 
 def probe_database() -> str | None:
@@ -24,7 +24,7 @@ def probe_redis() -> str | None:
     url = get_settings().redis_url.get_secret_value()
     try:
         with Redis.from_url(
-            url, socket_connect_timeout=REDIS_TIMEOUT_S, socket_timeout=REDIS_TIMEOUT_S
+            url, socket_connect_timeout=REDIS_TIMEOUT_SECONDS, socket_timeout=REDIS_TIMEOUT_SECONDS
         ) as redis:
             redis.ping()
     except RedisError:

@@ -11,7 +11,7 @@ from tabbas.extensions import db
 from tabbas.issues.models import Issue, IssueState, IssueType
 from tabbas.issues.schemas import IssueCounts, IssueDetails, IssueListQuery, IssuePage
 from tabbas.media.models import Media
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.territories.models import Territory
 
 STATE_RANK = case(*((Issue.state == state, rank) for rank, state in enumerate(IssueState)))
@@ -30,7 +30,7 @@ def select_visible_issues(issue_type: IssueType | None = None) -> Select[Any]:
         .outerjoin(Territory, Territory.id == Account.territory_id)
         .outerjoin(Provider, Provider.id == Issue.provider_id)
         .outerjoin(Media, Media.id == Issue.media_id)
-        .where(Provider.deletion_requested.is_not(True), Provider.erased_at.is_(None))
+        .where(Issue.provider_id.is_(None) | IS_PROVIDER_VISIBLE)
     )
     return statement.where(Issue.type == issue_type) if issue_type else statement
 

@@ -52,7 +52,7 @@ def change_state(reviewer: Account, issue: Issue, state: IssueState) -> None:
     if issue.state == IssueState.RESOLVED:
         raise ConflictError(f"issue {issue.id} is already resolved", code="already_resolved")
     issue.state = state
-    record_audit_event(f"issue_{state}", reviewer.id, issue.id)
+    record_audit_event(f"issue.{state}", reviewer.id, issue.id)
     notify_account(issue.agent_id)
     notify_reviewers()
 

@@ -12,7 +12,7 @@ from tabbas.errors import ConflictError
 from tabbas.extensions import db
 from tabbas.media.models import Media
 from tabbas.media.storage import get_media_path, write_media_file
-from tabbas.transactions import commit_transaction
+from tabbas.transactions import FOR_NO_KEY_UPDATE, commit_transaction
 
 BATCH_SIZE = 100
 
@@ -65,7 +65,7 @@ def rotate_media_files() -> int:
     """Return the number of files, partial uploads included, that were encrypted again."""
     file_count = 0
     for media_id in db.session.scalars(select(Media.id)).all():
-        media = db.session.get(Media, media_id, with_for_update={"key_share": True})
+        media = db.session.get(Media, media_id, with_for_update=FOR_NO_KEY_UPDATE)
         path = get_media_path(media_id)
         if media and path.exists() and not uses_primary_key(ciphertext := path.read_bytes()):
             write_media_file(media_id, decrypt_value(ciphertext, str(path)))

@@ -19,6 +19,10 @@ class MediaKind(StrEnum):
     ISSUE = "issue"
 
 
+# These show a whole BVN or NIN.
+IDENTITY_DOCUMENT_KINDS = {MediaKind.BVN_SLIP, MediaKind.NIN_CARD}
+
+
 class MediaSource(StrEnum):
     CAMERA = "camera"
     LIBRARY = "library"
@@ -42,6 +46,8 @@ class Media(UuidKeyed, AgentOwned, Base):
     bytes: Mapped[int]
     received_bytes: Mapped[int] = mapped_column(default=0)
     verified_at: Mapped[datetime | None]
+    # From this time only reviewers can download the file.
+    restricted_at: Mapped[datetime | None]
     caption: Mapped[str | None]
     sort_order: Mapped[int] = mapped_column(default=0)
     source: Mapped[MediaSource] = mapped_column(default=MediaSource.CAMERA)

@@ -2,13 +2,18 @@ from flask import Response
 
 from tabbas.accounts.authorization import allow_agents, allow_all_roles, get_current_account
 from tabbas.api import create_blueprint
-from tabbas.errors import InvalidInputError, NotFoundError
+from tabbas.errors import InvalidInputError
 from tabbas.media.images import create_thumbnail
 from tabbas.media.models import Media
 from tabbas.media.request_body import parse_start_offset, read_available_body
 from tabbas.media.schemas import MediaPath, MediaQuery, MediaRegistration, UploadStatus
-from tabbas.media.service import append_part, get_media, register_media, reset_upload
-from tabbas.media.storage import read_media_file
+from tabbas.media.service import (
+    append_part,
+    get_media,
+    read_media_content,
+    register_media,
+    reset_upload,
+)
 from tabbas.providers.service import get_agent_provider
 from tabbas.transactions import commit_transaction
 
@@ -60,10 +65,7 @@ def upload_media(path: MediaPath) -> UploadStatus:
 @blueprint.get("/media/<key>", responses={200: dict(JPEG_CONTENT)})
 @allow_all_roles
 def download_media(path: MediaPath, query: MediaQuery) -> Response:
-    media = get_media(get_current_account(), path.key)
-    if not media.is_uploaded:
-        raise NotFoundError(f"media {media.id} is not completely uploaded")
-    content = read_media_file(media.id)
+    content = read_media_content(get_current_account(), path.key)
     return Response(
         create_thumbnail(content) if query.thumbnail else content, mimetype="image/jpeg"
     )

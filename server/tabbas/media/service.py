@@ -4,20 +4,24 @@ from hashlib import sha256
 from uuid import UUID
 
 from blinker import Signal
+from sqlalchemy import column, select, table
 
 from tabbas.accounts.models import Account, Role
 from tabbas.accounts.ownership import find_owned_row
 from tabbas.clock import get_current_time
-from tabbas.errors import ConflictError, InvalidInputError, NotFoundError
+from tabbas.errors import ConflictError, ForbiddenError, InvalidInputError, NotFoundError
 from tabbas.extensions import db
 from tabbas.media.images import check_jpeg
 from tabbas.media.models import Media
 from tabbas.media.schemas import MediaIdentity
 from tabbas.media.storage import delete_media_file, read_media_file, write_media_file
-from tabbas.transactions import run_after_commit
+from tabbas.transactions import FOR_NO_KEY_UPDATE, run_after_commit
 
 # Sent with the Media row, inside the transaction that stores its last byte.
 media_verified = Signal()
+
+# By table name, because the packages feature imports this one.
+PACKAGE_TABLE = table("package", column("id"))
 
 
 def get_media(account: Account, media_id: UUID) -> Media:
@@ -28,6 +32,15 @@ def get_media(account: Account, media_id: UUID) -> Media:
     if media is None:
         raise NotFoundError(f"media {media_id} does not exist")
     return media
+
+
+def read_media_content(account: Account, media_id: UUID) -> bytes:
+    media = get_media(account, media_id)
+    if media.restricted_at and account.role != Role.REVIEWER:
+        raise ForbiddenError(f"media {media_id} is an identity document of a decided package")
+    if not media.is_uploaded:
+        raise NotFoundError(f"media {media_id} is not completely uploaded")
+    return read_media_file(media_id)
 
 
 def register_media(agent: Account, identity: MediaIdentity, provider_id: UUID | None) -> Media:
@@ -51,8 +64,12 @@ def register_media(agent: Account, identity: MediaIdentity, provider_id: UUID | 
 
 def lock_media(media: Media) -> None:
     """Lock and reload the row, which may have been deleted while the request body arrived."""
-    lock = {"key_share": True}
-    if not db.session.get(Media, media.id, with_for_update=lock, populate_existing=True):
+    if media.package_id:
+        # The package is locked first, as in a push. Its uploads then commit one at a time.
+        statement = select(PACKAGE_TABLE).filter_by(id=media.package_id)
+        db.session.execute(statement.with_for_update(key_share=True))
+    row = db.session.get(Media, media.id, with_for_update=FOR_NO_KEY_UPDATE, populate_existing=True)
+    if row is None:
         raise NotFoundError(f"media {media.id} does not exist")
 
 

@@ -1,5 +1,6 @@
 """The reviewers' routes. A thread's id is its agent's id. Agents use sync instead."""
 
+from tabbas.accounts.agents import get_agent
 from tabbas.accounts.authorization import allow_reviewers, get_current_account
 from tabbas.api import create_blueprint
 from tabbas.messages.inbox import (
@@ -21,7 +22,6 @@ from tabbas.messages.schemas import (
     UnreadMessageCount,
 )
 from tabbas.messages.service import (
-    get_thread_agent,
     save_reviewer_message,
     save_reviewer_read_position,
 )
@@ -54,7 +54,7 @@ def list_thread_agents() -> ThreadAgentList:
 @blueprint.get("/threads/<id>", responses={200: ThreadDetails})
 @allow_reviewers
 def get_thread(path: IdPath) -> ThreadDetails:
-    return load_thread_details(get_thread_agent(path.id))
+    return load_thread_details(get_agent(path.id))
 
 
 @blueprint.put("/threads/<id>/read-position", responses={200: ThreadDetails})
@@ -62,13 +62,13 @@ def get_thread(path: IdPath) -> ThreadDetails:
 def update_read_position(path: IdPath, body: ThreadUpsert) -> ThreadDetails:
     save_reviewer_read_position(path.id, body)
     commit_transaction()
-    return load_thread_details(get_thread_agent(path.id))
+    return load_thread_details(get_agent(path.id))
 
 
 @blueprint.get("/threads/<id>/messages", responses={200: MessagePage})
 @allow_reviewers
 def list_messages(path: IdPath, query: MessagePageQuery) -> MessagePage:
-    return load_message_page(get_thread_agent(path.id), query)
+    return load_message_page(get_agent(path.id), query)
 
 
 @blueprint.post("/threads/<id>/messages", responses={200: MessageRecord})

@@ -4,19 +4,13 @@ from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute
 
-from tabbas.accounts.models import Account, Role
-from tabbas.errors import ConflictError, ForbiddenError, NotFoundError
+from tabbas.accounts.agents import get_agent
+from tabbas.accounts.models import Account
+from tabbas.errors import ConflictError, ForbiddenError
 from tabbas.extensions import db
 from tabbas.messages.models import Message, Thread
 from tabbas.messages.schemas import MessageUpsert, ReviewerMessageUpsert, ThreadUpsert
 from tabbas.notifications.live import notify_account, notify_reviewers
-
-
-def get_thread_agent(agent_id: UUID) -> Account:
-    agent = db.session.get(Account, agent_id)
-    if agent is None or agent.role != Role.AGENT:
-        raise NotFoundError(f"agent {agent_id} does not exist")
-    return agent
 
 
 def save_message(agent: Account, sender: Account, message_id: UUID, body: str) -> Message:
@@ -45,7 +39,7 @@ def save_agent_message(agent: Account, message_id: UUID, upsert: MessageUpsert) 
 def save_reviewer_message(
     reviewer: Account, agent_id: UUID, upsert: ReviewerMessageUpsert
 ) -> Message:
-    agent = get_thread_agent(agent_id)
+    agent = get_agent(agent_id)
     if not agent.is_active:
         raise ConflictError(f"agent {agent_id} is deactivated", code="agent_inactive")
     return save_message(agent, reviewer, upsert.id, upsert.body)
@@ -76,6 +70,6 @@ def save_agent_read_position(agent: Account, thread_id: UUID, upsert: ThreadUpse
 
 def save_reviewer_read_position(agent_id: UUID, upsert: ThreadUpsert) -> None:
     """Reviewers share one inbox, so they share one read position in each thread."""
-    agent = get_thread_agent(agent_id)
+    agent = get_agent(agent_id)
     advance_read_position(agent.id, Thread.reviewer_read_sequence, upsert.read_sequence)
     notify_reviewers()

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 
 from tabbas.clock import compute_age, get_lagos_date
-from tabbas.media.models import MediaKind, MediaSource
+from tabbas.media.models import IDENTITY_DOCUMENT_KINDS, MediaKind, MediaSource
 from tabbas.packages.schemas import PackageUpsert
 from tabbas.visits.models import Visit
 
@@ -29,14 +29,13 @@ def list_incomplete_steps(
     upsert: PackageUpsert, visit: Visit | None, provider_phone: str | None, queued_at: datetime
 ) -> list[str]:
     """Evaluate the rules at queued_at, the time of the Submit tap, and not at arrival."""
-    kinds = {item.kind for item in upsert.media}
     profile_sources = [item.source for item in upsert.media if item.kind == MediaKind.PROFILE]
     captions = [item.caption for item in upsert.media if item.kind == MediaKind.PORTFOLIO]
     results = {
         "visit": is_visit_valid(visit, queued_at),
         "phone": provider_phone is not None,
         "identity": compute_age(upsert.dob, get_lagos_date(queued_at)) >= MIN_AGE_YEARS,
-        "documents": MediaKind.BVN_SLIP in kinds or MediaKind.NIN_CARD in kinds,
+        "documents": any(item.kind in IDENTITY_DOCUMENT_KINDS for item in upsert.media),
         "profile": profile_sources == [MediaSource.CAMERA],
         "categories": len(upsert.category_ids) > 0,
         "portfolio": 1 <= len(captions) <= MAX_PORTFOLIO_COUNT and all(captions),

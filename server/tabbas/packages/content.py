@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from tabbas.accounts.models import Account
 from tabbas.encryption import compute_keyed_hash
+from tabbas.errors import InvalidInputError
 from tabbas.extensions import db
 from tabbas.media.models import Media
 from tabbas.media.service import delete_media, register_media
@@ -34,6 +35,8 @@ def attach_media(agent: Account, package: Package, items: list[PackageMedia]) ->
             media = register_media(agent, item, package.provider_id)
         else:
             media = Media(**item.model_dump(), agent_id=agent.id, provider_id=package.provider_id)
+        if media.package_id not in (None, package.id):
+            raise InvalidInputError(f"media {item.id} belongs to another package", field="media")
         media.caption = item.caption
         media.source = item.source
         media.quality_defect = item.quality_defect

@@ -1,6 +1,8 @@
 """The package state machine. The app applies the same table."""
 
-from tabbas.packages.models import PackageState
+from sqlalchemy import bindparam
+
+from tabbas.packages.models import Package, PackageState
 
 ALLOWED_TRANSITIONS: dict[PackageState, set[PackageState]] = {
     PackageState.DRAFT: {PackageState.READY},
@@ -16,6 +18,11 @@ ALLOWED_TRANSITIONS: dict[PackageState, set[PackageState]] = {
 EDITABLE_STATES = {PackageState.DRAFT, PackageState.READY, PackageState.RETURNED}
 WAITING_STATES = {PackageState.SUBMITTED, PackageState.IN_REVIEW}
 UNDECIDED_STATES = EDITABLE_STATES | WAITING_STATES
+
+# Literal values let a prepared statement use the partial index ix_package_review_queue.
+IS_AWAITING_REVIEW = Package.state.in_(
+    bindparam("states", sorted(WAITING_STATES), literal_execute=True)
+)
 
 
 def can_transition(from_state: PackageState, to_state: PackageState) -> bool:

@@ -20,7 +20,7 @@ from tabbas.packages.checks import (
 )
 from tabbas.packages.models import Package
 from tabbas.packages.states import UNDECIDED_STATES
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.task_queue import schedule_periodic_task
 from tabbas.transactions import run_after_commit
 from tabbas.verification.http_partner import get_configured_partner
@@ -49,14 +49,14 @@ def list_verifiable_package_ids(*conditions: ColumnElement[bool]) -> Sequence[UU
         .join(Provider, Provider.id == Package.provider_id)
         .join(Media, Media.id == Package.signature_media_id)
         .where(Package.state.in_(UNDECIDED_STATES), *conditions)
-        .where(~Provider.deletion_requested, Media.verified_at.is_not(None))
+        .where(IS_PROVIDER_VISIBLE, Media.verified_at.is_not(None))
     )
     return db.session.scalars(statement).all()
 
 
 @shared_task
 def enqueue_pending_checks() -> None:
-    """Recover checks whose task was lost, and those held by a declined deletion request."""
+    """Recover checks whose task was lost in a Redis outage or a worker crash."""
     for package_id in list_verifiable_package_ids(
         Package.checks.contains([{"status": VerificationStatus.PENDING}]),
         Package.updated_at <= get_current_time() - RECOVERY_INTERVAL,

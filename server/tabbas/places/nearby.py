@@ -8,7 +8,7 @@ from tabbas.accounts.models import Account
 from tabbas.extensions import db
 from tabbas.places.models import Place
 from tabbas.places.schemas import NearbyPlace, NearbyPlaceList, NearbyQuery
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.territories.geometry import EARTH_RADIUS_M, Coordinates, compute_haversine_distance_m
 from tabbas.territories.models import Territory
 
@@ -36,8 +36,7 @@ def list_unsaved_places(territory: Territory, query: NearbyQuery, limit: int) ->
         or_(
             Provider.territory_id == territory.id,
             any_(Provider.former_territory_ids) == territory.id,
-            Provider.deletion_requested,
-            Provider.erased_at.is_not(None),
+            ~IS_PROVIDER_VISIBLE,
         ),
     )
     is_in_territory = text("point(place.lat, place.lng) <@ CAST(:vertices AS polygon)").bindparams(
@@ -68,7 +67,7 @@ def list_unsaved_places(territory: Territory, query: NearbyQuery, limit: int) ->
 def list_saved_providers(territory: Territory, query: NearbyQuery) -> list[NearbyPlace]:
     statement = (
         select(Provider)
-        .filter_by(territory_id=territory.id, deletion_requested=False, erased_at=None)
+        .where(Provider.territory_id == territory.id, IS_PROVIDER_VISIBLE)
         .where(filter_by_radius(Provider, query))
         .order_by(order_by_distance(Provider, query))
         .limit(MAX_PROVIDER_COUNT)

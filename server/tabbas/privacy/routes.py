@@ -2,8 +2,8 @@ from uuid import uuid4
 
 from tabbas.accounts.authorization import allow_all_roles, allow_reviewers, get_current_account
 from tabbas.api import create_blueprint
-from tabbas.config import get_settings
 from tabbas.pagination import PageQuery
+from tabbas.privacy.operator import get_configured_operator
 from tabbas.privacy.queries import get_request_details, list_requests
 from tabbas.privacy.schemas import (
     DeletionDecline,
@@ -22,8 +22,7 @@ blueprint = create_blueprint("privacy")
 @blueprint.get("/operator", responses={200: Operator})
 @allow_all_roles
 def get_operator() -> Operator:
-    settings = get_settings()
-    return Operator(name=settings.operator_name, contact=settings.operator_contact)
+    return get_configured_operator()
 
 
 @blueprint.post("/deletion-requests", responses={204: None})

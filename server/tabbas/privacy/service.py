@@ -20,6 +20,7 @@ from tabbas.privacy.schemas import DeletionRequestUpsert
 from tabbas.providers.models import Provider
 from tabbas.providers.service import get_agent_provider, get_provider
 from tabbas.revisits.models import Revisit
+from tabbas.transactions import FOR_NO_KEY_UPDATE
 
 
 def save_deletion_request(
@@ -30,7 +31,7 @@ def save_deletion_request(
         provider = get_provider(upsert.provider_id)
     else:
         provider = get_agent_provider(account, upsert.provider_id)
-    db.session.refresh(provider, with_for_update={"key_share": True})
+    db.session.refresh(provider, with_for_update=FOR_NO_KEY_UPDATE)
     if provider.deletion_requested or db.session.get(DeletionRequest, request_id) is not None:
         return
     provider.deletion_requested = True

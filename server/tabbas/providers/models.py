@@ -58,3 +58,7 @@ class Provider(UuidKeyed, Synced, Base):
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )
+
+
+# A provider is hidden from a deletion request until a reviewer declines it.
+IS_PROVIDER_VISIBLE = ~Provider.deletion_requested & Provider.erased_at.is_(None)

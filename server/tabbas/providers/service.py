@@ -13,6 +13,7 @@ from tabbas.targets.models import ProgressKind
 from tabbas.targets.progress import record_progress
 from tabbas.territories.assignments import check_assignment
 from tabbas.text import fold_text
+from tabbas.transactions import FOR_KEY_SHARE
 
 REQUIRED_FIELDS = ("business_name", "lat", "lng", "pin_source")
 
@@ -31,9 +32,10 @@ def require_provider(provider: Provider | None, provider_id: UUID) -> Provider:
 
 def get_agent_provider(agent: Account, provider_id: UUID) -> Provider:
     """Return the provider if it is, or was, in a territory where agent has worked."""
-    # FOR KEY SHARE waits for a running erasure, so the caller adds no rows to an erased provider.
-    lock = {"read": True, "key_share": True}
-    row = db.session.get(Provider, provider_id, with_for_update=lock, populate_existing=True)
+    # The lock waits for a running erasure, so the caller adds no rows to an erased provider.
+    row = db.session.get(
+        Provider, provider_id, with_for_update=FOR_KEY_SHARE, populate_existing=True
+    )
     provider = require_provider(row, provider_id)
     check_assignment(agent, [provider.territory_id, *provider.former_territory_ids])
     return provider

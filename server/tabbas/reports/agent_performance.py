@@ -2,30 +2,20 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from tabbas.accounts.agents import get_agent
 from tabbas.accounts.models import AgentActivity
 from tabbas.extensions import db
 from tabbas.packages.models import Package
-from tabbas.providers.models import Provider
-from tabbas.reports.package_list import IS_PROVIDER_VISIBLE, select_visible_package_ids
-from tabbas.reports.review_queue import IS_AWAITING_REVIEW
-from tabbas.reports.schemas import AgentPerformance, RecentVisit
+from tabbas.packages.states import IS_AWAITING_REVIEW
+from tabbas.providers.models import IS_PROVIDER_VISIBLE
+from tabbas.reports.package_list import select_visible_package_ids
+from tabbas.reports.schemas import AgentPerformance
 from tabbas.targets.progress import list_agent_progress
-from tabbas.targets.service import get_agent
 from tabbas.territories.models import Territory
 from tabbas.visits.models import Visit
+from tabbas.visits.queries import list_recent_visits
 
 RECENT_VISIT_COUNT = 10
-
-
-def list_recent_visits(agent_id: UUID) -> list[RecentVisit]:
-    rows = db.session.execute(
-        select(*Visit.__table__.columns, Provider.business_name)
-        .join(Provider, Provider.id == Visit.provider_id)
-        .where(Visit.agent_id == agent_id, IS_PROVIDER_VISIBLE)
-        .order_by(Visit.at.desc())
-        .limit(RECENT_VISIT_COUNT)
-    )
-    return [RecentVisit.model_validate(row) for row in rows]
 
 
 def count_awaiting_review(agent_id: UUID) -> int:
@@ -46,6 +36,8 @@ def build_agent_performance(agent_id: UUID) -> AgentPerformance:
             ),
             "awaiting_review_count": count_awaiting_review(agent.id),
             "months": list_agent_progress(agent.id),
-            "recent_visits": list_recent_visits(agent.id),
+            "recent_visits": list_recent_visits(
+                Visit.agent_id == agent.id, IS_PROVIDER_VISIBLE, limit=RECENT_VISIT_COUNT
+            ),
         }
     )

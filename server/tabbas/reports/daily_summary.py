@@ -9,8 +9,9 @@ from tabbas.extensions import db
 from tabbas.issues.queries import count_issues_by_state
 from tabbas.messages.inbox import count_unread_messages
 from tabbas.packages.models import Package
-from tabbas.providers.models import Provider
-from tabbas.reports.review_queue import HAS_RISK_SIGNALS, IS_AWAITING_REVIEW
+from tabbas.packages.states import IS_AWAITING_REVIEW
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
+from tabbas.reports.review_queue import HAS_RISK_SIGNALS
 from tabbas.targets.models import ProgressEvent, ProgressKind
 from tabbas.territories.models import Territory
 
@@ -31,7 +32,7 @@ QUEUE_BY_TERRITORY = (
     .select_from(Package)
     .join(Provider, Provider.id == Package.provider_id)
     .join(Territory, Territory.id == Provider.territory_id)
-    .where(IS_AWAITING_REVIEW, Provider.deletion_requested.is_(False))
+    .where(IS_AWAITING_REVIEW, IS_PROVIDER_VISIBLE)
     .group_by(Territory.id)
     .order_by("oldest_submitted_at")
 )

@@ -13,8 +13,7 @@ from tabbas.extensions import db
 from tabbas.media.models import Media, MediaKind
 from tabbas.media.storage import read_media_file
 from tabbas.packages.models import Package, PackageState
-from tabbas.providers.models import Provider
-from tabbas.reports.package_list import IS_PROVIDER_VISIBLE
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.targets.team_progress import list_progress_by_agent
 from tabbas.territories.models import Territory
 

@@ -9,10 +9,8 @@ from sqlalchemy.orm import aliased
 from tabbas.accounts.models import Account
 from tabbas.media.models import Media
 from tabbas.packages.models import Package
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.territories.models import Territory
-
-IS_PROVIDER_VISIBLE = ~Provider.deletion_requested & Provider.erased_at.is_(None)
 
 
 def select_visible_package_ids() -> Select[UUID]:

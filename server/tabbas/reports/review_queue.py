@@ -1,12 +1,12 @@
 """The packages that wait for a decision."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from tabbas.extensions import db
-from tabbas.packages.models import Package, PackageState
-from tabbas.providers.models import Provider
+from tabbas.packages.models import Package
+from tabbas.packages.states import IS_AWAITING_REVIEW
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.reports.package_list import (
-    IS_PROVIDER_VISIBLE,
     select_package_items,
     select_visible_package_ids,
 )
@@ -14,10 +14,6 @@ from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQue
 from tabbas.territories.models import Territory
 from tabbas.verification.schemas import VerificationStatus
 
-# Literal values let a prepared statement use the partial index ix_package_review_queue.
-IS_AWAITING_REVIEW = Package.state.in_(
-    bindparam("states", [PackageState.SUBMITTED, PackageState.IN_REVIEW], literal_execute=True)
-)
 # risk_signal_count does not include a failed identity check.
 HAS_RISK_SIGNALS = (Package.risk_signal_count > 0) | Package.verification.in_(
     [VerificationStatus.MISMATCH, VerificationStatus.ERROR]

@@ -8,6 +8,7 @@ from tabbas.schemas import OptionalName, ResponseModel, Timestamp
 from tabbas.targets.schemas import MonthProgress, TerritoryFilter
 from tabbas.territories.schemas import TerritoryRecord
 from tabbas.verification.schemas import VerificationStatus
+from tabbas.visits.schemas import RecentVisit
 
 
 class ReviewQueueQuery(PageQuery, TerritoryFilter):
@@ -69,18 +70,6 @@ class ProviderSearchItem(ResponseModel):
 
 class ProviderSearchPage(Page):
     items: list[ProviderSearchItem]
-
-
-class RecentVisit(ResponseModel):
-    id: UUID
-    provider_id: UUID
-    business_name: str
-    lat: float
-    lng: float
-    distance_m: float
-    flagged: bool
-    flag_reason: str | None
-    at: Timestamp
 
 
 class AgentPerformance(ResponseModel):

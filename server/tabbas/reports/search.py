@@ -10,9 +10,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from tabbas.accounts.models import Account, Role
 from tabbas.extensions import db
 from tabbas.packages.models import Package
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.reports.package_list import (
-    IS_PROVIDER_VISIBLE,
     select_package_items,
     select_visible_package_ids,
 )

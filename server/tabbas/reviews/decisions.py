@@ -7,6 +7,7 @@ from tabbas.audit.service import record_audit_event
 from tabbas.clock import get_current_time
 from tabbas.errors import ConflictError, InvalidInputError, StaleVersionError
 from tabbas.extensions import db
+from tabbas.media.models import IDENTITY_DOCUMENT_KINDS
 from tabbas.packages.models import (
     Package,
     PackageEvent,
@@ -22,6 +23,7 @@ from tabbas.reviews.service import change_state, lock_submitted_package
 from tabbas.targets.models import ProgressKind
 from tabbas.targets.progress import record_progress
 from tabbas.territories.assignments import notify_territory_agents
+from tabbas.transactions import FOR_NO_KEY_UPDATE
 
 
 def decide_package(reviewer: Account, package_id: UUID, request: PackageDecision) -> Package:
@@ -30,13 +32,15 @@ def decide_package(reviewer: Account, package_id: UUID, request: PackageDecision
         raise InvalidInputError(f"reason is required when decision is {state}", field="reason")
     package = lock_submitted_package(package_id)
     provider = db.session.get_one(
-        Provider, package.provider_id, with_for_update={"key_share": True}, populate_existing=True
+        Provider, package.provider_id, with_for_update=FOR_NO_KEY_UPDATE, populate_existing=True
     )
     check_decision(package, provider, state, request.version)
 
     change_state(reviewer, package, state)
     store_decision(package, request)
-    update_provider(provider, package)
+    if state != PackageState.RETURNED:
+        update_provider(provider, package)
+        restrict_identity_documents(package)
     count_decision(package, provider, request)
     record_audit_event(f"package.{state}", reviewer.id, package.id, version=package.version)
     return package
@@ -81,14 +85,18 @@ def store_decision(package: Package, request: PackageDecision) -> None:
 
 
 def update_provider(provider: Provider, package: Package) -> None:
-    if package.state == PackageState.RETURNED:
-        return
     if package.state == PackageState.APPROVED:
         provider.status = ProviderStatus.ONBOARDED
         provider.category_ids = package.category_ids
     else:
         provider.status = ProviderStatus.REJECTED
     notify_territory_agents(provider.territory_id)
+
+
+def restrict_identity_documents(package: Package) -> None:
+    for media in package.media:
+        if media.kind in IDENTITY_DOCUMENT_KINDS:
+            media.restricted_at = package.decided_at
 
 
 def count_decision(package: Package, provider: Provider, request: PackageDecision) -> None:

@@ -1,8 +1,10 @@
 """Everything that the Review package screen shows."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from tabbas.accounts.models import Account
+from tabbas.audit.queries import has_recent_event
 from tabbas.audit.service import record_audit_event
 from tabbas.extensions import db
 from tabbas.packages.checks import list_check_inputs
@@ -20,12 +22,16 @@ from tabbas.verification.lookups import find_lookup, read_record
 from tabbas.verification.records import BusinessRecord, RegistryRecord
 from tabbas.verification.schemas import CheckKind
 
+# An open Review package screen reads the package again after every live update.
+READ_AUDIT_INTERVAL = timedelta(minutes=5)
+
 
 def read_package_review(reviewer: Account, package_id: UUID) -> PackageReview:
-    """Every call is audited, because the result holds unmasked identity data."""
+    """The read is audited, because the result holds unmasked identity data."""
     package = get_submitted_package(package_id)
     provider = get_provider(package.provider_id)
-    record_audit_event("package.read", reviewer.id, package.id)
+    if not has_recent_event("package.read", reviewer.id, package.id, READ_AUDIT_INTERVAL):
+        record_audit_event("package.read", reviewer.id, package.id)
     return PackageReview(
         package=package,
         provider=provider,

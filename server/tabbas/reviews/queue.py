@@ -8,18 +8,13 @@ from tabbas.accounts.models import Account
 from tabbas.extensions import db
 from tabbas.media.models import Media
 from tabbas.packages.models import Package
-from tabbas.packages.states import WAITING_STATES
-from tabbas.providers.models import Provider
+from tabbas.packages.states import IS_AWAITING_REVIEW, WAITING_STATES
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.reviews.models import ReviewPresence
 from tabbas.reviews.presence import is_other_viewer
 from tabbas.reviews.schemas import NextPackage, QueuePosition
 
-QUEUE_CONDITIONS = (
-    Package.state.in_(WAITING_STATES),
-    Provider.id == Package.provider_id,
-    ~Provider.deletion_requested,
-    Provider.erased_at.is_(None),
-)
+QUEUE_CONDITIONS = (IS_AWAITING_REVIEW, Provider.id == Package.provider_id, IS_PROVIDER_VISIBLE)
 
 
 def find_queue_position(package: Package, provider: Provider) -> QueuePosition | None:

@@ -1,5 +1,5 @@
 from tabbas.packages.models import Package
-from tabbas.packages.service import package_submitted
+from tabbas.packages.submission import package_submitted
 from tabbas.reviews.changes import find_changes
 from tabbas.reviews.risk_signals import list_risk_signals
 from tabbas.reviews.signal_schemas import DuplicateSignal

@@ -10,14 +10,14 @@ from tabbas.extensions import db
 from tabbas.notifications.live import notify_reviewers
 from tabbas.packages.locking import lock_package
 from tabbas.packages.models import Package
-from tabbas.packages.states import WAITING_STATES
+from tabbas.packages.states import IS_AWAITING_REVIEW
 from tabbas.reviews.risk_signals import list_risk_signals
 from tabbas.task_queue import schedule_periodic_task
 from tabbas.transactions import commit_transaction
 
 
 def recount_risk_signals(*conditions: ColumnElement[bool]) -> None:
-    statement = select(Package.id).where(Package.state.in_(WAITING_STATES), *conditions)
+    statement = select(Package.id).where(IS_AWAITING_REVIEW, *conditions)
     for package_id in db.session.scalars(statement).all():
         package = lock_package(package_id)
         if package and (count := len(list_risk_signals(package))) != package.risk_signal_count:

@@ -7,10 +7,9 @@ from typing import Any, NamedTuple
 from sqlalchemy import literal, select, union_all
 
 from tabbas.accounts.models import Account
-from tabbas.clock import format_month, get_current_time, get_lagos_date
-from tabbas.config import get_settings
+from tabbas.clock import get_current_month
 from tabbas.extensions import db
-from tabbas.privacy.schemas import Operator
+from tabbas.privacy.operator import get_configured_operator
 from tabbas.sync.cursor import Cursor, compute_digest, decode_cursor, encode_cursor
 from tabbas.sync.epoch import get_epoch
 from tabbas.sync.schemas import ChangeSet, PullResponse
@@ -71,11 +70,10 @@ def load_changes(agent: Account, ranges: Sequence[ChangeRange]) -> ChangeSet:
 
 
 def pull_changes(agent: Account, since: str, limit: int) -> PullResponse:
-    settings = get_settings()
-    operator = Operator(name=settings.operator_name, contact=settings.operator_contact)
+    operator = get_configured_operator()
     epoch = get_epoch()
     scope_digest = compute_digest(epoch, agent.territory_id)
-    context_digest = compute_digest(operator, format_month(get_lagos_date(get_current_time())))
+    context_digest = compute_digest(operator, get_current_month())
 
     cursor = decode_cursor(since)
     is_restart = cursor is None or cursor.scope_digest != scope_digest

@@ -6,7 +6,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from tabbas.clock import format_month, get_current_time, get_lagos_date, get_month_start
+from tabbas.clock import (
+    format_month,
+    get_current_date,
+    get_month_start,
+)
 from tabbas.extensions import db
 from tabbas.targets.models import ProgressEvent, ProgressKind, Target
 from tabbas.targets.schemas import DayProgress, MonthProgress, ReasonCount
@@ -28,14 +32,14 @@ def record_progress(
         agent_id=agent_id,
         territory_id=territory_id,
         provider_id=provider_id,
-        day=get_lagos_date(get_current_time()),
+        day=get_current_date(),
         reason_code=reason_code,
     )
     db.session.execute(statement.on_conflict_do_nothing())
 
 
 def list_agent_progress(agent_id: UUID) -> list[MonthProgress]:
-    today = get_lagos_date(get_current_time())
+    today = get_current_date()
     month_starts = [get_month_start(today, offset) for offset in MONTH_OFFSETS]
     targets = db.session.scalars(select(Target).filter_by(agent_id=agent_id))
     target_counts = {target.month: target.target_count or None for target in targets}

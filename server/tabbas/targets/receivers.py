@@ -1,9 +1,9 @@
 from sqlalchemy import update
 
 from tabbas.accounts.models import Account
+from tabbas.clock import get_current_month
 from tabbas.extensions import db
 from tabbas.targets.models import Target
-from tabbas.targets.service import get_current_month
 from tabbas.territories.assignments import agent_assigned
 
 

@@ -7,43 +7,28 @@ from uuid import UUID, uuid4
 from sqlalchemy import Select, select
 from sqlalchemy.dialects.postgresql import insert
 
-from tabbas.accounts.models import Account, Role
+from tabbas.accounts.agents import IS_ACTIVE_AGENT, get_agent
+from tabbas.accounts.models import Account
 from tabbas.audit.service import record_audit_event
-from tabbas.clock import format_month, get_current_time, get_lagos_date, get_month_start
-from tabbas.errors import InvalidInputError, NotFoundError
+from tabbas.clock import (
+    format_month,
+    get_current_month,
+    get_month_start,
+    parse_month,
+)
+from tabbas.errors import InvalidInputError
 from tabbas.extensions import db
 from tabbas.notifications.live import notify_account, notify_reviewers
 from tabbas.targets.models import Target
-from tabbas.targets.variance import parse_month
-from tabbas.territories.models import Territory
+from tabbas.territories.service import get_territory
 
-CAN_HAVE_TARGET = (
-    (Account.role == Role.AGENT) & Account.is_active & Account.territory_id.is_not(None)
-)
+CAN_HAVE_TARGET = IS_ACTIVE_AGENT & Account.territory_id.is_not(None)
 
 
 class TargetValues(NamedTuple):
     agent_id: UUID
     territory_id: UUID | None
     target_count: int
-
-
-def get_current_month() -> str:
-    return format_month(get_lagos_date(get_current_time()))
-
-
-def get_agent(agent_id: UUID) -> Account:
-    agent = db.session.get(Account, agent_id)
-    if agent is None or agent.role != Role.AGENT:
-        raise NotFoundError(f"agent {agent_id} does not exist")
-    return agent
-
-
-def get_territory(territory_id: UUID) -> Territory:
-    territory = db.session.get(Territory, territory_id)
-    if territory is None:
-        raise NotFoundError(f"territory {territory_id} does not exist")
-    return territory
 
 
 def set_agent_target(reviewer: Account, month: str, agent_id: UUID, target_count: int) -> int:

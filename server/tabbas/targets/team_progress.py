@@ -8,13 +8,18 @@ from sqlalchemy import ColumnElement, Row, Subquery, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tabbas.accounts.models import Account
-from tabbas.clock import get_current_time, get_lagos_date, get_month_start
+from tabbas.clock import (
+    get_current_date,
+    get_month_start,
+    parse_month,
+)
 from tabbas.extensions import db
 from tabbas.targets.models import ProgressEvent, ProgressKind, Target
 from tabbas.targets.schemas import AgentProgress, NamedProgress, ProgressTotals, TerritoryProgress
-from tabbas.targets.service import CAN_HAVE_TARGET, get_territory, select_copyable_targets
-from tabbas.targets.variance import compute_target_variance, parse_month
+from tabbas.targets.service import CAN_HAVE_TARGET, select_copyable_targets
+from tabbas.targets.variance import compute_target_variance
 from tabbas.territories.models import Territory
+from tabbas.territories.service import get_territory
 
 
 def select_event_counts(month: str, group_column: InstrumentedAttribute[UUID]) -> Subquery:
@@ -75,7 +80,7 @@ def list_progress_by_agent(month: str, territory_id: UUID | None = None) -> list
     )
     if territory_id:
         statement = statement.where(agent_territory_id == territory_id)
-    today = get_lagos_date(get_current_time())
+    today = get_current_date()
     rows = db.session.execute(statement)
     return sorted(
         (AgentProgress(**add_target_variance(row, month, today)) for row in rows), key=get_sort_key
@@ -108,7 +113,7 @@ def list_progress_by_territory(
     )
     if territory_id:
         statement = statement.where(Territory.id == territory_id)
-    today = get_lagos_date(get_current_time())
+    today = get_current_date()
     rows = db.session.execute(statement)
     return sorted(
         (TerritoryProgress(**add_target_variance(row, month, today)) for row in rows),

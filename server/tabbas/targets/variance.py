@@ -2,12 +2,7 @@
 
 from datetime import date
 
-from tabbas.clock import get_month_start
-
-
-def parse_month(month: str) -> date:
-    """Return the first day of month, which is YYYY-MM."""
-    return date.fromisoformat(f"{month}-01")
+from tabbas.clock import get_month_start, parse_month
 
 
 def compute_target_variance(

@@ -5,7 +5,8 @@ from uuid import UUID
 from blinker import Signal
 from sqlalchemy import exists, select, update
 
-from tabbas.accounts.models import Account, Role
+from tabbas.accounts.agents import IS_ACTIVE_AGENT
+from tabbas.accounts.models import Account
 from tabbas.audit.service import record_audit_event
 from tabbas.clock import get_current_time
 from tabbas.errors import ForbiddenError, NotFoundError
@@ -21,7 +22,7 @@ def lock_active_agent(agent_id: UUID) -> Account:
     """The lock keeps two concurrent moves from each opening an assignment."""
     agent = db.session.scalar(
         select(Account)
-        .filter_by(id=agent_id, role=Role.AGENT, is_active=True)
+        .where(Account.id == agent_id, IS_ACTIVE_AGENT)
         .with_for_update(key_share=True)
     )
     if agent is None:

@@ -48,10 +48,10 @@ def update_territory(reviewer: Account, territory_id: UUID, upsert: TerritoryUps
 def apply_upsert(territory: Territory, upsert: TerritoryUpsert) -> None:
     if code := find_polygon_error(upsert.polygon):
         raise InvalidInputError(POLYGON_ERROR_MESSAGES[code], code=code, field="polygon")
-    is_name_taken = exists().where(
+    has_duplicate_name = exists().where(
         func.lower(Territory.name) == func.lower(upsert.name), Territory.id != territory.id
     )
-    if db.session.scalar(select(is_name_taken)):
+    if db.session.scalar(select(has_duplicate_name)):
         raise ConflictError(
             f"another territory is named {upsert.name!r}", code="name_taken", field="name"
         )

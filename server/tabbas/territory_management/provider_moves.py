@@ -6,13 +6,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from shapely import Point, Polygon
-from sqlalchemy import and_, delete, func, select, update
+from sqlalchemy import delete, func, select, update
 
 from tabbas.accounts.models import Account
 from tabbas.audit.service import record_audit_event
 from tabbas.extensions import db
 from tabbas.notifications.live import notify_reviewers
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.territories.assignments import notify_territory_agents
 from tabbas.territories.models import Territory
 from tabbas.tombstones.models import Tombstone, TombstoneKind
@@ -21,8 +21,6 @@ from tabbas.visits.models import Visit
 
 # Each commit blocks every push while it numbers its rows, so a move commits few at a time.
 BATCH_SIZE = 200
-
-IS_PROVIDER_VISIBLE = and_(Provider.erased_at.is_(None), Provider.deletion_requested.is_(False))
 
 
 @dataclass(frozen=True)

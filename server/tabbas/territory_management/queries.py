@@ -2,15 +2,16 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 
-from tabbas.accounts.models import Account, Role
+from tabbas.accounts.agents import IS_ACTIVE_AGENT
+from tabbas.accounts.models import Account
 from tabbas.extensions import db
 from tabbas.packages.models import Package
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.providers.schemas import ProviderRecord
 from tabbas.territories.models import Territory, TerritoryAssignment
 from tabbas.territories.schemas import AssignableAgent, AssignmentPeriod, TerritoryRecord
 from tabbas.territories.service import get_territory
-from tabbas.territory_management.provider_moves import IS_PROVIDER_VISIBLE, list_proposed_moves
+from tabbas.territory_management.provider_moves import list_proposed_moves
 from tabbas.territory_management.schemas import (
     ProviderMoveSummary,
     ProviderOverview,
@@ -18,9 +19,9 @@ from tabbas.territory_management.schemas import (
     TerritoryDetail,
     TerritoryProvider,
     TerritorySummary,
-    VisitListItem,
 )
 from tabbas.visits.models import Visit
+from tabbas.visits.queries import list_recent_visits
 
 MAX_HISTORY_LENGTH = 50
 
@@ -39,10 +40,7 @@ def list_territory_summaries() -> list[TerritorySummary]:
 
 def list_active_agents(*conditions: ColumnElement[bool]) -> list[AssignableAgent]:
     agents = db.session.scalars(
-        select(Account)
-        .filter_by(role=Role.AGENT, is_active=True)
-        .where(*conditions)
-        .order_by(Account.display_name)
+        select(Account).where(IS_ACTIVE_AGENT, *conditions).order_by(Account.display_name)
     )
     return [AssignableAgent.model_validate(agent) for agent in agents]
 
@@ -65,18 +63,6 @@ def list_providers(territory_id: UUID) -> list[TerritoryProvider]:
         .order_by(Provider.search_text)
     )
     return [TerritoryProvider.model_validate(row) for row in rows]
-
-
-def list_recent_visits(*conditions: ColumnElement[bool]) -> list[VisitListItem]:
-    rows = db.session.execute(
-        select(Visit.__table__, Provider.business_name, AGENT_NAME)
-        .join(Provider, Provider.id == Visit.provider_id)
-        .join(Account, Account.id == Visit.agent_id)
-        .where(*conditions)
-        .order_by(Visit.at.desc())
-        .limit(MAX_HISTORY_LENGTH)
-    )
-    return [VisitListItem.model_validate(row) for row in rows]
 
 
 def list_submitted_packages(provider_id: UUID) -> list[ProviderPackageListItem]:

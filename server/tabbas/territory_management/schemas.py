@@ -5,6 +5,7 @@ from tabbas.providers.models import ProviderStatus
 from tabbas.providers.schemas import ProviderRecord
 from tabbas.schemas import ResponseModel, Timestamp
 from tabbas.territories.schemas import AssignableAgent, AssignmentPeriod, TerritoryRecord
+from tabbas.visits.schemas import VisitListItem
 
 
 class TerritorySummary(TerritoryRecord):
@@ -25,19 +26,6 @@ class TerritoryProvider(ResponseModel):
     lng: float
     status: ProviderStatus
     category_ids: list[str]
-
-
-class VisitListItem(ResponseModel):
-    id: UUID
-    provider_id: UUID
-    business_name: str
-    agent_name: str
-    lat: float
-    lng: float
-    distance_m: float
-    flagged: bool
-    flag_reason: str | None
-    at: Timestamp
 
 
 class ProviderMoveSummary(ResponseModel):

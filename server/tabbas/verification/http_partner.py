@@ -51,7 +51,9 @@ def parse_body(response: httpx.Response, schema: type[Body]) -> Body:
 def is_not_found(response: httpx.Response) -> bool:
     if response.status_code == HTTPStatus.BAD_REQUEST:
         return NOT_FOUND_ERROR.search(parse_body(response, FailureResponse).error) is not None
-    return response.status_code == HTTPStatus.NOT_FOUND
+    # An HTML 404 comes from a gateway or a wrong PARTNER_BASE_URL, and not from the registry.
+    is_html = response.headers.get("Content-Type", "").startswith("text/html")
+    return response.status_code == HTTPStatus.NOT_FOUND and not is_html
 
 
 def check_status(response: httpx.Response) -> None:

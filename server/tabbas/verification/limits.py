@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from tabbas.clock import get_current_time, get_lagos_date
+from tabbas.clock import get_current_date
 from tabbas.extensions import db
 from tabbas.verification.models import LookupUsage, RegistryLookup
 from tabbas.verification.schemas import CheckKind, CheckReason
@@ -21,7 +21,7 @@ def find_reached_limit(agent_id: UUID, package_id: UUID, kind: CheckKind) -> Che
     )
     if db.session.scalars(package_count).one() >= MAX_PACKAGE_LOOKUP_COUNT:
         return CheckReason.PACKAGE_LIMIT_REACHED
-    today = get_lagos_date(get_current_time())
+    today = get_current_date()
     daily_count = select(LookupUsage.lookup_count).filter_by(agent_id=agent_id, day=today)
     if (db.session.scalar(daily_count) or 0) >= MAX_DAILY_LOOKUP_COUNT:
         return CheckReason.DAILY_LIMIT_REACHED
@@ -29,7 +29,7 @@ def find_reached_limit(agent_id: UUID, package_id: UUID, kind: CheckKind) -> Che
 
 
 def record_lookup_usage(agent_id: UUID) -> None:
-    today = get_lagos_date(get_current_time())
+    today = get_current_date()
     statement = insert(LookupUsage).values(agent_id=agent_id, day=today, lookup_count=1)
     db.session.execute(
         statement.on_conflict_do_update(

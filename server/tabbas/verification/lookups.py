@@ -26,7 +26,7 @@ logger = logging.getLogger(__name__)
 
 # Short, because the agent waits on site. The periodic task covers longer outages.
 RETRY_DELAYS = (timedelta(seconds=2), timedelta(seconds=4))
-# Longer than any partner call. After it, another worker may take over from one that died.
+# Longer than any partner call. After it, another worker may take over from one that crashed.
 LEASE_DURATION = timedelta(minutes=1)
 
 # None means that the registry has no record.

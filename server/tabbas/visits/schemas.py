@@ -34,3 +34,19 @@ class VisitRecord(ResponseModel):
     flagged: bool
     flag_reason: str | None
     at: Timestamp
+
+
+class RecentVisit(ResponseModel):
+    id: UUID
+    provider_id: UUID
+    business_name: str
+    lat: float
+    lng: float
+    distance_m: float
+    flagged: bool
+    flag_reason: str | None
+    at: Timestamp
+
+
+class VisitListItem(RecentVisit):
+    agent_name: str

@@ -1,26 +1,13 @@
-from uuid import uuid4
-
 import pytest
 
 from tabbas.accounts.rate_limit import limiter
 from tests.accounts.requests import post_login
-from tests.factories import create_agent
 
 
 @pytest.fixture(autouse=True)
 def reset_rate_limit():
     yield
     limiter.reset()
-
-
-@pytest.fixture
-def password():
-    return uuid4().hex
-
-
-@pytest.fixture
-def agent(territory, password):
-    return create_agent(territory, password=password)
 
 
 @pytest.fixture

@@ -3,12 +3,7 @@ import re
 import pytest
 
 from tests.factories import create_provider
-from tests.privacy_factories import create_deletion_request, create_provider_records
-
-
-@pytest.fixture
-def records(agent):
-    return create_provider_records(agent)
+from tests.privacy_factories import create_deletion_request
 
 
 @pytest.fixture

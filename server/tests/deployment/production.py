@@ -16,7 +16,7 @@ from tabbas.config import Settings
 
 SERVER_DIRECTORY = PROJECT_DIRECTORY / "server"
 GUIDE = (PROJECT_DIRECTORY / "docs" / "operations.md").read_text()
-COMMAND_TIMEOUT_S = 120
+COMMAND_TIMEOUT_SECONDS = 120
 
 
 class Deployment:
@@ -54,7 +54,7 @@ class Deployment:
             cwd=SERVER_DIRECTORY,
             env=self.environment,
             text=True,
-            timeout=COMMAND_TIMEOUT_S,
+            timeout=COMMAND_TIMEOUT_SECONDS,
         )
 
     def start_process(self, command, options, pass_fds=()):

@@ -25,8 +25,8 @@ from tests.payloads import (
     push_items,
 )
 
-TIMEOUT_S = 90
-POLL_INTERVAL_S = 0.1
+TIMEOUT_SECONDS = 90
+POLL_INTERVAL_SECONDS = 0.1
 
 
 @pytest.fixture(scope="module")
@@ -71,7 +71,7 @@ def api_urls(deployment, partner_url):
 
 def sign_in(api_url, agent_code, command_output):
     credentials = {"agentCode": agent_code, "password": command_output.split()[-1]}
-    client = httpx.Client(base_url=api_url, timeout=TIMEOUT_S, trust_env=False)
+    client = httpx.Client(base_url=api_url, timeout=TIMEOUT_SECONDS, trust_env=False)
     login = client.post("/auth/login", json=credentials).raise_for_status().json()
     client.headers["Authorization"] = f"Bearer {login['accessToken']}"
     return SimpleNamespace(client=client, id=login["account"]["id"], token=login["accessToken"])
@@ -122,10 +122,10 @@ def pull_package(agent):
 
 
 def wait_until(is_complete):
-    deadline = time.monotonic() + TIMEOUT_S
+    deadline = time.monotonic() + TIMEOUT_SECONDS
     while not is_complete():
-        assert time.monotonic() < deadline, f"is_complete stayed false for {TIMEOUT_S} s"
-        time.sleep(POLL_INTERVAL_S)
+        assert time.monotonic() < deadline, f"is_complete stayed false for {TIMEOUT_SECONDS} s"
+        time.sleep(POLL_INTERVAL_SECONDS)
 
 
 @pytest.fixture(scope="module")
@@ -158,7 +158,7 @@ def test_the_api_refuses_to_start_without_its_keys(request, tmp_path):
 
     deployment.start_api()
 
-    assert deployment.processes[0].wait(TIMEOUT_S) != 0
+    assert deployment.processes[0].wait(TIMEOUT_SECONDS) != 0
     assert "ENCRYPTION_KEYS: Field required" in deployment.log_path.read_text()
 
 
@@ -190,14 +190,14 @@ def test_an_upload_begun_on_one_api_process_finishes_on_the_other(agent, api_url
 
 
 def test_a_socket_on_one_api_process_receives_an_event_from_the_other(agent, reviewer, api_urls):
-    with SimpleClient(reconnection=False, request_timeout=TIMEOUT_S) as reviewer_socket:
+    with SimpleClient(reconnection=False, request_timeout=TIMEOUT_SECONDS) as reviewer_socket:
         reviewer_socket.connect(
             api_urls[1], auth={"token": reviewer.token}, transports=["websocket"]
         )
 
         push_items(agent.client, build_push_item("message", {"body": "The market is closed."}))
 
-        assert reviewer_socket.receive(timeout=TIMEOUT_S) == ["changed"]
+        assert reviewer_socket.receive(timeout=TIMEOUT_SECONDS) == ["changed"]
 
 
 def test_a_restore_returns_the_photos_under_a_new_sync_epoch(deployment, agent, photo):

@@ -1,9 +1,12 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
 from tabbas.clock import get_current_time
-from tabbas.media.storage import get_media_path
+from tabbas.media.schemas import MediaIdentity
+from tabbas.media.service import register_media
+from tabbas.media.storage import TEMPORARY_SUFFIX, delete_media_file, get_media_path
+from tests.concurrency import commit_during_request
 from tests.factories import create_provider
 from tests.payloads import build_jpeg, build_media_identity
 
@@ -88,3 +91,25 @@ def test_photo_for_an_erased_provider_is_refused(agent_client, agent):
     registration = build_media_identity("profile") | {"providerId": str(provider.id)}
 
     assert agent_client.post("/media", json=registration).json["code"] == "erased"
+
+
+def test_deletion_removes_the_temporary_file_of_an_interrupted_write():
+    media_id = uuid4()
+    temporary_path = get_media_path(media_id).with_suffix(TEMPORARY_SUFFIX)
+    temporary_path.parent.mkdir(exist_ok=True)
+    temporary_path.touch()
+
+    delete_media_file(media_id)
+
+    assert not temporary_path.exists()
+
+
+def test_concurrent_registration_of_one_id_answers_503(agent_client, agent):
+    identity = build_media_identity("issue")
+    register_media(agent, MediaIdentity.model_validate(identity), None)
+
+    response = commit_during_request(
+        agent_client, lambda client: client.post("/media", json=identity)
+    )
+
+    assert response.status_code == 503

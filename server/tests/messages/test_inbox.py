@@ -28,7 +28,16 @@ def test_thread_summary_has_the_latest_message(agent, reviewer_client):
 
     [thread] = reviewer_client.get("/threads").json["items"]
 
-    assert (thread["latestMessage"]["body"], thread["unreadCount"]) == ("Later", 2)
+    assert thread["latestMessage"]["body"] == "Later"
+
+
+def test_thread_summary_counts_the_unread_messages(agent, reviewer_client):
+    create_message(agent)
+    create_message(agent)
+
+    [thread] = reviewer_client.get("/threads").json["items"]
+
+    assert thread["unreadCount"] == 2
 
 
 def test_inbox_omits_an_agent_without_messages(reviewer_client):

@@ -1,3 +1,4 @@
+import ssl
 from email import message_from_bytes, policy
 from unittest.mock import patch
 
@@ -45,3 +46,11 @@ def test_body_is_sent_unchanged_as_plain_text(smtp_class):
     _sender, _recipients, content, *_ = smtp_class.return_value.sendmail.call_args.args
     plain_part = message_from_bytes(content, policy=policy.default).get_body(("plain",))
     assert plain_part.get_content().splitlines() == MIXED_TEXT.splitlines()
+
+
+@pytest.mark.usefixtures("mail_settings")
+def test_starttls_verifies_the_certificate_and_the_host_name(smtp_class):
+    send_operations_mail("Subject", "Body")
+
+    context = smtp_class.return_value.starttls.call_args.kwargs["context"]
+    assert (context.verify_mode, context.check_hostname) == (ssl.CERT_REQUIRED, True)

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tabbas.clock import get_current_time, get_lagos_date
+from tabbas.clock import get_current_date, get_current_time
 from tabbas.packages.check_runner import run_checks
 from tabbas.packages.service import delete_package
 from tabbas.providers.service import get_provider
@@ -24,7 +24,7 @@ def verify_bvn(package):
 
 
 def set_daily_usage(agent, lookup_count):
-    today = get_lagos_date(get_current_time())
+    today = get_current_date()
     commit_row(LookupUsage(agent_id=agent.id, day=today, lookup_count=lookup_count))
 
 

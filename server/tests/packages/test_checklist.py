@@ -1,6 +1,4 @@
-import json
 from datetime import datetime
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -9,8 +7,9 @@ from tabbas.packages.checklist import list_incomplete_steps
 from tabbas.packages.schemas import PackageUpsert
 from tabbas.visits.models import Visit
 from tests.payloads import build_package_media, build_package_payload
+from tests.rule_cases import load_rule_cases
 
-RULE_CASES = json.loads((Path(__file__).parents[3] / "dev/rule-cases/checklist.json").read_text())
+RULE_CASES = load_rule_cases("checklist")
 
 
 def build_upsert(values):

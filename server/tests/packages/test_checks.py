@@ -136,7 +136,7 @@ def test_renamed_business_resets_the_cac_check(draft):
 def run_checks_during(app, draft):
     """Run the draft's checks while action commits from another session during the BVN call."""
 
-    def run(action):
+    def run_checks_with_action(action):
         def answer_after_action():
             with app.app_context():
                 action(db.session.get_one(Package, draft.id))
@@ -145,7 +145,7 @@ def run_checks_during(app, draft):
 
         return run_checks(draft.id, ScriptedPartner({draft.bvn: answer_after_action}))
 
-    return run
+    return run_checks_with_action
 
 
 def test_late_answer_for_an_old_number_is_discarded(draft, run_checks_during):

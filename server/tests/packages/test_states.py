@@ -1,12 +1,10 @@
-import json
-
 import pytest
 
-from dev_environment import PROJECT_DIRECTORY
 from tabbas.packages.models import PackageState
 from tabbas.packages.states import can_transition
+from tests.rule_cases import load_rule_cases
 
-TRANSITIONS = json.loads((PROJECT_DIRECTORY / "dev/rule-cases/packageTransitions.json").read_text())
+TRANSITIONS = load_rule_cases("packageTransitions")
 
 
 @pytest.mark.parametrize("from_state", PackageState)

@@ -32,14 +32,14 @@ def list_jobs(enqueued_tasks):
 def run_recovery(enqueued_tasks, list_jobs, time_machine):
     """Run both periodic tasks after a delay, and return the jobs that they enqueue."""
 
-    def run(minutes_later):
+    def run_periodic_tasks(minutes_later):
         time_machine.move_to(get_current_time() + timedelta(minutes=minutes_later))
         enqueued_tasks.clear()
         enqueue_pending_checks()
         enqueue_failed_checks()
         return list_jobs()
 
-    return run
+    return run_periodic_tasks
 
 
 @pytest.fixture
@@ -121,7 +121,7 @@ def test_package_without_a_stored_signature_is_not_enqueued(agent, run_recovery)
 
 
 @pytest.mark.usefixtures("failed_package")
-def test_failed_check_waits_while_the_partner_is_silent(run_recovery):
+def test_failed_check_waits_while_the_partner_has_not_answered(run_recovery):
     assert run_recovery(minutes_later=2) == []
 
 
@@ -131,7 +131,7 @@ def test_failed_check_runs_again_once_the_partner_answers(agent, failed_package,
     assert run_recovery(minutes_later=0) == [str(failed_package.id)]
 
 
-def test_failed_check_probes_a_silent_partner_after_a_delay(failed_package, run_recovery):
+def test_failed_check_probes_an_unresponsive_partner_after_a_delay(failed_package, run_recovery):
     assert run_recovery(minutes_later=6) == [str(failed_package.id)]
 
 

@@ -1,8 +1,5 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
-from flask.testing import FlaskClient
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from tabbas.extensions import db
 from tabbas.media.storage import get_media_path
@@ -11,14 +8,10 @@ from tabbas.privacy.tasks import delete_erased_media_files
 from tabbas.transactions import commit_transaction, get_pending_callbacks
 from tabbas.visits.models import Visit
 from tests.commands import run_command
+from tests.concurrency import commit_during_request
 from tests.operations_factories import pull_rows
 from tests.payloads import build_provider_payload, build_push_item, build_visit_payload, push_items
 from tests.privacy_factories import create_deletion_request, create_provider_records
-
-
-@pytest.fixture
-def records(agent):
-    return create_provider_records(agent)
 
 
 @pytest.fixture
@@ -29,16 +22,6 @@ def request_id(agent, records):
 @pytest.fixture
 def erase_provider(reviewer_client, request_id):
     return lambda: reviewer_client.post(f"/deletion-requests/{request_id}/confirm")
-
-
-def wait_until_this_transaction_blocks(future):
-    is_blocking = text("""
-        SELECT EXISTS (
-          SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
-        )
-    """)
-    while not (future.done() or db.session.scalar(is_blocking)):
-        pass
 
 
 def test_pull_carries_only_a_tombstone_for_the_provider(agent_client, records, erase_provider):
@@ -84,15 +67,11 @@ def test_late_edit_does_not_restore_the_provider(agent, agent_client, records, e
     assert (response.json["results"][0]["status"], records.provider.business_name) == ("erased", "")
 
 
-def test_push_during_an_erasure_leaves_no_visit(app, agent_client, reviewer, records, request_id):
+def test_push_during_an_erasure_leaves_no_visit(agent_client, reviewer, records, request_id):
     item = build_push_item("visit", build_visit_payload(records.provider))
-    concurrent_client = FlaskClient(app)
-    concurrent_client.environ_base = agent_client.environ_base
     confirm_deletion(reviewer, request_id)
 
-    with ThreadPoolExecutor() as executor:
-        wait_until_this_transaction_blocks(executor.submit(push_items, concurrent_client, item))
-        commit_transaction()
+    commit_during_request(agent_client, lambda client: push_items(client, item))
 
     assert db.session.scalars(select(Visit)).all() == []
 

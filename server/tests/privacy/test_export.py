@@ -7,12 +7,6 @@ import pytest
 from tests.commands import run_command
 from tests.factories import create_provider
 from tests.payloads import build_jpeg
-from tests.privacy_factories import create_provider_records
-
-
-@pytest.fixture
-def records(agent):
-    return create_provider_records(agent)
 
 
 @pytest.fixture
@@ -22,12 +16,17 @@ def archive_path(records, tmp_path):
     return path
 
 
-def test_export_has_the_unmasked_numbers_and_registry_values(archive_path):
+def read_export_data(archive_path):
     with ZipFile(archive_path) as archive:
-        data = json.loads(archive.read("data.json"))
+        return json.loads(archive.read("data.json"))
 
-    assert data["packages"][0]["bvn"] == "22000004821"
-    assert data["registryRecords"][0]["dob"] == "1991-11-04"
+
+def test_export_has_the_unmasked_numbers(archive_path):
+    assert read_export_data(archive_path)["packages"][0]["bvn"] == "22000004821"
+
+
+def test_export_has_the_registry_values(archive_path):
+    assert read_export_data(archive_path)["registryRecords"][0]["dob"] == "1991-11-04"
 
 
 def test_export_has_the_decrypted_photos(records, archive_path):

@@ -1,7 +1,7 @@
 """Runs the onboarding flow with marker values, then searches everything that the server stores."""
 
 import logging
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 from redis import Redis
@@ -10,7 +10,7 @@ from tabbas.encryption import compute_keyed_hash
 from tabbas.packages.check_runner import run_checks
 from tabbas.places.service import PlaceRow, import_places
 from tests.accounts.requests import post_login
-from tests.factories import create_agent, create_provider, create_visit
+from tests.factories import create_provider, create_visit
 from tests.operations_factories import build_issue_payload
 from tests.payloads import PIN, build_jpeg, build_package_payload, build_push_item, push_items
 from tests.privacy.storage_dumps import (
@@ -50,16 +50,6 @@ def dump_storage(settings, caplog, monkeypatch, tmp_path):
             "logs": dump_logs(),
         }
         redis.delete(*list_redis_keys(redis))
-
-
-@pytest.fixture
-def password():
-    return uuid4().hex
-
-
-@pytest.fixture
-def agent(territory, password):
-    return create_agent(territory, password=password)
 
 
 @pytest.fixture

@@ -1,3 +1,6 @@
+import pytest
+
+from tabbas.clock import get_current_time
 from tests.factories import create_package, create_provider, create_visit
 from tests.review_factories import review_package, start_review
 from tests.tracking_factories import hide_provider_of
@@ -51,3 +54,17 @@ def test_recent_visits_omit_a_provider_awaiting_deletion(reviewer_client, agent)
 
 def test_reviewer_account_has_no_performance(reviewer_client, reviewer):
     assert reviewer_client.get(f"/agents/{reviewer.id}/performance").status_code == 404
+
+
+@pytest.mark.parametrize(("seconds_later", "is_updated"), [(30, False), (61, True)])
+def test_last_sync_time_is_updated_at_most_once_a_minute(
+    reviewer_client, agent_client, agent, time_machine, seconds_later, is_updated
+):
+    time_machine.move_to(get_current_time(), tick=False)
+    agent_client.get("/sync/pull")
+    first_time = get_performance(reviewer_client, agent)["lastSyncAt"]
+    time_machine.shift(seconds_later)
+
+    agent_client.get("/sync/pull")
+
+    assert (get_performance(reviewer_client, agent)["lastSyncAt"] != first_time) == is_updated

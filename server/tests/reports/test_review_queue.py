@@ -1,9 +1,9 @@
 import pytest
 from sqlalchemy import event
 
+from tabbas.clock import get_current_month
 from tabbas.extensions import db
 from tabbas.media.service import append_part
-from tabbas.targets.service import get_current_month
 from tests.factories import create_agent, create_package, create_territory
 from tests.payloads import build_jpeg
 from tests.review_factories import review_package, start_review
@@ -70,10 +70,15 @@ def test_queue_item_counts_the_photos_that_have_arrived(reviewer_client, agent):
     assert (item["uploadedPhotoCount"], item["photoCount"]) == (1, 4)
 
 
-def test_queue_and_its_counts_omit_a_provider_awaiting_deletion(reviewer_client, agent):
+def test_queue_omits_a_provider_awaiting_deletion(reviewer_client, agent):
     hide_provider_of(create_package(agent))
 
     assert list_business_names(reviewer_client, "/review-queue") == []
+
+
+def test_queue_counts_omit_a_provider_awaiting_deletion(reviewer_client, agent):
+    hide_provider_of(create_package(agent))
+
     assert reviewer_client.get("/review-queue/counts").json == {"territories": []}
 
 

@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 import pytest
 from sqlalchemy import select
 
 from tabbas.audit.models import AuditEvent
+from tabbas.clock import get_current_time
 from tabbas.extensions import db
 from tabbas.media.service import append_part
 from tabbas.packages.check_runner import run_checks
@@ -36,6 +39,10 @@ def package_with_4_of_20_photos(agent):
     for media in package.media[:4]:
         append_part(media, 0, build_jpeg(media.id))
     return package
+
+
+def list_read_events():
+    return db.session.scalars(select(AuditEvent).filter_by(action="package.read")).all()
 
 
 def test_opening_twice_starts_the_review_once(reviewer_client, agent):
@@ -81,7 +88,7 @@ def test_review_has_the_registry_values(read_review, package_in_review):
 def test_read_is_audited(read_review, reviewer, package_in_review):
     read_review(package_in_review)
 
-    event = db.session.scalars(select(AuditEvent).filter_by(action="package.read")).one()
+    [event] = list_read_events()
     assert (event.actor_id, event.subject_id) == (reviewer.id, package_in_review.id)
 
 
@@ -158,3 +165,31 @@ def test_timeline_names_the_steps_that_a_resubmission_changed(returned_package):
     submit_again(returned_package, category_ids=["tailoring"])
 
     assert returned_package.events[-1].steps == ["categories"]
+
+
+@pytest.mark.parametrize(("minutes_later", "expected_event_count"), [(4, 1), (6, 2)])
+def test_repeated_read_is_audited_again_after_5_minutes(
+    read_review, package_in_review, time_machine, minutes_later, expected_event_count
+):
+    read_review(package_in_review)
+    time_machine.move_to(get_current_time() + timedelta(minutes=minutes_later))
+
+    read_review(package_in_review)
+
+    assert len(list_read_events()) == expected_event_count
+
+
+def test_read_by_another_reviewer_is_audited(read_review, create_client, package_in_review):
+    read_review(package_in_review)
+
+    create_client(create_reviewer()).get(f"/packages/{package_in_review.id}")
+
+    assert len(list_read_events()) == 2
+
+
+def test_read_of_another_package_is_audited(read_review, agent, package_in_review):
+    read_review(package_in_review)
+
+    read_review(create_package(agent))
+
+    assert len(list_read_events()) == 2

@@ -16,7 +16,7 @@ serial_numbers = count(1000)
 def create_distinct_package(agent):
     """Create a package that shares no identifier with another, apart from the overrides."""
 
-    def create(provider=None, visit=None, **overrides):
+    def create_with_overrides(provider=None, visit=None, **overrides):
         serial = next(serial_numbers)
         saved_provider = create_provider(
             agent, **{"phone": f"+234803000{serial}"} | (provider or {})
@@ -25,7 +25,7 @@ def create_distinct_package(agent):
         saved_visit = create_visit(agent, saved_provider, **visit or {})
         return create_package(agent, saved_visit, **identity | overrides)
 
-    return create
+    return create_with_overrides
 
 
 def get_minutes_ago(minutes):

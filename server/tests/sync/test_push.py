@@ -1,5 +1,6 @@
 from uuid import uuid4
 
+import pytest
 from sqlalchemy import func, select
 
 from tabbas.clock import get_current_time
@@ -121,3 +122,18 @@ def test_work_saved_before_a_reassignment_is_accepted(agent_client, agent, terri
     assign_agent(agent, create_territory("Surulere").id, uuid4())
 
     assert get_statuses(push_items(agent_client, item)) == ["applied"]
+
+
+@pytest.mark.parametrize(
+    "payload",
+    [{"body": "Hello", "a\x00b": 1}, {"body": "Hello", "\ud83d": 1}, {"body": "Hello \ud83d"}],
+    ids=["NUL in a field name", "lone surrogate in a field name", "lone surrogate in a value"],
+)
+def test_text_that_postgresql_cannot_store_refuses_only_its_item(agent_client, payload):
+    response = push_items(
+        agent_client,
+        build_push_item("message", payload),
+        build_push_item("message", {"body": "OK"}),
+    )
+
+    assert get_statuses(response) == ["refused", "applied"]

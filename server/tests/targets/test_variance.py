@@ -1,13 +1,12 @@
-import json
 from datetime import datetime
 
 import pytest
 
-from dev_environment import PROJECT_DIRECTORY
 from tabbas.clock import get_lagos_date
 from tabbas.targets.variance import compute_target_variance
+from tests.rule_cases import load_rule_cases
 
-CASES = json.loads((PROJECT_DIRECTORY / "dev/rule-cases/targetVariance.json").read_text())
+CASES = load_rule_cases("targetVariance")
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])

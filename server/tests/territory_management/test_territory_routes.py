@@ -1,6 +1,3 @@
-import json
-from pathlib import Path
-
 import pytest
 
 from tests.factories import (
@@ -10,10 +7,9 @@ from tests.factories import (
     create_territory,
     create_visit,
 )
+from tests.rule_cases import load_rule_cases
 
-OUTLINE_CASES = json.loads(
-    (Path(__file__).parents[3] / "dev/rule-cases/territoryOutline.json").read_text()
-)
+OUTLINE_CASES = load_rule_cases("territoryOutline")
 TRIANGLE = [[6.4, 3.3], [6.6, 3.3], [6.5, 3.5]]
 
 

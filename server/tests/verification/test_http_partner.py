@@ -147,3 +147,10 @@ def test_client_does_not_log_the_number(partner, caplog):
 
     client_records = [record for record in caplog.records if record.name != "werkzeug"]
     assert NUMBER not in " ".join(record.getMessage() for record in client_records)
+
+
+def test_404_page_of_a_web_server_is_not_a_missing_record(partner, stub):
+    stub.response = Response("<html>Not Found</html>", 404, mimetype="text/html")
+
+    with pytest.raises(PartnerIntegrationError, match="HTTP 404"):
+        partner.fetch_bvn_record(NUMBER)

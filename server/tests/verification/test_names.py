@@ -9,7 +9,7 @@ from tabbas.verification.name_tokens import PersonName
 from tabbas.verification.names import compare_names
 
 
-def compare(submitted_name, record_fields):
+def compare_with_record(submitted_name, record_fields):
     """record_fields is first|middle|last."""
     return compare_names(submitted_name, PersonName(*record_fields.split("|")))
 
@@ -38,7 +38,7 @@ def compare(submitted_name, record_fields):
     ],
 )
 def test_same_person_matches(submitted_name, record_fields):
-    assert compare(submitted_name, record_fields) is None
+    assert compare_with_record(submitted_name, record_fields) is None
 
 
 @pytest.mark.parametrize(
@@ -60,17 +60,17 @@ def test_same_person_matches(submitted_name, record_fields):
     ],
 )
 def test_near_miss_is_a_partial_match(submitted_name, record_fields):
-    assert compare(submitted_name, record_fields) == "partial_name_match"
+    assert compare_with_record(submitted_name, record_fields) == "partial_name_match"
 
 
 @pytest.mark.parametrize("submitted_name", ["Halima Bello", "Alhaji", "...", ""])
 def test_unrelated_name_is_a_mismatch(submitted_name):
-    assert compare(submitted_name, "KINGSLEY|CHIDI|OBI") == "name_mismatch"
+    assert compare_with_record(submitted_name, "KINGSLEY|CHIDI|OBI") == "name_mismatch"
 
 
 @given(st.permutations(["Engr", "Kingsley", "Chidi", "Obi"]))
 def test_token_order_is_ignored(tokens):
-    assert compare(" ".join(tokens), "KINGSLEY|CHIDI|OBI") is None
+    assert compare_with_record(" ".join(tokens), "KINGSLEY|CHIDI|OBI") is None
 
 
 def test_no_spelling_belongs_to_two_names():

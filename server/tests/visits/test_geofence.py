@@ -1,12 +1,10 @@
-import json
-
 import pytest
 
-from dev_environment import PROJECT_DIRECTORY
 from tabbas.territories.geometry import Coordinates
 from tabbas.visits.geofence import CheckInResult, evaluate_check_in
+from tests.rule_cases import load_rule_cases
 
-RULE_CASES = json.loads((PROJECT_DIRECTORY / "dev/rule-cases/geofence.json").read_bytes())
+RULE_CASES = load_rule_cases("geofence")
 
 
 @pytest.mark.parametrize("case", RULE_CASES["cases"], ids=lambda case: case["name"])
