@@ -57,3 +57,15 @@ export function enqueueMessage(
     payload: { body },
   });
 }
+
+export function enqueueDeletionRequest(
+  writer: QueueWriter,
+  payload: Schemas['DeletionRequestUpsert'],
+): Promise<void> {
+  return enqueueRecord(writer, {
+    entity: 'deletion_request',
+    entityId: writer.crypto.generateUuid(),
+    providerId: payload.providerId,
+    payload,
+  });
+}

@@ -135,6 +135,27 @@ it('does not upload the signature of a draft that the backup lacks', async () =>
   expect(receivedBytesById.size).toBe(0);
 });
 
+it.each([
+  ['lacks', []],
+  [
+    'holds as visible',
+    [buildProvider({ id: 'provider-1', updatedAt: '2020-01-01T00:00:00.000Z' })],
+  ],
+])('requests deletion again for a hidden provider that the backup %s', async (_name, providers) => {
+  const { phone, backend } = await setUpPhone({ serverRows: { providers } });
+  const restoreBackup = backend.store.createBackup();
+  backend.store.save({ providers: [buildProvider({ id: 'provider-1', deletionRequested: true })] });
+  await phone.agent.syncEngine.sync();
+
+  restoreBackup();
+  await phone.agent.syncEngine.sync();
+
+  expect(listPushedItems(backend).at(-1)).toMatchObject({
+    entity: 'deletion_request',
+    payload: { providerId: 'provider-1' },
+  });
+});
+
 it('turns a lost package whose photos were deleted at approval into a draft', async () => {
   const { phone, backend } = await setUpPhone();
   const restoreBackup = backend.store.createBackup();

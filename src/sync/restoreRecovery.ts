@@ -19,10 +19,13 @@ import { providers } from '@db/schema/providers';
 import { revisits } from '@db/schema/revisits';
 import { visits } from '@db/schema/visits';
 import type { Schemas } from '@models/apiTypes';
-import type { Provider, ProviderChanges } from '@models/provider';
-import { enqueueProvider } from './enqueue';
 import { enqueueIssue, enqueueMessage, enqueueRevisit, enqueueVisit } from './recordPayloads';
 import { requeuePackage, requeueStoredPhotos } from './restorePackages';
+import {
+  requeueDeletionRequest,
+  requeueMissingProvider,
+  requeueOutdatedProvider,
+} from './restoreProviders';
 import type { QueueWriter } from './syncContext';
 import { isUnconfirmed } from './unconfirmedRows';
 
@@ -35,10 +38,8 @@ export async function requeueOutdatedRows(
   for (const record of changes.providers ?? []) {
     const provider = await findProvider(transaction, record.id);
     if (provider && provider.updatedAt > record.updatedAt) {
-      await enqueueProvider(writer, provider.id, {
-        territoryId: record.territoryId,
-        changes: selectAgentFields(provider),
-      });
+      await requeueOutdatedProvider(writer, provider, record);
+      await requeueDeletionRequest(writer, provider);
     }
   }
   for (const record of changes.revisits ?? []) {
@@ -69,7 +70,11 @@ export async function requeueMissingRows(writer: QueueWriter, accountId: string)
   const queuedIds = unsentItems.map((item) => item.entityId);
   await deleteQueueItems(transaction, unsentItems);
 
-  await requeueMissingProviders(writer);
+  const isMissingProvider = isUnconfirmed(transaction, providers.id);
+  const missingProviders = await transaction.select().from(providers).where(isMissingProvider);
+  for (const provider of missingProviders) {
+    await requeueMissingProvider(writer, provider);
+  }
   await requeueMissingRecords(writer, accountId, queuedIds);
   const isMissingPackage = isUnconfirmed(transaction, packages.id);
   for (const localCopy of await transaction.select().from(packages).where(isMissingPackage)) {
@@ -79,20 +84,11 @@ export async function requeueMissingRows(writer: QueueWriter, accountId: string)
   for (const item of unsentItems) {
     await insertQueueItem(transaction, { ...item, sequence: undefined });
   }
-  await requeueStoredPhotos(writer);
-}
-
-async function requeueMissingProviders(writer: QueueWriter): Promise<void> {
-  const { transaction } = writer;
-  const isMissing = isUnconfirmed(transaction, providers.id);
-  for (const provider of await transaction.select().from(providers).where(isMissing)) {
-    // A colleague may have sent the provider again already, and edited it since.
-    await enqueueProvider(writer, provider.id, {
-      territoryId: provider.territoryId,
-      initial: selectAgentFields(provider),
-      changes: {},
-    });
+  // These go last, so that a request that is still queued, with its note, arrives first.
+  for (const provider of missingProviders) {
+    await requeueDeletionRequest(writer, provider);
   }
+  await requeueStoredPhotos(writer);
 }
 
 /** Skips the rows in queuedIds, because an item of these entities holds the whole row. */
@@ -124,20 +120,4 @@ async function requeueMissingRecords(
   for (const message of missingMessages) {
     await enqueueMessage(writer, message);
   }
-}
-
-function selectAgentFields(provider: Provider): ProviderChanges {
-  const { businessName, contactName, address, lat, lng, pinSource, categoryIds } = provider;
-  return {
-    businessName,
-    contactName,
-    address,
-    lat,
-    lng,
-    pinSource,
-    categoryIds,
-    phone: provider.phone ?? undefined,
-    pinMovedAt: provider.pinMovedAt ?? undefined,
-    externalPlaceId: provider.externalPlaceId ?? undefined,
-  };
 }

@@ -3,7 +3,7 @@ import { postDeletionRequest } from '@api/endpoints/privacy';
 import { getProvider, saveProviders } from '@db/repositories/providerRepository';
 import type { Schemas } from '@models/apiTypes';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
-import { enqueueRecord } from '@sync/enqueue';
+import { enqueueDeletionRequest } from '@sync/recordPayloads';
 
 /** An agent's request is queued, and hides the provider on this phone at once. */
 export function requestDeletion(
@@ -16,11 +16,6 @@ export function requestDeletion(
   return commitAndSync(agent, async (writer) => {
     const provider = await getProvider(writer.transaction, request.providerId);
     await saveProviders(writer.transaction, [{ ...provider, deletionRequested: true }]);
-    await enqueueRecord(writer, {
-      entity: 'deletion_request',
-      entityId: writer.crypto.generateUuid(),
-      providerId: provider.id,
-      payload: request,
-    });
+    await enqueueDeletionRequest(writer, request);
   });
 }
