@@ -13,7 +13,7 @@ import { createServices } from '@services/createServices';
 import { version } from '../../package.json';
 import { App } from '../../src/App';
 import { createPreviewCapture } from './previewCapture';
-import { createPreviewMap } from './previewMap';
+import { previewMap } from './previewMap';
 import { createPreviewPhone, type PreviewPhone } from './previewPhone';
 
 /** sessionStorage belongs to one tab and survives a reload, so each tab acts as its own phone. */
@@ -45,7 +45,7 @@ export async function launchPhone(container: HTMLElement): Promise<PreviewPhone>
   const views = {
     ...createFakeViews(controls),
     capture: createPreviewCapture(controls),
-    map: await createPreviewMap(),
+    map: previewMap,
   };
   const services = createServices(device, {
     apiUrl: `${location.origin}/api`,

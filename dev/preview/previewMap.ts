@@ -6,6 +6,4 @@ const tileFiles: TileFiles = {
   readText: async (path) => (await fetch(`/tiles/${path}`)).text(),
 };
 
-export async function createPreviewMap(): Promise<MapAdapters> {
-  return { Renderer: SvgMapRenderer, tileFiles };
-}
+export const previewMap: MapAdapters = { Renderer: SvgMapRenderer, tileFiles };

@@ -21,7 +21,7 @@ it('forms the same clusters in any order of the items', () => {
   expect(clusterItems([...items].reverse(), 14)).toEqual(clusterItems(items, 14));
 });
 
-it('gives items at one position separate places at the closest zoom', () => {
+it('separates items that share a position at the closest zoom', () => {
   const clusters = clusterItems(buildItems(0, 0, 0), MAX_ZOOM);
 
   expect(new Set(clusters.map(({ position }) => JSON.stringify(position))).size).toBe(3);

@@ -8,7 +8,7 @@ export type Vertex = [lat: number, lng: number];
 export type Polygon = Vertex[];
 export type Edge = [start: Vertex, end: Vertex];
 
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 export const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 
 // Bounds the rounding error of a cross product, relative to the size of its two terms.

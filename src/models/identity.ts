@@ -5,7 +5,7 @@ import { isExists } from 'date-fns/isExists';
 import { formatInLagos, toLagosDate } from '@utils/time';
 
 export const IDENTITY_NUMBER_LENGTH = 11;
-export const MIN_AGE_YEARS = 18;
+const MIN_AGE_YEARS = 18;
 export const MAX_FULL_NAME_LENGTH = 120;
 
 /** Each field holds what the agent has typed so far, which may be incomplete. */

@@ -24,7 +24,7 @@ it('fits points between the padded edges', () => {
   expect(pixels.map(({ y }) => Math.round(y))).toEqual([50, 400]);
 });
 
-it('leaves a place where a pinch and a pan moved it', () => {
+it('projects the old centre to its pixel after a pinch and a pan', () => {
   const camera = transformCamera(REGION, 2, { x: 30, y: -40 });
 
   const pixel = createProjection({ ...SIZE, ...camera })(REGION.center);

@@ -1,6 +1,6 @@
 import type { QueueGroup } from './queueSummary';
 
-export const UNSENT_WORK_KINDS = ['package', 'draft', 'provider', 'issue', 'message'] as const;
+const UNSENT_WORK_KINDS = ['package', 'draft', 'provider', 'issue', 'message'] as const;
 
 export type UnsentWorkKind = (typeof UNSENT_WORK_KINDS)[number];
 

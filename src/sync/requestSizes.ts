@@ -4,7 +4,7 @@ import { SECOND_MS } from '@utils/time';
 const FAST_REQUEST_MS = 5 * SECOND_MS;
 
 /** A request size that adapts to the link, so that each request fits the timeout on slow 2G. */
-export class AdaptiveSize {
+class AdaptiveSize {
   value: number;
   private readonly minimum: number;
   private readonly maximum: number;

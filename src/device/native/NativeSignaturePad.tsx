@@ -1,4 +1,3 @@
-import { toByteArray } from 'base64-js';
 import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import SignatureView, { type SignatureViewRef } from 'react-native-signature-canvas';
 import { firstValueFrom, Subject, timeout } from 'rxjs';
@@ -6,6 +5,7 @@ import { firstValueFrom, Subject, timeout } from 'rxjs';
 import type { SignaturePadProps } from '@device/capture';
 import type { Stroke } from '@models/signature';
 import { lightColors } from '@theme/colors';
+import { decodeDataUri } from '@utils/dataUri';
 import { SECOND_MS } from '@utils/time';
 import { decodeBitmap } from './bitmap';
 
@@ -33,8 +33,7 @@ export function NativeSignaturePad({ ref, onChange }: SignaturePadProps): ReactN
       // fromData paints the background again before it redraws the strokes.
       viewRef.current?.fromData(pointGroupsRef.current);
       viewRef.current?.readSignature();
-      const dataUrl = await nextDataUrl;
-      return decodeBitmap(toByteArray(dataUrl.slice(dataUrl.indexOf(',') + 1)));
+      return decodeBitmap(decodeDataUri(await nextDataUrl));
     },
   }));
 

@@ -14,14 +14,14 @@ import type { PermissionName, Permissions, PermissionStatus } from '@device/perm
 
 const { ANDROID, IOS } = PERMISSIONS;
 
-export const ANDROID_PERMISSIONS: Record<PermissionName, Permission[]> = {
+const ANDROID_PERMISSIONS: Record<PermissionName, Permission[]> = {
   camera: [ANDROID.CAMERA],
   // Android 12 ignores a request for fine location that omits coarse location.
   location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
   calendar: [ANDROID.READ_CALENDAR, ANDROID.WRITE_CALENDAR],
 };
 
-export const IOS_PERMISSIONS: Record<PermissionName, Permission[]> = {
+const IOS_PERMISSIONS: Record<PermissionName, Permission[]> = {
   camera: [IOS.CAMERA],
   location: [IOS.LOCATION_WHEN_IN_USE],
   // Write-only access cannot edit or delete an event.
@@ -29,7 +29,7 @@ export const IOS_PERMISSIONS: Record<PermissionName, Permission[]> = {
 };
 
 /** An entry of NSLocationTemporaryUsageDescriptionDictionary in Info.plist. */
-export const PRECISE_LOCATION_PURPOSE_KEY = 'CheckIn';
+const PRECISE_LOCATION_PURPOSE_KEY = 'CheckIn';
 
 export const nativePermissions: Permissions = {
   async check(name) {

@@ -1,14 +1,14 @@
-import { toByteArray } from 'base64-js';
 import { useMemo } from 'react';
 
 import { readJpegSize } from '@models/jpeg';
+import { decodeDataUri } from '@utils/dataUri';
 import { usePhotoUri } from './usePhotoUri';
 
 /** Returns width divided by height, or null until the thumbnail has loaded. */
 export function usePhotoAspectRatio(mediaId: string): number | null {
   const { data: uri } = usePhotoUri(mediaId, 'thumbnail');
   return useMemo(() => {
-    const size = uri ? readJpegSize(toByteArray(uri.slice(uri.indexOf(',') + 1))) : null;
+    const size = uri ? readJpegSize(decodeDataUri(uri)) : null;
     return size?.height ? size.width / size.height : null;
   }, [uri]);
 }

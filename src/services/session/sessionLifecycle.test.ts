@@ -55,19 +55,28 @@ describe('token refresh', () => {
     expect(getStatus(phone)).toBe('signed_in');
   });
 
-  it('scenario 13: a refresh 401 shows sign-in and keeps the queue', async () => {
+  async function setUpRefusedRefresh() {
     const fixture = await setUpQueuedWork();
-    const { phone, backend } = fixture;
-    const acceptAccessToken = expireAccessToken(backend);
-    backend.stub('POST /auth/refresh', () => buildErrorResponse(401, 'unauthorized'));
-
-    await reconnectAndSync(phone);
-    expect(getStatus(phone)).toBe('expired');
-
+    const acceptAccessToken = expireAccessToken(fixture.backend);
+    fixture.backend.stub('POST /auth/refresh', () => buildErrorResponse(401, 'unauthorized'));
+    await reconnectAndSync(fixture.phone);
     acceptAccessToken();
+    return fixture;
+  }
+
+  it('scenario 13: a refresh 401 shows sign-in', async () => {
+    const { phone } = await setUpRefusedRefresh();
+
+    expect(getStatus(phone)).toBe('expired');
+  });
+
+  it('scenario 13: a refresh 401 keeps the queue', async () => {
+    const fixture = await setUpRefusedRefresh();
+
     await signInAs(fixture, AGENT);
-    await reconnectAndSync(phone);
-    expect(backend.store.listRows('providers')).toHaveLength(1);
+    await reconnectAndSync(fixture.phone);
+
+    expect(fixture.backend.store.listRows('providers')).toHaveLength(1);
   });
 
   it('scenario 14: five concurrent 401 responses cause one refresh', async () => {

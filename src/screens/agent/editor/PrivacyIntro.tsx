@@ -15,7 +15,7 @@ import { ListSkeleton } from '@components/ui/Skeleton';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useLocalMutation } from '@hooks/queries/useMutations';
-import { useStoredOperator } from '@hooks/queries/useStoredOperator';
+import { useOperator } from '@hooks/queries/useOperator';
 import type { PackageDetails } from '@models/package';
 import { recordNoticeRead } from '@services/packages/consent';
 import { spacing } from '@theme/layout';
@@ -32,7 +32,7 @@ const TOPICS = [
 /** The short notice that precedes the collection of any identity data. */
 export function PrivacyIntro({ details }: { details: PackageDetails }): ReactNode {
   const { t } = useTranslation('editor');
-  const operator = useStoredOperator();
+  const operator = useOperator();
   const accept = useLocalMutation(recordNoticeRead);
   const [isDeclining, setIsDeclining] = useState(false);
   const footer = (

@@ -20,7 +20,7 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { Column, Row } from '@components/ui/Stack';
 import { SummaryCard } from '@components/ui/SummaryCard';
 import { Text } from '@components/ui/Text';
-import { useDataController } from '@hooks/queries/useDataController';
+import { useOperator } from '@hooks/queries/useOperator';
 import { useSession } from '@hooks/useServices';
 import { spacing } from '@theme/layout';
 
@@ -41,7 +41,7 @@ const SECTIONS_BY_ROLE = {
 export function PrivacyNoticeScreen(): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'privacy' });
   const { role } = useSession().account;
-  const controller = useDataController();
+  const controller = useOperator();
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <SummaryCard>

@@ -6,7 +6,7 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { ListSkeleton } from '@components/ui/Skeleton';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { useStoredOperator } from '@hooks/queries/useStoredOperator';
+import { useOperator } from '@hooks/queries/useOperator';
 import { PROVIDER_NOTICE_VERSION } from '@i18n/locales/en/editor';
 
 const SECTIONS = ['controller', 'purpose', 'recipients', 'retention', 'rights'] as const;
@@ -14,7 +14,7 @@ const SECTIONS = ['controller', 'purpose', 'recipients', 'retention', 'rights'] 
 /** The full notice to which the provider consents. */
 export function ProviderNotice(): ReactNode {
   const { t } = useTranslation('editor');
-  const operator = useStoredOperator();
+  const operator = useOperator();
   if (!operator) {
     return <ListSkeleton rowCount={SECTIONS.length} />;
   }

@@ -9,10 +9,10 @@ import type { Operator } from '@models/account';
 import { queryKeys } from './queryKeys';
 
 /** An agent reads the device's copy; a reviewer reads the server's. Null until it has loaded. */
-export function useDataController(): Operator | null {
+export function useOperator(): Operator | null {
   const { agent, api } = useSession();
   const { data = null } = useQuery({
-    queryKey: queryKeys.remote('dataController'),
+    queryKey: queryKeys.remote('operator'),
     queryFn: () => (agent ? storedOperator.read(agent.database.reader) : fetchOperator(api)),
     meta: { tableNames: [getTableName(storedValues)] },
   });
