@@ -90,7 +90,7 @@ test('find nearby', async ({ openPhone, captureScreen }) => {
   await phone.tapButton('Find nearby');
   await waitForText(phone, /within 1\skm$/);
   await phone.setDeviceState({ position: { lat: 6.511, lng: 3.3792 } });
-  await waitForText(phone, 'Search from where I am now');
+  await waitForText(phone, 'Search from here');
   await captureScreen(phone, 'Results, after moving');
   await phone.tapButton('All services');
   await captureScreen(phone, 'Service filter');
@@ -139,6 +139,7 @@ test('provider form', async ({ openHeadlessAgent, openPhone, captureScreen, team
   await phone.tapButton('Use this spot');
   await phone.setDeviceState({ receiver: 'location_off' });
   await phone.tapButton('Use my position');
+  await waitForText(phone, 'No GPS position');
   await captureScreen(phone, 'Location off');
   await phone.setDeviceState({ receiver: 'on', position: OUTSIDE_POSITION });
   await waitForText(phone, 'The pin is outside your territory');

@@ -13,6 +13,7 @@ import { Touchable } from '@components/ui/Touchable';
 import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
+import { textStyles } from '@theme/typography';
 
 const MAX_BADGE_COUNT = 99;
 // Five labels share the width of the window.
@@ -105,7 +106,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
   },
   selectedPill: { backgroundColor: colors.primary },
-  condensedLabel: { letterSpacing: -0.4 },
+  condensedLabel: { letterSpacing: textStyles.captionCondensed.letterSpacing },
   badge: {
     position: 'absolute',
     top: -4,

@@ -20,6 +20,7 @@ export const textStyles = {
   label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   labelSemiBold: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  captionCondensed: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16, letterSpacing: -0.4 },
   captionSemiBold: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   monospace: { fontFamily: fonts.monospace, fontSize: 16, lineHeight: 22 },
 };

@@ -11,6 +11,7 @@ import { createThemedStyles } from '@theme/theme';
 // A marker's size is needed before layout, so the width of its text is estimated.
 const CHARACTER_WIDTH = 7;
 const HORIZONTAL_PADDING = 10;
+const PILL_HORIZONTAL_PADDING = 18;
 const MAX_LABEL_WIDTH = 176;
 const LABEL_HEIGHT = 24;
 const DOT_SIZE = 6;
@@ -28,8 +29,9 @@ interface LabelOptions {
   angle?: number;
 }
 
-export function estimateLabelWidth(text: string): number {
-  return Math.min(MAX_LABEL_WIDTH, text.length * CHARACTER_WIDTH + 2 * HORIZONTAL_PADDING);
+export function estimateLabelWidth(text: string, isPill = false): number {
+  const padding = isPill ? PILL_HORIZONTAL_PADDING : HORIZONTAL_PADDING;
+  return Math.min(MAX_LABEL_WIDTH, text.length * CHARACTER_WIDTH + 2 * padding);
 }
 
 function Label({
@@ -44,7 +46,7 @@ function Label({
     <View
       style={[
         styles.frame,
-        { width: estimateLabelWidth(text), transform: [{ rotate: `${angle}rad` }] },
+        { width: estimateLabelWidth(text, isPill), transform: [{ rotate: `${angle}rad` }] },
       ]}
     >
       {hasDot && <View style={styles.dot} />}
@@ -64,7 +66,7 @@ function Label({
 
 export function buildLabel(options: LabelOptions): MapMarker {
   const { id, position, text, isBelowPosition, isPill, hasDot, angle = 0 } = options;
-  const textWidth = estimateLabelWidth(text);
+  const textWidth = estimateLabelWidth(text, isPill);
   const [cosine, sine] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
   const textAnchorY = isBelowPosition ? 0 : 0.5;
   return {

@@ -15,6 +15,7 @@ import {
 } from './layers/overlayLayers';
 import { buildClusterLayers, buildPinLayer } from './layers/pinLayer';
 import type { MapContent } from './mapContent';
+import { offsetCluster } from './offsetCluster';
 
 export function useContentLayers(
   { territory, pins, isClustered, checkIns = [], device, rings = [], lines = [] }: MapContent,
@@ -30,7 +31,9 @@ export function useContentLayers(
       : unselectedPins.map(createSingleCluster);
   }, [isClustered, pins, zoom]);
   const bounds = getRegionBounds(region);
-  const visibleClusters = clusters.filter((cluster) => isInBounds(cluster.position, bounds));
+  const visibleClusters = clusters
+    .filter((cluster) => isInBounds(cluster.position, bounds))
+    .map((cluster) => (device ? offsetCluster(cluster, device, zoom) : cluster));
   return [
     territory ? buildTerritoryLayer(territory, zoom, colors) : {},
     buildCheckInLayer(checkIns),

@@ -65,7 +65,11 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      {action && <Button variant="secondary" isCompact {...action} />}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="secondary" isCompact {...action} />
+        </View>
+      )}
     </Column>
   );
 }
@@ -73,5 +77,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingBottom: 8 },
   padded: { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 16 },
+  action: { marginTop: 4 },
   illustration: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { CONTROL_HEIGHT } from '@theme/layout';
 import { FIELD_PADDING, FieldFrame, FieldLabel } from './Field';
@@ -31,13 +31,18 @@ export function SelectField({
   trailing,
   onPress,
 }: SelectFieldProps): ReactNode {
+  // The keyboard of another field would stay open and cover the picker.
+  const openPicker = () => {
+    Keyboard.dismiss();
+    onPress();
+  };
   return (
     <Column gap={6}>
       <FieldLabel aria-hidden>{label}</FieldLabel>
       <FieldFrame isActive={isActive} isInvalid={isInvalid}>
         <Touchable
           aria-label={`${label}: ${value ?? placeholder}`}
-          onPress={() => onPress()}
+          onPress={openPicker}
           style={styles.button}
         >
           <Icon icon={icon} color="textTertiary" />

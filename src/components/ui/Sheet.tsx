@@ -118,5 +118,5 @@ const useStyles = createThemedStyles((colors) => ({
   },
   indicator: { width: 40, height: 4, marginTop: 10, backgroundColor: colors.border },
   content: { gap: 16, paddingHorizontal: spacing.screenMargin, paddingTop: 12, paddingBottom: 16 },
-  footer: { gap: 10, paddingHorizontal: spacing.screenMargin, paddingTop: 4, paddingBottom: 16 },
+  footer: { gap: 10, paddingHorizontal: spacing.screenMargin, paddingTop: 8, paddingBottom: 16 },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import type { ColorName } from '@theme/colors';
 import { createThemedStyles } from '@theme/theme';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ export interface Stat {
 /** A row of figures for use inside a RowGroup. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
   const styles = useStyles();
+  const labelVariant = useIsNarrowWindow() ? 'captionCondensed' : 'caption';
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, color, onPress }, index) => {
@@ -25,7 +27,7 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
             <Text variant="headline" color={color}>
               {value}
             </Text>
-            <Text variant="caption" color="textSecondary" align="center">
+            <Text variant={labelVariant} color="textSecondary" align="center">
               {label}
             </Text>
           </>

@@ -57,7 +57,7 @@ export const common = {
     days_other: '{{count}} days',
   },
   units: {
-    metres: '{{value}} m',
+    metres: '{{value}}\u00a0m',
     kilometres: '{{value}}\u00a0km',
     kilobytes: '{{value}}\u00a0KB',
     megabytes: '{{value}}\u00a0MB',

@@ -34,7 +34,7 @@ export const packages = {
     resubmit: 'Next: fix it and submit again',
   },
   conflict: 'Updated elsewhere',
-  conflictMessage: 'This package was updated elsewhere. Open it to see what changed.',
+  conflictMessage: 'This package was updated elsewhere while you were editing it.',
   refused: 'Not accepted',
   visitExpiring: 'Check-in expires in {{duration}}',
   actions: {
@@ -44,6 +44,7 @@ export const packages = {
     conflict: 'Open',
     refused: 'Open',
     continue: 'Continue',
+    viewChanges: 'See what changed',
   },
   discardDraft: {
     action: 'Discard draft',

@@ -12,7 +12,7 @@ export const prospects = {
   revisit: 'Revisit {{when}}',
   revisitOverdue: 'Revisit overdue',
   sortedByName: 'Sorted by name',
-  sortFromHere: 'Sort from where I am now',
+  sortFromHere: 'Sort from here',
   mapLabel: 'Map of prospects in {{territory}}',
   needsSignal: 'Nearby search needs signal',
   empty: {
@@ -36,7 +36,7 @@ export const prospects = {
     chooseService: 'Choose a service',
     locating: 'Finding your position',
     locatingMessage: 'This is quickest outdoors, away from walls and roofs.',
-    searchFromHere: 'Search from where I am now',
+    searchFromHere: 'Search from here',
     count_one: '{{count}} business within {{radius}}',
     count_other: '{{count}} businesses within {{radius}}',
     nearestCount: 'The nearest {{count}} within {{radius}}',

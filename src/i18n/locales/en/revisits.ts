@@ -36,6 +36,7 @@ export const revisits = {
     title: 'Today’s revisits',
     overdue: '{{count}} missed before today',
     none: 'No revisits today',
+    notDownloaded: 'Not downloaded yet',
   },
   form: {
     addTitle: 'New revisit',
@@ -78,7 +79,7 @@ export const revisits = {
   },
   calendar: {
     toggle: 'Add to phone calendar',
-    hint: 'Only the business name and the time',
+    hint: 'Business name and time only',
     eventTitle: 'Revisit: {{businessName}}',
     denied: 'Calendar access is off. You can allow it in your phone’s settings.',
     failed: 'The revisit is saved, but your phone’s calendar could not be updated.',

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
-import { Row } from '@components/ui/Stack';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { Text } from '@components/ui/Text';
 import type { RouteStop } from '@models/dayRoute';
 
@@ -27,7 +27,7 @@ export function RouteActions({ nextStop, onAddStops }: RouteActionsProps): React
       <Text variant="labelSemiBold" color="textSecondary" numberOfLines={1}>
         {t('route.nextStop', { businessName })}
       </Text>
-      <Row gap={10}>
+      <ButtonRow>
         <Button variant="secondary" fills {...addStopsProps} />
         <Button
           icon={MapPinCheck}
@@ -36,7 +36,7 @@ export function RouteActions({ nextStop, onAddStops }: RouteActionsProps): React
           onPress={() => navigation.navigate('CheckIn', { providerId })}
           fills
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import type { MapPin } from '@components/map/mapContent';
 import { MapView } from '@components/map/MapView';
 import { useTerritory } from '@hooks/queries/useProfile';
+import { useIsShortWindow } from '@hooks/useBreakpoints';
 import type { DayRoute } from '@models/dayRoute';
 import type { LocationFix } from '@models/visit';
 import { radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
+
+const MAP_HEIGHT = 230;
+const COMPACT_MAP_HEIGHT = 170;
 
 interface RouteMapProps {
   route: DayRoute;
@@ -18,6 +22,7 @@ interface RouteMapProps {
 export function RouteMap({ route, position, onProviderPress }: RouteMapProps): ReactNode {
   const { t } = useTranslation('revisits');
   const styles = useStyles();
+  const height = useIsShortWindow() ? COMPACT_MAP_HEIGHT : MAP_HEIGHT;
   const { data: territory } = useTerritory();
   const points = route.stops.map((stop) => stop.provider);
   const donePoints = points.slice(0, route.doneCount);
@@ -39,17 +44,17 @@ export function RouteMap({ route, position, onProviderPress }: RouteMapProps): R
       territory={territory?.polygon}
       pins={pins}
       device={position}
-      rings={[]}
+
       lines={[
         { points: donePoints, color: 'success' as const },
         { points: remainingPoints },
       ].filter((line) => line.points.length > 1)}
       isInteractive={false}
-      style={styles.map}
+      style={[styles.map, { height }]}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  map: { height: 230, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  map: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
 }));

@@ -56,7 +56,7 @@ export function RouteStopRow({
         <Column fills>
           <ListRow
             title={provider.businessName}
-            subtitle={[revisit?.reason, statusText].filter(Boolean).join('\n')}
+            subtitle={[statusText, revisit?.reason].filter(Boolean).join('\n')}
             trailing={revisit && <RevisitTime revisit={revisit} now={now} />}
           />
         </Column>

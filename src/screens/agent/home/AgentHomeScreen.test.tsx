@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { SELECTION_TIMEOUT_MS } from '@components/progress/ProgressChart';
+import { AGENT } from '@dev/testing/builders';
 import { reconnectAndSync } from '@dev/testing/connectivity';
 import { refuseEntity } from '@dev/testing/faults';
 import { renderApp } from '@dev/testing/renderApp';
@@ -91,6 +92,26 @@ it.each([
   await renderApp(phone);
 
   expect(await screen.findByText(`Not accepted: ${reason}`)).toBeOnTheScreen();
+});
+
+it('counts a refused submission as not sent on the sync badge', async () => {
+  const { phone, backend } = await setUpPhone();
+  refuseEntity(backend, 'package', 'already_submitted');
+  await createSubmission(phone.agent);
+  await reconnectAndSync(phone);
+
+  await renderApp(phone);
+
+  expect(await screen.findByLabelText('Sync status: 1 not sent')).toBeOnTheScreen();
+});
+
+it('opens the operations thread from the card of an agent without a territory', async () => {
+  const { phone } = await setUpPhone({ account: { ...AGENT, territoryId: null } });
+  await renderApp(phone);
+
+  await userEvent.press(await screen.findByText('You have no territory yet'));
+
+  expect(await screen.findByPlaceholderText('Message operations')).toBeOnTheScreen();
 });
 
 describe('the chart', () => {

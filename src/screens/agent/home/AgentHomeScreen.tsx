@@ -20,6 +20,8 @@ import { NoTerritoryCard } from './NoTerritoryCard';
 import { PackageCountsCard } from './PackageCountsCard';
 import { RequiredActions } from './RequiredActions';
 
+const NON_BREAKING_DATE_FORMAT = 'EEE\u00a0d\u00a0MMM';
+
 export function AgentHomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
@@ -31,7 +33,7 @@ export function AgentHomeScreen(): ReactNode {
     <TabHeader
       title={t('greeting', { name: firstName })}
       isUserText
-      subtitle={joinDetails(territory?.name, formatInLagos(now, 'EEE d MMM'))}
+      subtitle={joinDetails(territory?.name, formatInLagos(now, NON_BREAKING_DATE_FORMAT))}
       trailing={
         <>
           <SyncBadge />

@@ -6,8 +6,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { CameraModal } from '@components/camera/CameraModal';
 import { Button } from '@components/ui/Button';
+import { FieldLabel } from '@components/ui/Field';
 import { Column, Row } from '@components/ui/Stack';
-import { Text } from '@components/ui/Text';
 import { useViews } from '@hooks/useServices';
 import type { NewPhoto } from '@models/media';
 import { encodeJpegUri } from '@services/media/photos';
@@ -37,9 +37,7 @@ export function IssuePhotoField({ photo, onChange }: IssuePhotoFieldProps): Reac
   );
   return (
     <Column gap={6}>
-      <Text variant="label" color="textSecondary">
-        {t('form.photo')}
-      </Text>
+      <FieldLabel>{t('form.photo')}</FieldLabel>
       {thumbnailUri ? (
         <Row>
           <Image

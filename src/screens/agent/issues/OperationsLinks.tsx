@@ -8,6 +8,7 @@ import { RowGroup } from '@components/ui/Card';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { useAgentIssues } from '@hooks/queries/useAgentIssues';
+import { useFirstSyncState } from '@hooks/queries/useFirstSyncState';
 import { useUnreadMessageCount } from '@hooks/queries/useUnreadMessageCount';
 import { formatIssueCounts } from './formatIssueCounts';
 
@@ -17,18 +18,20 @@ export function OperationsLinks(): ReactNode {
   const navigation = useNavigation();
   const { data: issues } = useAgentIssues();
   const unreadCount = useUnreadMessageCount();
+  // Before the first sync, a count of 0 says nothing about the server.
+  const hasSynced = useFirstSyncState() === 'complete';
   const hasUnread = unreadCount > 0;
   return (
     <RowGroup>
       <ListRow
         title={t('issues:title')}
-        subtitle={issues && formatIssueCounts(issues)}
+        subtitle={issues && (hasSynced || issues.length > 0) && formatIssueCounts(issues)}
         leading={<IconTile icon={Flag} />}
         onPress={() => navigation.navigate('Issues')}
       />
       <ListRow
         title={t('title')}
-        subtitle={hasUnread ? t('unread', { count: unreadCount }) : t('noUnread')}
+        subtitle={hasUnread ? t('unread', { count: unreadCount }) : hasSynced && t('noUnread')}
         leading={
           <IconTile icon={MessageCircle} color={hasUnread ? 'primaryForeground' : undefined} />
         }

@@ -32,13 +32,16 @@ interface PackageRowProps {
 }
 
 export function PackageRow({ entry, action, now, onDiscard }: PackageRowProps): ReactNode {
+  const { t } = useTranslation('packages');
   const navigation = useNavigation();
   const { id: packageId, draft, provider, hasConflict } = entry;
   return (
     <>
       <ListRow
         title={provider.businessName}
-        subtitle={<PackageSubtitle entry={entry} now={now} />}
+        subtitle={
+          action?.kind === 'refused' ? t('refused') : <PackageSubtitle entry={entry} now={now} />
+        }
         leading={<ProviderTile provider={provider} />}
         trailing={
           <PackageStateBadge state={draft ? derivePackageState(draft, now) : entry.state} />

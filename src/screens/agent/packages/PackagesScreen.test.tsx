@@ -66,6 +66,18 @@ describe('the list', () => {
     expect(await screen.findByText('No packages yet')).toBeOnTheScreen();
   });
 
+  it('shows a toast inside an open sheet, whose modal would cover it', async () => {
+    const { phone } = await setUpPhone();
+    await createDraft(phone.agent);
+    await renderList(phone);
+    await userEvent.press(await screen.findByRole('button', { name: 'Discard draft' }));
+
+    act(() => phone.services.toastStore.setState({ toast: { message: 'Not saved' } }));
+
+    const sheet = screen.getByLabelText('Discard this draft?');
+    expect(sheet).toContainElement(screen.getByText('Not saved'));
+  });
+
   it('restores a returned package when its changes are discarded', async () => {
     const { phone } = await setUpPackage(RETURNED);
     await reopenPackage(phone.agent, 'Bisi');

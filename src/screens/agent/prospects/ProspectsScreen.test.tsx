@@ -58,7 +58,7 @@ describe('the list', () => {
     await act(() => jest.advanceTimersByTimeAsync(100));
 
     expect(listRowNames()).toEqual(['Zainab Shop', 'Ade Shop']);
-    expect(screen.getByText('Sort from where I am now')).toBeOnTheScreen();
+    expect(screen.getByText('Sort from here')).toBeOnTheScreen();
   });
 
   it('sorts by name, with a notice, when there is no position', async () => {

@@ -67,10 +67,11 @@ interface ActionTileProps {
 
 function ActionTile({ icon, label, onPress }: ActionTileProps): ReactNode {
   const styles = useStyles();
+  const labelVariant = useIsNarrowWindow() ? 'captionCondensed' : 'caption';
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="primaryForeground" />
-      <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={labelVariant} numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>

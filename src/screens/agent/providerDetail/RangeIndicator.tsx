@@ -25,11 +25,12 @@ export function RangeIndicator({
   const { data: territory } = useTerritory();
   const state = deriveCheckInState(fix, provider, territory?.polygon ?? [], false);
   const fixColor = state.status === 'accepted' ? 'success' : 'warning';
+  const isOutOfRange = state.status === 'too_far' || state.status === 'outside_territory';
   const detail =
     'fix' in state
       ? joinDetails(
           t('away', { distance: formatDistance(state.distanceM) }),
-          t('accuracy', { distance: formatDistance(state.fix.accuracyM) }),
+          !isOutOfRange && t('accuracy', { distance: formatDistance(state.fix.accuracyM) }),
         )
       : undefined;
   return (

@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getCategoryIcon } from '@components/domain/categoryIcons';
 import { CategoryPicker } from '@components/domain/CategoryPicker';
-import { CategoryTile } from '@components/domain/ProviderTile';
 import { Button } from '@components/ui/Button';
-import { RowGroup } from '@components/ui/Card';
-import { ListRow } from '@components/ui/ListRow';
+import { SelectField } from '@components/ui/SelectField';
 import { Sheet } from '@components/ui/Sheet';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
 
@@ -21,14 +20,13 @@ export function CategoriesField({ categoryIds, onChange }: CategoriesFieldProps)
   const closeSheet = () => setIsSheetOpen(false);
   return (
     <>
-      <RowGroup>
-        <ListRow
-          title={t('form.services')}
-          subtitle={formatCategories(categoryIds) || t('form.chooseServices')}
-          leading={<CategoryTile categoryId={categoryIds[0]} />}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </RowGroup>
+      <SelectField
+        label={t('form.services')}
+        icon={getCategoryIcon(categoryIds[0])}
+        value={formatCategories(categoryIds) || undefined}
+        placeholder={t('form.chooseServices')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       <Sheet
         isOpen={isSheetOpen}
         onClose={closeSheet}

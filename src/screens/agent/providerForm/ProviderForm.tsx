@@ -18,7 +18,7 @@ import { useProviderForm } from './useProviderForm';
 /** Adds a provider when provider is null. */
 export function ProviderForm({ provider }: { provider: Provider | null }): ReactNode {
   const { t } = useTranslation('providers');
-  const { form, hasUnsavedInput, isSaving, warnings, dismissWarnings, confirmSave } =
+  const { form, hasUnsavedChanges, isSaving, warnings, dismissWarnings, confirmSave } =
     useProviderForm(provider);
   const submitForm = () => {
     Keyboard.dismiss();
@@ -49,7 +49,7 @@ export function ProviderForm({ provider }: { provider: Provider | null }): React
       {warnings && (
         <SaveWarningsSheet warnings={warnings} onConfirm={confirmSave} onClose={dismissWarnings} />
       )}
-      <DiscardChangesGuard isDirty={hasUnsavedInput} />
+      <DiscardChangesGuard isDirty={hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import { findSaveWarnings, type SaveWarnings } from '@services/providers/saveWar
 
 interface ProviderFormState {
   form: FormikProps<ProviderFormValues>;
-  hasUnsavedInput: boolean;
+  hasUnsavedChanges: boolean;
   isSaving: boolean;
   /** Set while a submit waits for the agent's confirmation. */
   warnings: SaveWarnings | null;
@@ -62,7 +62,7 @@ export function useProviderForm(provider: Provider | null): ProviderFormState {
     onSubmit: async (values) => warningCheck.mutate(parseFormValues(values)),
   });
 
-  // Leaving in an effect lets the discard guard see hasUnsavedInput turn false first.
+  // Leaving in an effect lets the discard guard see hasUnsavedChanges turn false first.
   const savedId = save.data;
   useEffect(() => {
     if (savedId && original) {
@@ -74,7 +74,7 @@ export function useProviderForm(provider: Provider | null): ProviderFormState {
 
   return {
     form,
-    hasUnsavedInput: !savedId && (original ? form.dirty : hasUserInput(form.values)),
+    hasUnsavedChanges: !savedId && (original ? form.dirty : hasUserInput(form.values)),
     isSaving: warningCheck.isPending || save.isPending || save.isSuccess,
     warnings: warningCheck.data ?? null,
     dismissWarnings: warningCheck.reset,

@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@components/ui/Chip';
 import { SelectField } from '@components/ui/SelectField';
@@ -34,10 +34,7 @@ export function DueTimeField({ value, error, onChange }: DueTimeFieldProps): Rea
     label: t(`form.${mode}`),
     isActive: pickerMode === mode,
     isInvalid: Boolean(error),
-    onPress() {
-      Keyboard.dismiss();
-      setPickerMode(pickerMode === mode ? null : mode);
-    },
+    onPress: () => setPickerMode(pickerMode === mode ? null : mode),
   });
   const selectShortcut = (dueAt: number) => {
     setPickerMode(null);

@@ -7,11 +7,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { RowGroup } from '@components/ui/Card';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { Sheet } from '@components/ui/Sheet';
-import { Row } from '@components/ui/Stack';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
 import { formatDayAndTime } from '@i18n/format';
@@ -48,7 +48,7 @@ export function RevisitActionsSheet({ revisit, onClose }: RevisitActionsSheetPro
         title={t('actions.deleteTitle')}
         message={joinDetails(provider.businessName, dueText)}
         footer={
-          <Row gap={10}>
+          <ButtonRow>
             <Button
               variant="secondary"
               label={t('common:actions.cancel')}
@@ -61,7 +61,7 @@ export function RevisitActionsSheet({ revisit, onClose }: RevisitActionsSheetPro
               onPress={closeAndRun(() => deletion.mutate(revisit))}
               fills
             />
-          </Row>
+          </ButtonRow>
         }
       />
     );

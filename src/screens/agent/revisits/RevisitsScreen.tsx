@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
-import Route from 'lucide-react-native/icons/route';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,30 +11,19 @@ import { CardList } from '@components/ui/CardList';
 import { EmptyState } from '@components/ui/EmptyState';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { TabHeader } from '@components/ui/ScreenHeader';
 import { Text } from '@components/ui/Text';
 import { useAgendaRevisits } from '@hooks/queries/useRevisits';
 import { useNow } from '@hooks/useNow';
 import { formatDay } from '@i18n/format';
-import { getDayStart, isRevisitDue, isRevisitOverdue, type Revisit } from '@models/revisit';
+import { getDayStart } from '@models/revisit';
 import { type AgendaRow, buildAgenda, getPeriodBounds } from '@models/revisitAgenda';
 import { spacing } from '@theme/layout';
-import { joinDetails } from '@utils/text';
 import { getDayIndex } from '@utils/time';
 import { RevisitActionsSheet } from './RevisitActionsSheet';
 import { RevisitCalendar } from './RevisitCalendar';
 import { RevisitRow } from './RevisitRow';
+import { RevisitsHeader } from './RevisitsHeader';
 import { useRevisitCompletion } from './useRevisitCompletion';
-
-function formatDueCounts(revisits: Revisit[], now: number, t: TFunction<'revisits'>): string {
-  const overdueCount = revisits.filter((revisit) => isRevisitOverdue(revisit, now)).length;
-  const todayCount = revisits.filter((revisit) => isRevisitDue(revisit, now)).length - overdueCount;
-  const counts = joinDetails(
-    todayCount > 0 && t('todayCount', { count: todayCount }),
-    overdueCount > 0 && t('overdueCount', { count: overdueCount }),
-  );
-  return counts || t('nothingDue');
-}
 
 export function RevisitsScreen(): ReactNode {
   const { t } = useTranslation('revisits');
@@ -51,21 +38,6 @@ export function RevisitsScreen(): ReactNode {
   const revisits = revisitsQuery.data ?? [];
   const openRevisit = revisits.find(({ id }) => id === openRevisitId);
 
-  const header = (
-    <TabHeader
-      title={t('title')}
-      subtitle={formatDueCounts(revisits, now, t)}
-      trailing={
-        <Button
-          variant="secondary"
-          isCompact
-          icon={Route}
-          label={t('planRoute')}
-          onPress={() => navigate('DayRoute')}
-        />
-      }
-    />
-  );
   const scheduleButton = (
     <Button
       label={t('schedule')}
@@ -103,7 +75,11 @@ export function RevisitsScreen(): ReactNode {
   );
 
   return (
-    <Screen header={header} footer={scheduleButton} isScrollable={false}>
+    <Screen
+      header={<RevisitsHeader revisits={revisits} now={now} />}
+      footer={scheduleButton}
+      isScrollable={false}
+    >
       <CardList
         items={buildAgenda(revisits, selectedDayIndex, now)}
         getKey={({ group, revisit }) => revisit?.id ?? String(group)}

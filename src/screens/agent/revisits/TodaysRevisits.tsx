@@ -11,6 +11,7 @@ import { ListRow } from '@components/ui/ListRow';
 import { QueryView } from '@components/ui/QueryView';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { ListSkeleton } from '@components/ui/Skeleton';
+import { useFirstSyncState } from '@hooks/queries/useFirstSyncState';
 import { useAgendaRevisits } from '@hooks/queries/useRevisits';
 import { usePosition } from '@hooks/useLocation';
 import { useNow } from '@hooks/useNow';
@@ -26,6 +27,7 @@ export function TodaysRevisits(): ReactNode {
   const { t } = useTranslation('revisits');
   const { navigate } = useNavigation();
   const now = useNow();
+  const hasSynced = useFirstSyncState() === 'complete';
   const todayIndex = getDayIndex(now);
   const revisitsQuery = useAgendaRevisits(todayIndex, todayIndex);
   const renderRevisits = (revisits: RevisitDetails[]) =>
@@ -34,7 +36,7 @@ export function TodaysRevisits(): ReactNode {
     ) : (
       <RowGroup>
         <ListRow
-          title={t('home.none')}
+          title={t(hasSynced ? 'home.none' : 'home.notDownloaded')}
           subtitle={t('schedule')}
           leading={<IconTile icon={CalendarPlus} />}
           onPress={() => navigate('RevisitForm')}

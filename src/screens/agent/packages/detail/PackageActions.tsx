@@ -17,9 +17,10 @@ export function PackageActions({ details }: { details: PackageDetails }): ReactN
   const navigation = useNavigation();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { id: packageId, providerId, serverCopy } = details;
+  const openEditor = () => navigation.navigate('PackageEditor', { packageId });
 
   if (details.hasConflict) {
-    return <RequiredActionButton packageId={packageId} kind="conflict" isCompact={false} />;
+    return <Button label={t('actions.viewChanges')} onPress={openEditor} />;
   }
   if (details.state === 'returned') {
     const reason = serverCopy?.reviewReason ?? undefined;
@@ -50,11 +51,7 @@ export function PackageActions({ details }: { details: PackageDetails }): ReactN
         onPress={() => setIsDiscarding(true)}
         fills
       />
-      <Button
-        label={t('actions.continue')}
-        onPress={() => navigation.navigate('PackageEditor', { packageId })}
-        fills
-      />
+      <Button label={t('actions.continue')} onPress={openEditor} fills />
       {isDiscarding && (
         <DiscardPackageSheet draft={details} onClose={() => setIsDiscarding(false)} />
       )}
