@@ -60,7 +60,7 @@ test('review package', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Approve');
   await phone.page.route('**/decision', (route) => route.abort());
   await phone.tapButton('Approve');
-  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await expect(phone.getText(/^This needs a connection/)).toBeVisible();
   await captureScreen(phone, 'Decision not saved');
   await phone.page.route('**/decision', respondWith({}));
   await phone.tapButton('Approve');

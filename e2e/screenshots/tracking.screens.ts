@@ -65,11 +65,11 @@ test('reviewer tracking', async ({ openPhone, captureScreen }) => {
   await phone.tapButton('Targets');
   await expect(phone.getButton('Set target for Yaba')).toBeVisible();
   await captureScreen(phone, 'Targets by territory');
-  await phone.tapButton('Next month');
+  await phone.page.getByRole('radio').first().click();
   await chooseOption(phone, 'By agent');
   await expect(phone.getButton('Set target for Amaka Okafor')).toBeVisible();
   await captureScreen(phone, 'Next month by agent');
-  await phone.tapButton('Previous month');
+  await phone.page.getByRole('radio').nth(1).click();
   await chooseOption(phone, 'By territory');
   await phone.tapButton(/^Yaba/);
   await expect(phone.getButton('Set for every agent')).toBeVisible();

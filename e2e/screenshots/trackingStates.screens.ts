@@ -134,7 +134,8 @@ test('review queue states', async ({ openPhone, captureScreen }) => {
   await phone.tapButton('Back');
 
   await phone.tapButton('Targets');
-  await phone.tapButton('Previous month');
+  // The months run from the next one backwards.
+  await phone.page.getByRole('radio').nth(2).click();
   await expect(phone.getText(/short$|over target$/).last()).toBeVisible();
   await phone.page.route(reportRoutes, (route) => route.abort());
   await phone.setDeviceState({ connectionType: 'cellular' });

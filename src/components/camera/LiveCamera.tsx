@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@components/ui/Chip';
 import { IconButton } from '@components/ui/IconButton';
 import { Row } from '@components/ui/Stack';
+import { useBackButton } from '@hooks/useBackButton';
 import { useIsScreenActive } from '@hooks/useIsScreenActive';
 import { useViews } from '@hooks/useServices';
 import { fitSize, type FrameShape, VIEWFINDER_SIZE } from '@models/cameraFrame';
@@ -40,6 +41,7 @@ export function LiveCamera({ options, onError }: LiveCameraProps): ReactNode {
   const [bounds, setBounds] = useState(VIEWFINDER_SIZE);
   const session = useCameraSession(options, shape);
   const { cameraRef, pendingPhoto } = session;
+  useBackButton(pendingPhoto !== null, session.discardPhoto);
 
   const title = t(`common:mediaKind.${options.kind}`);
   const torchButton = capabilities?.hasTorch && (
@@ -62,7 +64,7 @@ export function LiveCamera({ options, onError }: LiveCameraProps): ReactNode {
   );
   return (
     <CameraLayout title={title} onClose={options.onClose} trailing={torchButton} panel={panel}>
-      <View style={styles.stage} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
+      <View style={styles.container} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
         {/* The camera keeps running under the preview, so that Retake needs no restart. */}
         <Viewfinder
           shape={shape}
@@ -98,6 +100,6 @@ export function LiveCamera({ options, onError }: LiveCameraProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   shapes: { position: 'absolute', bottom: 32 },
 });

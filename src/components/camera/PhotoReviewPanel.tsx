@@ -14,7 +14,7 @@ import { Text } from '@components/ui/Text';
 import { FieldMessage } from '@components/ui/TextField';
 import { type FrameShape, isDocumentShape } from '@models/cameraFrame';
 import type { CameraPhoto } from '@services/media/encodePhoto';
-import { QualityDefectBadge } from './QualityDefectBadge';
+import { QualityDefectBadge } from './PhotoBadges';
 import type { CameraSession } from './useCameraSession';
 
 const DEFECT_ICONS = { blurry: ScanEye, dark: Moon };
@@ -28,7 +28,7 @@ interface PhotoReviewPanelProps {
 export function PhotoReviewPanel({ session, photo, shape }: PhotoReviewPanelProps): ReactNode {
   const { t } = useTranslation('capture');
   const defect = photo.qualityDefect;
-  const verdict = defect ?? (isDocumentShape(shape) ? 'document' : shape);
+  const qualityResult = defect ?? (isDocumentShape(shape) ? 'document' : shape);
   const retake = { label: t('retake'), icon: Camera, onPress: session.discardPhoto };
   const accept = { isLoading: session.isBusy, onPress: () => session.acceptPhoto(photo) };
   return (
@@ -39,15 +39,15 @@ export function PhotoReviewPanel({ session, photo, shape }: PhotoReviewPanelProp
           color={defect ? 'warning' : 'success'}
         />
         <Column gap={2} fills>
-          <Text variant="heading">{t(`verdicts.${verdict}.title`)}</Text>
+          <Text variant="heading">{t(`qualityResults.${qualityResult}.title`)}</Text>
           <Text variant="bodySmall" color="textSecondary">
-            {t(`verdicts.${verdict}.message`)}
+            {t(`qualityResults.${qualityResult}.message`)}
           </Text>
         </Column>
       </Row>
       <Row gap={8}>
         {defect && <QualityDefectBadge defect={defect} />}
-        {verdict === 'document' && <Badge icon={Check} color="success" label={t('sharp')} />}
+        {qualityResult === 'document' && <Badge icon={Check} color="success" label={t('sharp')} />}
         {defect !== 'dark' && <Badge icon={Check} color="success" label={t('goodLight')} />}
       </Row>
       <FieldMessage error={session.errorMessage} />

@@ -11,7 +11,7 @@ import { FieldMessage } from '@components/ui/TextField';
 import { useCategories } from '@hooks/queries/useCategories';
 import { type Category, MAX_CATEGORY_COUNT } from '@models/category';
 import { groupBy } from '@utils/collections';
-import { foldText } from '@utils/text';
+import { matchesSearch } from '@utils/matchesSearch';
 import { getCategoryIcon } from './categoryIcons';
 
 interface CategoryPickerProps {
@@ -25,7 +25,7 @@ export function CategoryPicker({ selectedIds, onChange }: CategoryPickerProps): 
   // The group in which a selection above the limit was attempted; the error shows there.
   const [refusedGroupName, setRefusedGroupName] = useState<string | null>(null);
   const matches = useCategories().filter(({ name, groupName }) =>
-    foldText(`${name} ${groupName}`).includes(foldText(searchText.trim())),
+    matchesSearch(searchText, name, groupName),
   );
 
   const toggleCategory = ({ id, groupName }: Category) => {

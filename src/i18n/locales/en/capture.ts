@@ -18,8 +18,8 @@ export const capture = {
     series: { title: 'Show their work', message: 'Take several photos in a row' },
     full: { title: 'Show what you see', message: 'Tap the picture to focus' },
   },
-  verdicts: {
-    blurry: { title: 'This photo looks blurry', message: 'Hold still and tap the print to focus.' },
+  qualityResults: {
+    blurry: { title: 'This photo looks blurry', message: 'Hold still and tap the text to focus.' },
     dark: { title: 'This photo is too dark', message: 'Move into the light or use the torch.' },
     document: {
       title: 'This photo looks clear',
@@ -29,6 +29,7 @@ export const capture = {
     full: { title: 'Use this photo?', message: 'Check that it shows what you need.' },
   },
   defects: { blurry: 'Blurry', dark: 'Dark' },
+  fromLibrary: 'Past work',
   sharp: 'Sharp',
   goodLight: 'Good light',
   allowCamera: 'Allow camera',

@@ -88,7 +88,6 @@ export const review = {
     count_one: '{{count}} photo',
     count_other: '{{count}} photos',
     added: 'New',
-    fromLibrary: 'From gallery',
   },
   checkIn: {
     title: 'Check-in',
@@ -114,8 +113,8 @@ export const review = {
   },
   consent: {
     title: 'Consent',
-    signed: 'Signed by the provider',
-    noticeVersion: 'notice version {{version}}',
+    signed: 'Signed',
+    noticeVersion: 'Notice version {{version}}',
   },
   history: 'History',
   decision: {
@@ -160,7 +159,7 @@ export const review = {
       profile_unclear: 'Face not clear',
       portfolio_insufficient: 'Weak portfolio',
       wrong_category: 'Wrong category',
-      consent_invalid: 'Signature',
+      consent_invalid: 'Signature not valid',
     },
   },
   reject: {
@@ -190,5 +189,6 @@ export const review = {
     hint: 'Pinch or double tap to zoom',
     rotate: 'Rotate',
     loading: 'Loading the full-size photo',
+    loadFailed: 'The full-size photo did not load.',
   },
 } as const;

@@ -16,7 +16,7 @@ export const reviewQueue = {
   filters: {
     all: 'All {{count}}',
     withRiskSignals: 'Needs a look {{count}}',
-    withoutRiskSignals: 'All clear {{count}}',
+    withoutRiskSignals: 'No flags {{count}}',
     territory: 'Territory',
     allTerritories: 'All territories',
     waiting: '{{count}} waiting',

@@ -2,8 +2,6 @@ export const targets = {
   title: 'Targets',
   allTerritories: 'all territories',
   totalsUnavailable: 'The total did not load. Tap to try again.',
-  previousMonth: 'Previous month',
-  nextMonth: 'Next month',
   submitted: '{{count}} submitted',
   noTargets: 'No targets set',
   negativeVariance_zero: 'No agent behind pace',

@@ -121,6 +121,16 @@ describe('the editor', () => {
 
     expect(await screen.findByText('NIN blurred')).toBeOnTheScreen();
   });
+
+  it('does not call a returned package ready while its photos are unchanged', async () => {
+    const { changeServerCopy, readDraft } = await openEditor('review');
+    const { media } = await readDraft();
+
+    await changeServerCopy({ state: 'returned', reviewSteps: ['documents'], media });
+
+    expect(await screen.findByText('Not fixed yet')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Documents step, to fix' })).toBeOnTheScreen();
+  });
 });
 
 describe('Identity', () => {
@@ -197,6 +207,18 @@ describe('the camera', () => {
 
     await screen.findByRole('button', { name: 'Retake NIN card' });
     expect((await readDraft()).media).toMatchObject([{ qualityDefect: cameraScene }]);
+  });
+
+  it("returns from a photo to the viewfinder on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openEditor('documents', { photos: [] });
+    await pressButton('Scan NIN card');
+    await pressButton('Take photo');
+    await screen.findByLabelText('The photo you took');
+
+    act(() => addListener.mock.lastCall[1]());
+
+    expect(screen.getByText('Fit the card inside the frame')).toBeOnTheScreen();
   });
 
   it('keeps a photo on the screen when it cannot be saved', async () => {

@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QualityDefectBadge } from '@components/camera/QualityDefectBadge';
+import { QualityDefectBadge } from '@components/camera/PhotoBadges';
+import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import { Button } from '@components/ui/Button';
 import { Card } from '@components/ui/Card';
 import { EmptyState } from '@components/ui/EmptyState';
@@ -17,11 +18,11 @@ import { Text } from '@components/ui/Text';
 import { findPhoto, type Media } from '@models/media';
 import { radii } from '@theme/layout';
 import { CameraBlockedNotice } from './CameraBlockedNotice';
+import { CaptureFooter } from './CaptureFooter';
 import { StepHeading } from './StepHeading';
 import { StepLayout } from './StepLayout';
 import { usePackageCamera } from './usePackageCamera';
 import type { StepProps } from './usePackageEditor';
-import { ViewablePhoto } from './ViewablePhoto';
 
 const TIPS = [
   { name: 'light', icon: Sun },
@@ -72,19 +73,17 @@ export function ProfileStep({ editor }: StepProps): ReactNode {
   const photo = findPhoto(editor.details.media, 'profile');
   const cameraButton = {
     icon: Camera,
+    label: t(photo ? 'profile.retake' : 'profile.open'),
     isDisabled: camera.blocker !== null,
     onPress: () => camera.open('profile'),
   };
   const footer = photo ? (
     <Row gap={10}>
-      <Button variant="secondary" label={t('profile.retake')} fills {...cameraButton} />
+      <Button variant="secondary" fills {...cameraButton} />
       <Button label={t('next')} onPress={editor.openNextStep} fills />
     </Row>
   ) : (
-    <Row gap={10}>
-      <Button variant="secondary" label={t('skip')} onPress={editor.openNextStep} fills />
-      <Button label={t('profile.open')} fills {...cameraButton} />
-    </Row>
+    <CaptureFooter editor={editor} cameraButton={cameraButton} />
   );
   return (
     <StepLayout editor={editor} footer={footer}>

@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 
+import { useBackButton } from '@hooks/useBackButton';
 import type { EditorStep } from '@models/package';
 
 interface HistoryEntry {
@@ -18,20 +18,8 @@ export interface StepHistory extends HistoryEntry {
 export function useStepHistory(initialStep: EditorStep): StepHistory {
   const [entries, setEntries] = useState<HistoryEntry[]>([{ step: initialStep }]);
   const currentEntry = entries.at(-1) ?? { step: initialStep };
-  const hasPreviousEntry = entries.length > 1;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasPreviousEntry) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setEntries((current) => current.slice(0, -1));
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasPreviousEntry]),
-  );
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && entries.length > 1, () => setEntries(entries.slice(0, -1)));
 
   const openStep: StepHistory['openStep'] = (step, options) =>
     setEntries((current) => {

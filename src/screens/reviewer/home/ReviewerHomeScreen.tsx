@@ -17,6 +17,7 @@ import { StaleDataNotice } from '@components/ui/StaleDataNotice';
 import { useReviewQueue, useReviewQueueCounts } from '@hooks/queries/useReports';
 import { useNow } from '@hooks/useNow';
 import { sumBy } from '@utils/collections';
+import { joinDetails } from '@utils/text';
 import { MonthTotals } from './MonthTotals';
 import { OperationsCounters } from './OperationsCounters';
 import { QueueFilters } from './QueueFilters';
@@ -30,12 +31,18 @@ export function ReviewerHomeScreen(): ReactNode {
   const queueQuery = useReviewQueue(filter);
   const territories = useReviewQueueCounts().data?.territories;
   const waitingCount = sumBy(territories ?? [], (territory) => territory.packageCount);
+  const selectedTerritory = territories?.find(({ id }) => id === filter.territoryId);
+  // The subtitle names the territory because its chip can be scrolled out of view.
+  const subtitle = joinDetails(
+    selectedTerritory?.name,
+    t('subtitle', { count: selectedTerritory?.packageCount ?? waitingCount }),
+  );
   const isFiltered = filter.territoryId !== undefined || filter.hasRiskSignals !== undefined;
 
   const header = (
     <TabHeader
       title={t('title')}
-      subtitle={territories ? t('subtitle', { count: waitingCount }) : t('sortOrder')}
+      subtitle={territories ? subtitle : t('sortOrder')}
       trailing={
         <>
           <IconButton

@@ -8,7 +8,7 @@ import { SearchField } from '@components/ui/SearchField';
 import { SegmentedControl } from '@components/ui/SegmentedControl';
 import { useDebounce } from '@hooks/useDebounce';
 import type { PackageState } from '@models/package';
-import type { ProviderStatus } from '@models/provider';
+import { PROVIDER_STATUSES, type ProviderStatus } from '@models/provider';
 import type { StackScreenProps } from '@navigation/routes';
 import { PackageResults, ProviderResults } from './SearchResults';
 
@@ -21,7 +21,6 @@ const PACKAGE_STATES: PackageState[] = [
   'approved',
   'rejected',
 ];
-const PROVIDER_STATUSES: ProviderStatus[] = ['prospect', 'in_progress', 'onboarded', 'rejected'];
 
 export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
   const { t } = useTranslation(['reviewQueue', 'common']);

@@ -1,6 +1,5 @@
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Target from 'lucide-react-native/icons/target';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,22 +12,20 @@ import { RowGroup } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { Notice } from '@components/ui/Notice';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
 import { useAgentPerformance } from '@hooks/queries/useReports';
 import { useNow } from '@hooks/useNow';
-import { formatMonth, formatTimeAgo } from '@i18n/format';
+import { formatMonth } from '@i18n/format';
 import { getMonthProgress } from '@models/progress';
 import type { StackScreenProps } from '@navigation/routes';
 import { joinDetails } from '@utils/text';
-import { DAY_MS, getMonthKey, toEpochMs } from '@utils/time';
+import { getMonthKey } from '@utils/time';
+import { LastSyncNotice } from './LastSyncNotice';
 import { RecentVisits } from './RecentVisits';
 import { TargetSheet } from './TargetSheet';
-
-const MAX_SYNC_AGE_MS = DAY_MS;
 
 export function AgentPerformanceScreen({
   navigation,
@@ -113,24 +110,5 @@ export function AgentPerformanceScreen({
         }}
       </QueryView>
     </Screen>
-  );
-}
-
-function LastSyncNotice({
-  lastSyncAt,
-  now,
-}: {
-  lastSyncAt: string | null;
-  now: number;
-}): ReactNode {
-  const { t } = useTranslation('targets');
-  if (lastSyncAt === null) {
-    return <Notice icon={RefreshCw} title={t('agent.neverSynced')} />;
-  }
-  const title = t('agent.lastSync', { timeAgo: formatTimeAgo(lastSyncAt, now) });
-  return now - toEpochMs(lastSyncAt) > MAX_SYNC_AGE_MS ? (
-    <Notice icon={RefreshCw} color="warning" title={title} message={t('agent.syncHint')} />
-  ) : (
-    <Notice icon={RefreshCw} title={title} />
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TargetCollection } from '@api/endpoints/targets';
+import { MonthChips } from '@components/progress/MonthChips';
 import { TotalsCard } from '@components/progress/TotalsCard';
 import { Button } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
@@ -20,11 +21,9 @@ import {
   useProgressTotals,
 } from '@hooks/queries/useTeamProgress';
 import { useNow } from '@hooks/useNow';
-import { formatMonth } from '@i18n/format';
 import type { StackScreenProps } from '@navigation/routes';
 import { getMonthKey } from '@utils/time';
 import { CopyTargetsCard } from './CopyTargetsCard';
-import { MonthStepper } from './MonthStepper';
 import { ProgressRow } from './ProgressRow';
 import { TargetSheet, type TargetSubject } from './TargetSheet';
 
@@ -55,13 +54,6 @@ export function TargetsScreen({ navigation, route }: StackScreenProps<'Targets'>
     }
   }
 
-  const header = (
-    <ScreenHeader
-      title={t('title')}
-      subtitle={formatMonth(month, 'MMMM yyyy')}
-      trailing={<MonthStepper month={month} now={now} onChange={setMonth} />}
-    />
-  );
   const listHeader = (
     <Column>
       <StaleDataNotice query={listQuery} />
@@ -94,7 +86,12 @@ export function TargetsScreen({ navigation, route }: StackScreenProps<'Targets'>
     />
   );
   return (
-    <Screen header={header} footer={footer} isScrollable={false}>
+    <Screen
+      header={<ScreenHeader title={t('title')} subtitle={territoryName ?? undefined} />}
+      toolbar={<MonthChips selectedMonth={month} now={now} includesNextMonth onSelect={setMonth} />}
+      footer={footer}
+      isScrollable={false}
+    >
       <PagedCardList
         query={listQuery}
         hidesPreviousItems

@@ -8,7 +8,6 @@ import { Card } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { Text } from '@components/ui/Text';
 import { usePhotoUri } from '@hooks/queries/usePhotoUri';
-import { describeError } from '@services/describeError';
 import { spacing } from '@theme/layout';
 import { useTheme } from '@theme/theme';
 
@@ -24,7 +23,7 @@ export function PhotoLoadStatus({ mediaId }: { mediaId: string }): ReactNode {
     <Card aria-live="polite" style={styles.status}>
       {error ? <Icon icon={CloudOff} /> : <ActivityIndicator aria-hidden color={colors.primary} />}
       <Text variant="bodySmall" color="textSecondary" style={styles.message}>
-        {error ? describeError(error) : t('viewer.loading')}
+        {t(error ? 'viewer.loadFailed' : 'viewer.loading')}
       </Text>
       {error && <Button isCompact label={t('common:actions.retry')} onPress={refetch} />}
     </Card>

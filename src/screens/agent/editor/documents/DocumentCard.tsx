@@ -5,14 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QualityDefectBadge } from '@components/camera/QualityDefectBadge';
+import { QualityDefectBadge } from '@components/camera/PhotoBadges';
+import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import { Badge } from '@components/ui/Badge';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import type { Media } from '@models/media';
-import { ViewablePhoto } from '../ViewablePhoto';
 
 interface DocumentCardProps {
   photo: Media;
@@ -31,7 +31,14 @@ export function DocumentCard({
   const label = t(`common:mediaKind.${photo.kind}`);
   return (
     <Card>
-      <ViewablePhoto mediaId={photo.id} label={label} contentFit="contain" style={styles.photo} />
+      {/* A thumbnail at this size would make a sharp document look blurred. */}
+      <ViewablePhoto
+        mediaId={photo.id}
+        variant="content"
+        label={label}
+        contentFit="contain"
+        style={styles.photo}
+      />
       <Row gap={8}>
         <Column gap={2} align="flex-start" fills>
           <Text variant="bodySemiBold">{label}</Text>

@@ -1,8 +1,11 @@
+import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ButtonProps } from '@components/ui/Button';
 import { DOCUMENT_KINDS, findPhoto } from '@models/media';
 import { CameraBlockedNotice } from '../CameraBlockedNotice';
+import { CaptureFooter } from '../CaptureFooter';
 import { StepHeading } from '../StepHeading';
 import { StepLayout } from '../StepLayout';
 import { usePackageCamera } from '../usePackageCamera';
@@ -16,8 +19,17 @@ export function DocumentsStep({ editor }: StepProps): ReactNode {
   const { id, media } = editor.details;
   const camera = usePackageCamera(id);
   const removePhoto = usePhotoRemoval(id);
+  const cameraButton: ButtonProps = {
+    icon: Camera,
+    label: t('documents.open'),
+    isDisabled: camera.blocker !== null,
+    onPress: () => camera.open('nin_card'),
+  };
+  const footer = editor.checklist.incompleteSteps.includes('documents') ? (
+    <CaptureFooter editor={editor} cameraButton={cameraButton} />
+  ) : undefined;
   return (
-    <StepLayout editor={editor}>
+    <StepLayout editor={editor} footer={footer}>
       <StepHeading title={t('documents.heading')} message={t('documents.message')} />
       {camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />}
       {DOCUMENT_KINDS.map((kind) => {

@@ -13,7 +13,7 @@ import type { IdentityFieldProps } from './useFieldBinder';
 export function DobField({ value, onChangeText, ...fieldProps }: IdentityFieldProps): ReactNode {
   const { t } = useTranslation('editor');
   const age = computeAge(value, useNow());
-  const echo = age !== null && age > 0 && (
+  const summary = age !== null && age > 0 && (
     <Text variant="bodySmall" color="textSecondary">
       {joinDetails(formatDob(value, 'd MMM'), t('identity.age', { age }))}
     </Text>
@@ -24,7 +24,7 @@ export function DobField({ value, onChangeText, ...fieldProps }: IdentityFieldPr
       value={formatDobInput(value)}
       onChangeText={(text) => onChangeText(parseDobInput(text))}
       placeholder={t('identity.dobPlaceholder')}
-      trailing={echo}
+      trailing={summary}
       inputMode="numeric"
       isMonospace
     />

@@ -6,14 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
+import { Notice } from '@components/ui/Notice';
 import { Row } from '@components/ui/Stack';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { useViews } from '@hooks/useServices';
 import { useToast } from '@hooks/useToast';
 import { MAX_PORTFOLIO_COUNT } from '@models/checklist';
-import { listPortfolioPhotos } from '@models/media';
+import { hasCaption, listPortfolioPhotos } from '@models/media';
 import { importPortfolioPhotos } from '@services/packages/portfolio';
+import { joinDetails } from '@utils/text';
 import { CameraBlockedNotice } from '../CameraBlockedNotice';
+import { CaptureFooter } from '../CaptureFooter';
 import { StepHeading } from '../StepHeading';
 import { StepLayout } from '../StepLayout';
 import { usePackageCamera } from '../usePackageCamera';
@@ -31,7 +34,7 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
   const photos = listPortfolioPhotos(editor.details.media);
   const counts = { count: photos.length, maxCount: MAX_PORTFOLIO_COUNT };
   const remainingCount = MAX_PORTFOLIO_COUNT - photos.length;
-  const isFull = remainingCount <= 0;
+  const uncaptionedCount = photos.filter((photo) => !hasCaption(photo)).length;
 
   const photoImport = useLocalMutation(async (context) => {
     const count = await importPortfolioPhotos(context, packageId, await pickPhotos(remainingCount));
@@ -43,25 +46,19 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
   const cameraButton: ButtonProps = {
     icon: Camera,
     label: t('portfolio.takePhotos'),
-    isDisabled: isFull || camera.blocker !== null || photoImport.isPending,
+    isDisabled: camera.blocker !== null || photoImport.isPending,
     onPress: () => camera.open('portfolio'),
   };
   const pickerButton: ButtonProps = {
     icon: ImagePlus,
     label: t('portfolio.pickPhotos'),
-    isDisabled: isFull,
     isLoading: photoImport.isPending,
     onPress: photoImport.mutate,
   };
   const cameraNotice = camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />;
 
   if (photos.length === 0) {
-    const footer = (
-      <Row gap={10}>
-        <Button variant="secondary" label={t('skip')} onPress={editor.openNextStep} fills />
-        <Button fills {...cameraButton} />
-      </Row>
-    );
+    const footer = <CaptureFooter editor={editor} cameraButton={cameraButton} />;
     return (
       <StepLayout editor={editor} footer={footer}>
         {cameraNotice}
@@ -79,19 +76,26 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
       {cameraNotice}
       <StepHeading
         title={t('portfolio.heading')}
-        message={t(isFull ? 'portfolio.full' : 'portfolio.count', counts)}
+        message={joinDetails(
+          t('portfolio.count', counts),
+          uncaptionedCount > 0 && t('portfolio.uncaptioned', { count: uncaptionedCount }),
+        )}
       />
-      <Row gap={10} wraps>
-        <Button variant="secondary" fills {...cameraButton} />
-        <Button variant="secondary" fills {...pickerButton} />
-      </Row>
+      {remainingCount > 0 ? (
+        <Row gap={10}>
+          <Button variant="secondary" fills {...cameraButton} />
+          <Button variant="secondary" fills {...pickerButton} />
+        </Row>
+      ) : (
+        <Notice icon={Images} message={t('portfolio.limitReached')} />
+      )}
       {photos.map((photo, index) => (
         <PortfolioCard
           key={photo.id}
           editor={editor}
           photo={photo}
           index={index}
-          isLast={index === photos.length - 1}
+
           onRemove={() => removePhoto(photo.id)}
         />
       ))}

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -40,9 +41,21 @@ function StepRow({
   return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-export function CompleteStepRow({ trailing, ...props }: StepRowProps): ReactNode {
+/** A warning does not prevent a submission. */
+export function CompleteStepRow({
+  trailing,
+  hasWarning,
+  ...props
+}: StepRowProps & { hasWarning: boolean }): ReactNode {
   const chevron = props.onPress && <Icon icon={ChevronRight} color="textTertiary" />;
-  return <StepRow icon={CircleCheck} color="success" trailing={trailing ?? chevron} {...props} />;
+  return (
+    <StepRow
+      icon={hasWarning ? TriangleAlert : CircleCheck}
+      color={hasWarning ? 'warning' : 'success'}
+      trailing={trailing ?? chevron}
+      {...props}
+    />
+  );
 }
 
 /** The whole row is the button; actionLabel only looks like one. */

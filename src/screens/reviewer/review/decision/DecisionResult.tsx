@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
@@ -39,18 +38,13 @@ export function DecisionResult({ review, decision }: DecisionResultProps): React
   const footer = (
     <Row gap={10}>
       <Button
-        variant="secondary"
+        variant={isPending || nextPackage ? 'secondary' : 'primary'}
         label={t('result.back')}
         onPress={() => navigation.popTo('ReviewerTabs', { screen: 'ReviewerHome' })}
         fills
       />
       {nextPackage && (
-        <Button
-          icon={ArrowRight}
-          label={t('result.next')}
-          onPress={() => openPackage(nextPackage.id)}
-          fills
-        />
+        <Button label={t('result.next')} onPress={() => openPackage(nextPackage.id)} fills />
       )}
     </Row>
   );

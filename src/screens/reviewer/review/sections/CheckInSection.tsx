@@ -12,7 +12,7 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { Text } from '@components/ui/Text';
 import { formatDayAndTime, formatDistance } from '@i18n/format';
 import type { PackageReview } from '@models/review';
-import type { Visit } from '@models/visit';
+import { formatFlagReason, type Visit } from '@models/visit';
 import { joinDetails } from '@utils/text';
 import { sectionStyles } from './sectionStyles';
 
@@ -47,7 +47,7 @@ export function CheckInSection({ review, visit }: CheckInSectionProps): ReactNod
         />
         {visit.flagReason !== null && (
           <Text variant="bodySmall" style={sectionStyles.row}>
-            {t('checkIn.reason', { reason: visit.flagReason })}
+            {t('checkIn.reason', { reason: formatFlagReason(visit.flagReason) })}
           </Text>
         )}
       </RowGroup>

@@ -28,13 +28,13 @@ export function CheckRow({ review, check }: CheckRowProps): ReactNode {
       : groupIdentityDigits(review.package[kind]);
   return (
     <Column gap={4} style={sectionStyles.row}>
-      <Row gap={4} wraps>
-        <Text variant="label" color="textTertiary" style={styles.kind}>
-          {t(`identity.checkKind.${kind}`)}
-        </Text>
-        <Text variant="monospace" style={styles.number}>
-          {number}
-        </Text>
+      <Row gap={4}>
+        <Row gap={0} wraps fills>
+          <Text variant="label" color="textTertiary" style={styles.kind}>
+            {t(`identity.checkKind.${kind}`)}
+          </Text>
+          <Text variant="monospace">{number}</Text>
+        </Row>
         <VerificationBadge status={status} />
       </Row>
       {status !== 'match' && (
@@ -54,4 +54,4 @@ export function CheckRow({ review, check }: CheckRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ kind: { minWidth: '13%' }, number: { flexGrow: 1 } });
+const styles = StyleSheet.create({ kind: { minWidth: 38, paddingRight: 6 } });

@@ -6,7 +6,6 @@ import { ListRow } from '@components/ui/ListRow';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { formatDayAndTime } from '@i18n/format';
 import type { PackageReview } from '@models/review';
-import { joinDetails } from '@utils/text';
 import { ReviewPhoto } from './ReviewPhoto';
 
 const SIGNATURE_SIZE = { width: 112, height: 60 };
@@ -21,10 +20,10 @@ export function ConsentSection({ review }: { review: PackageReview }): ReactNode
       <RowGroup>
         <ListRow
           title={t('consent.signed')}
-          subtitle={joinDetails(
+          subtitle={[
             formatDayAndTime(consentAt),
             t('consent.noticeVersion', { version: consentNoticeVersion }),
-          )}
+          ].join('\n')}
           trailing={
             signature && <ReviewPhoto review={review} media={signature} size={SIGNATURE_SIZE} />
           }

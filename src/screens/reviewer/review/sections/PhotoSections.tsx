@@ -1,16 +1,16 @@
-import Images from 'lucide-react-native/icons/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { QualityDefectBadge } from '@components/camera/QualityDefectBadge';
+import { LibraryPhotoBadge, QualityDefectBadge } from '@components/camera/PhotoBadges';
 import { Badge } from '@components/ui/Badge';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useTextWidth } from '@hooks/useTextWidth';
 import { IDENTITY_MEDIA_KINDS, listReviewMedia, type PackageReview } from '@models/review';
-import { spacing } from '@theme/layout';
+import { NARROW_TEXT_WIDTH, spacing } from '@theme/layout';
 import { getMediaLabel } from '../reviewText';
 import { ReviewPhoto, type ReviewPhotoProps } from './ReviewPhoto';
 
@@ -18,6 +18,7 @@ const PHOTO_GAP = 8;
 const CARD_ASPECT_RATIO = 1.586;
 const PORTRAIT_ASPECT_RATIO = 3 / 4;
 const PORTFOLIO_ASPECT_RATIO = 4 / 3;
+const MAX_TWO_COLUMN_PHOTO_COUNT = 4;
 // Leaves part of a third photo in view, which shows that the row scrolls.
 const OVERFLOW_HINT_WIDTH = 24;
 
@@ -52,7 +53,9 @@ export function DocumentsSection({ review }: { review: PackageReview }): ReactNo
 export function PortfolioSection({ review }: { review: PackageReview }): ReactNode {
   const { t } = useTranslation('review');
   const photos = listReviewMedia(review, ['portfolio']);
-  const width = Math.floor((useContentWidth() - PHOTO_GAP) / 2);
+  const isWide = useTextWidth() >= NARROW_TEXT_WIDTH;
+  const columnCount = isWide && photos.length > MAX_TWO_COLUMN_PHOTO_COUNT ? 3 : 2;
+  const width = Math.floor((useContentWidth() + PHOTO_GAP) / columnCount) - PHOTO_GAP;
   const size = { width, height: width / PORTFOLIO_ASPECT_RATIO };
   return (
     <>
@@ -82,9 +85,7 @@ function CaptionedPhoto({ review, media, size }: ReviewPhotoProps): ReactNode {
           <Badge icon={Sparkles} color="info" label={t('photos.added')} />
         )}
         {media.qualityDefect && <QualityDefectBadge defect={media.qualityDefect} />}
-        {media.source === 'library' && (
-          <Badge icon={Images} color="textSecondary" label={t('photos.fromLibrary')} />
-        )}
+        {media.source === 'library' && <LibraryPhotoBadge />}
       </Row>
     </Column>
   );

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Photo } from '@components/domain/Photo';
+import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import { Icon } from '@components/ui/Icon';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { Touchable } from '@components/ui/Touchable';
 import type { Size } from '@models/cameraFrame';
 import {
   IDENTITY_MEDIA_KINDS,
@@ -28,18 +26,7 @@ export interface ReviewPhotoProps {
 /** A thumbnail that opens the viewer on all of the package's photos. */
 export function ReviewPhoto({ review, media, size }: ReviewPhotoProps): ReactNode {
   const { t } = useTranslation('review');
-  const navigation = useNavigation();
   const styles = useStyles();
-
-  function openViewer(): void {
-    const gallery = listReviewMedia(review, [...IDENTITY_MEDIA_KINDS, 'portfolio', 'signature']);
-    const uploadedMedia = gallery.filter(({ isUploaded }) => isUploaded);
-    navigation.navigate('PhotoViewer', {
-      photos: uploadedMedia.map((item) => ({ mediaId: item.id, label: getMediaLabel(item) })),
-      initialIndex: uploadedMedia.indexOf(media),
-    });
-  }
-
   if (!media.isUploaded) {
     return (
       <Column gap={4} align="center" justify="center" style={[styles.frame, styles.missing, size]}>
@@ -50,16 +37,18 @@ export function ReviewPhoto({ review, media, size }: ReviewPhotoProps): ReactNod
       </Column>
     );
   }
+  const gallery = listReviewMedia(review, [...IDENTITY_MEDIA_KINDS, 'portfolio', 'signature'])
+    .filter(({ isUploaded }) => isUploaded)
+    .map((item) => ({ mediaId: item.id, label: getMediaLabel(item) }));
   return (
-    <Touchable aria-label={getMediaLabel(media)} onPress={openViewer}>
-      <Photo
-        mediaId={media.id}
-        label={getMediaLabel(media)}
-        // A NIN slip is wider than a card, and cropping could hide its face or number.
-        contentFit={media.kind === 'nin_card' ? 'contain' : 'cover'}
-        style={[styles.frame, size]}
-      />
-    </Touchable>
+    <ViewablePhoto
+      gallery={gallery}
+      mediaId={media.id}
+      label={getMediaLabel(media)}
+      // A NIN slip is wider than a card, and cropping could hide its face or number.
+      contentFit={media.kind === 'nin_card' ? 'contain' : 'cover'}
+      style={[styles.frame, size]}
+    />
   );
 }
 

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Images } from 'react-native-nitro-image';
 
 import { Badge } from '@components/ui/Badge';
 import type { QualityDefect } from '@models/media';
@@ -8,4 +9,10 @@ import type { QualityDefect } from '@models/media';
 export function QualityDefectBadge({ defect }: { defect: QualityDefect }): ReactNode {
   const { t } = useTranslation('capture');
   return <Badge icon={TriangleAlert} color="warning" label={t(`defects.${defect}`)} />;
+}
+
+/** Marks a photo that came from the photo library instead of the camera. */
+export function LibraryPhotoBadge(): ReactNode {
+  const { t } = useTranslation('capture');
+  return <Badge icon={Images} color="textSecondary" label={t('fromLibrary')} />;
 }

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '@components/ui/Button';
+import { Row } from '@components/ui/Stack';
+import type { StepProps } from './usePackageEditor';
+
+/** The footer of a step that has no photo yet: the camera is the primary action. */
+export function CaptureFooter({
+  editor,
+  cameraButton,
+}: StepProps & { cameraButton: ButtonProps }): ReactNode {
+  const { t } = useTranslation('editor');
+  return (
+    <Row gap={10}>
+      <Button variant="secondary" label={t('skip')} onPress={editor.openNextStep} fills />
+      <Button fills {...cameraButton} />
+    </Row>
+  );
+}
