@@ -1,7 +1,7 @@
+import Images from 'lucide-react-native/icons/images';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Images } from 'react-native-nitro-image';
 
 import { Badge } from '@components/ui/Badge';
 import type { QualityDefect } from '@models/media';

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { IconTile } from '@components/ui/IconTile';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
@@ -52,15 +53,15 @@ export function PhotoReviewPanel({ session, photo, shape }: PhotoReviewPanelProp
       </Row>
       <FieldMessage error={session.errorMessage} />
       {defect ? (
-        <Row gap={10}>
+        <ButtonRow>
           <Button variant="secondary" label={t('useAnyway')} fills {...accept} />
           <Button fills {...retake} />
-        </Row>
+        </ButtonRow>
       ) : (
-        <Row gap={10}>
+        <ButtonRow>
           <Button variant="secondary" fills {...retake} />
           <Button label={t('usePhoto')} icon={Check} fills {...accept} />
-        </Row>
+        </ButtonRow>
       )}
     </>
   );

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Photo } from '@components/domain/Photo';
+import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import { Card } from '@components/ui/Card';
+import { FieldLabel } from '@components/ui/Field';
 import { Icon } from '@components/ui/Icon';
 import { Notice } from '@components/ui/Notice';
 import { SectionHeader } from '@components/ui/SectionHeader';
@@ -14,7 +14,6 @@ import { Column, Row } from '@components/ui/Stack';
 import { SummaryCard } from '@components/ui/SummaryCard';
 import { Text } from '@components/ui/Text';
 import { Timeline } from '@components/ui/Timeline';
-import { Touchable } from '@components/ui/Touchable';
 import { formatDayAndTime } from '@i18n/format';
 import type { Issue } from '@models/issue';
 import { ISSUE_STATE_APPEARANCES } from './issueAppearances';
@@ -53,9 +52,7 @@ export function IssueContent({ issue, isPhotoPending, children }: IssueContentPr
       )}
       <Card>
         <Column gap={4}>
-          <Text variant="label" color="textSecondary">
-            {t('detail.description')}
-          </Text>
+          <FieldLabel>{t('detail.description')}</FieldLabel>
           <Text selectable>{issue.text}</Text>
         </Column>
         {issue.mediaId !== null && (
@@ -75,18 +72,16 @@ export function IssueContent({ issue, isPhotoPending, children }: IssueContentPr
 
 function IssuePhoto({ mediaId, isPending }: { mediaId: string; isPending?: boolean }): ReactNode {
   const { t } = useTranslation(['issues', 'common']);
-  const navigation = useNavigation();
-  const photo = { mediaId, label: t('common:mediaKind.issue') };
   if (isPending) {
     return <Notice icon={CloudUpload} message={t('detail.photoPending')} />;
   }
   return (
-    <Touchable
-      aria-label={t('detail.openPhoto')}
-      onPress={() => navigation.navigate('PhotoViewer', { photos: [photo], initialIndex: 0 })}
-    >
-      <Photo {...photo} variant="content" style={styles.photo} />
-    </Touchable>
+    <ViewablePhoto
+      mediaId={mediaId}
+      label={t('common:mediaKind.issue')}
+      variant="content"
+      style={styles.photo}
+    />
   );
 }
 

@@ -2,8 +2,7 @@ import FlagOff from 'lucide-react-native/icons/flag-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@components/ui/EmptyState';
-import { QueryView } from '@components/ui/QueryView';
+import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { ListSkeleton, Skeleton } from '@components/ui/Skeleton';
@@ -27,32 +26,37 @@ export function IssueDetailLayout<Details extends Issue>({
   children,
 }: IssueDetailLayoutProps<Details>): ReactNode {
   const { t } = useTranslation('issues');
+  const issue = query.data;
+  if (!issue) {
+    const skeleton = (
+      <>
+        <Skeleton height={120} radius={radii.card} />
+        <ListSkeleton rowCount={2} />
+      </>
+    );
+    return (
+      <QueryFallbackScreen
+        title={t('detailTitle')}
+        query={query}
+        skeleton={skeleton}
+        notFound={{
+          icon: FlagOff,
+          title: t('detail.missingTitle'),
+          message: t('detail.missingMessage'),
+        }}
+      />
+    );
+  }
   const header = (
     <ScreenHeader
       title={t('detailTitle')}
-      subtitle={query.data ? t(`types.${query.data.type}`) : undefined}
+      subtitle={t(`types.${issue.type}`)}
       trailing={state && <IssueStateBadge state={state} />}
-    />
-  );
-  const skeleton = (
-    <>
-      <Skeleton height={120} radius={radii.card} />
-      <ListSkeleton rowCount={2} />
-    </>
-  );
-  const missingState = (
-    <EmptyState
-      icon={FlagOff}
-      color="textSecondary"
-      title={t('detail.missingTitle')}
-      message={t('detail.missingMessage')}
     />
   );
   return (
     <Screen header={header} footer={footer}>
-      <QueryView query={query} skeleton={skeleton}>
-        {(issue) => (issue ? children(issue) : missingState)}
-      </QueryView>
+      {children(issue)}
     </Screen>
   );
 }

@@ -1,21 +1,15 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProviderTile } from '@components/domain/ProviderTile';
-import { RowGroup } from '@components/ui/Card';
-import { Notice } from '@components/ui/Notice';
+import { SheetRows } from '@components/domain/SheetRows';
 import { QueryView } from '@components/ui/QueryView';
 import { SearchField } from '@components/ui/SearchField';
-import { FieldMessage } from '@components/ui/TextField';
 import { useProspects } from '@hooks/queries/useProspects';
 import { formatDistance } from '@i18n/format';
 import { computeHaversineDistanceM, type Coordinates } from '@models/geometry';
 import type { ProviderStatus, ProviderSummary } from '@models/provider';
 import { joinDetails } from '@utils/text';
-
-// A sheet does not virtualize its content.
-const MAX_ROW_COUNT = 30;
 
 interface RowContent {
   title: string;
@@ -52,24 +46,15 @@ export function ProviderChoiceList({
     leading: <ProviderTile provider={provider} />,
   });
 
-  const renderProviders = (providers: ProviderSummary[]) =>
-    providers.length === 0 ? (
-      <Notice
-        icon={SearchX}
-        message={t(searchText ? 'providerPicker.noMatch' : 'providerPicker.noProviders')}
-      />
-    ) : (
-      <>
-        <RowGroup>
-          {providers.slice(0, MAX_ROW_COUNT).map((provider) => (
-            <Fragment key={provider.id}>
-              {renderRow(provider.id, buildRowContent(provider))}
-            </Fragment>
-          ))}
-        </RowGroup>
-        {providers.length > MAX_ROW_COUNT && <FieldMessage hint={t('providerPicker.truncated')} />}
-      </>
-    );
+  const renderProviders = (providers: ProviderSummary[]) => (
+    <SheetRows
+      items={providers}
+      renderItem={(provider) => (
+        <Fragment key={provider.id}>{renderRow(provider.id, buildRowContent(provider))}</Fragment>
+      )}
+      emptyMessage={t(searchText ? 'providerPicker.noMatch' : 'providerPicker.noProviders')}
+    />
+  );
 
   return (
     <>

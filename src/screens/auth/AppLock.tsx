@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useBackButton } from '@hooks/useBackButton';
 import { useIsLocked } from '@hooks/useIsLocked';
 import { UnlockScreen } from './UnlockScreen';
 
@@ -10,14 +11,12 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation('auth');
   const isLocked = useIsLocked();
 
+  // Android's back button and the keyboard would otherwise act on the hidden screen.
+  useBackButton(isLocked, () => undefined);
   useEffect(() => {
-    if (!isLocked) {
-      return undefined;
+    if (isLocked) {
+      Keyboard.dismiss();
     }
-    // The keyboard and Android's back button would otherwise act on the hidden screen.
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
-    return () => subscription.remove();
   }, [isLocked]);
 
   return (

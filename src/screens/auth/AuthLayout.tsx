@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Svg, { Circle, G } from 'react-native-svg';
 
 import { Logo } from '@components/domain/Logo';
 import { Screen } from '@components/ui/Screen';
@@ -9,7 +8,9 @@ import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useTheme } from '@theme/theme';
 
-const MIN_SPACIOUS_WINDOW_HEIGHT = 760;
+import Svg, { Circle, G } from 'react-native-svg';
+
+const MIN_EXPANDED_WINDOW_HEIGHT = 760;
 
 const RINGS = [
   { r: 210, strokeOpacity: 0.16, strokeDasharray: '3 6' },
@@ -30,14 +31,14 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, subtitle, bottom, children }: AuthLayoutProps): ReactNode {
   // The heading shrinks for the keyboard, which would otherwise cover the primary action.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isSpacious =
-    useWindowDimensions().height >= MIN_SPACIOUS_WINDOW_HEIGHT && !isKeyboardVisible;
+  const { height, fontScale } = useWindowDimensions();
+  const isExpanded = height / fontScale >= MIN_EXPANDED_WINDOW_HEIGHT && !isKeyboardVisible;
   return (
-    <Screen header={<RingBackdrop scale={isSpacious ? 1 : 0.55} />}>
-      <Column gap={16} style={[styles.content, isSpacious && styles.spaciousContent]}>
-        {!isKeyboardVisible && <Logo size={isSpacious ? 64 : 48} />}
-        <Column gap={6} style={isSpacious && styles.spaciousHeading}>
-          <Text role="heading" variant={isSpacious ? 'display' : 'title'}>
+    <Screen header={<RingBackdrop scale={isExpanded ? 1 : 0.55} />}>
+      <Column gap={16} style={[styles.content, isExpanded && styles.expandedContent]}>
+        {!isKeyboardVisible && <Logo size={isExpanded ? 64 : 48} />}
+        <Column gap={6} style={isExpanded && styles.expandedHeading}>
+          <Text role="heading" variant={isExpanded ? 'display' : 'title'}>
             {title}
           </Text>
           <Text color="textSecondary">{subtitle}</Text>
@@ -72,6 +73,6 @@ function RingBackdrop({ scale }: { scale: number }): ReactNode {
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', top: 0, right: 0 },
   content: { flexGrow: 1, paddingVertical: 12 },
-  spaciousContent: { paddingTop: 72 },
-  spaciousHeading: { marginBottom: 20 },
+  expandedContent: { paddingTop: 72 },
+  expandedHeading: { marginBottom: 20 },
 });

@@ -1,19 +1,22 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle, G } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@components/ui/Icon';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useIsShortWindow } from '@hooks/useBreakpoints';
 import { useTheme } from '@theme/theme';
 
-const WINDOW_HEIGHT_FRACTION = 0.27;
+import Svg, { Circle, G } from 'react-native-svg';
+
+const ILLUSTRATION_SIZE = 216;
+const COMPACT_ILLUSTRATION_SIZE = 104;
 
 /** A fingerprint inside rings, above a title and a sentence. */
 export function BiometricHero({ title, message }: { title: string; message: string }): ReactNode {
   const { colors } = useTheme();
-  const size = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_FRACTION);
+  const size = useIsShortWindow() ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   return (
     <Column gap={8} align="center" justify="center" style={styles.hero}>
       <View aria-hidden style={[styles.illustration, { width: size, height: size }]}>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { UnsentWorkList } from '@components/domain/UnsentWorkList';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Screen } from '@components/ui/Screen';
-import { Row } from '@components/ui/Stack';
 import { useSignOutPrompt } from '@hooks/useSignOutPrompt';
 
 /** A whole screen, because no sheet opens while the app is locked. */
@@ -14,10 +14,10 @@ export function LockedSignOutScreen({ onCancel }: { onCancel: () => void }): Rea
   const { t } = useTranslation();
   const { title, message, unsentWork, confirm } = useSignOutPrompt();
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       <Button variant="secondary" label={t('actions.cancel')} onPress={onCancel} fills />
       <Button variant="destructive" fills {...confirm} />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen footer={footer}>

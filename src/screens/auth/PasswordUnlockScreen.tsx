@@ -40,7 +40,7 @@ export function PasswordUnlockScreen({
       subtitle={t('unlock.signedInAs', { name: account.displayName })}
       bottom={<Button variant="link" isCompact label={t('unlock.signOut')} onPress={onSignOut} />}
     >
-      {fallbackReason && fallbackReason !== 'disabled' && (
+      {fallbackReason && fallbackReason !== 'disabled' && form.submitCount === 0 && (
         <Notice icon={FingerprintPattern} message={t(`unlock.fallback.${fallbackReason}`)} />
       )}
       <PasswordField

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/ui/Button';
 import { Notice } from '@components/ui/Notice';
 import { Screen } from '@components/ui/Screen';
+import { useBackButton } from '@hooks/useBackButton';
 import { useSession } from '@hooks/useServices';
 import { MAX_BIOMETRIC_FAILURES } from '@models/appLock';
 import { BiometricHero } from './BiometricHero';
@@ -17,6 +18,10 @@ export function UnlockScreen(): ReactNode {
   const { account } = useSession();
   const { fallbackReason, failureCount, isPrompting, showPrompt } = useBiometricUnlock();
   const [step, setStep] = useState<'biometrics' | 'password' | 'sign_out'>('biometrics');
+
+  useBackButton(step !== 'biometrics', () =>
+    setStep(step === 'sign_out' ? 'password' : 'biometrics'),
+  );
 
   if (step === 'sign_out') {
     return <LockedSignOutScreen onCancel={() => setStep('password')} />;

@@ -1,4 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { simulateBackgroundPeriod } from '@dev/fakes/deviceControls';
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
@@ -114,6 +115,17 @@ describe('unlock', () => {
       expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
     },
   );
+
+  it("leaves the sign-out confirmation on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await leaveFor11Minutes((await openSettings()).phone);
+    await pressButton('Use password');
+    await pressButton('Forgot your password? Sign out');
+
+    act(() => addListener.mock.lastCall[1]());
+
+    expect(screen.getByLabelText('Password')).toBeOnTheScreen();
+  });
 
   it('hides the screen and its open sheet until the app is unlocked', async () => {
     const { phone, password } = await openSettings();

@@ -86,7 +86,7 @@ export const deletion = {
     message: 'The provider and their packages become visible again.',
     reason: 'Reason',
     reasonRequired: 'Give a reason for declining.',
-    suggestions: {
+    presets: {
       legalDuty: 'Legal duty to keep the records',
       withdrawn: 'Provider withdrew the request',
       mistake: 'Recorded by mistake',

@@ -15,6 +15,7 @@ import { providers } from './providers';
 import { review } from './review';
 import { reviewQueue } from './reviewQueue';
 import { revisits } from './revisits';
+import { search } from './search';
 import { settings } from './settings';
 import { sync } from './sync';
 import { targets } from './targets';
@@ -39,6 +40,7 @@ export const en = {
   review,
   reviewQueue,
   revisits,
+  search,
   settings,
   sync,
   targets,

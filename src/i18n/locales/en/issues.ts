@@ -46,7 +46,6 @@ export const issues = {
   detail: {
     note: 'Note from operations',
     description: 'What happened',
-    openPhoto: 'Open the photo',
     photoPending: 'The photo is still uploading from the agent’s phone.',
     provider: 'Provider',
     history: 'History',

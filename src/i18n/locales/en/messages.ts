@@ -25,7 +25,6 @@ export const messages = {
     searchAgents: 'Name, agent ID or territory',
     noAgentMatch: 'No agent matches. Check the spelling.',
     noAgents: 'There are no agents yet. An administrator issues their accounts.',
-    moreAgents: 'Search to find the other {{count}}.',
   },
   thread: {
     placeholder: 'Write a message',

@@ -32,18 +32,5 @@ export const reviewQueue = {
   noResults: {
     title: 'Nothing matches these filters',
     message: 'Other packages may still be waiting.',
-    action: 'Show all',
-  },
-  search: {
-    title: 'Search',
-    subtitle: 'All territories · latest first',
-    placeholder: 'Name, phone or agent',
-    packages: 'Packages',
-    providers: 'Providers',
-    anyState: 'All',
-    noPackages: 'No packages found',
-    noProviders: 'No providers found',
-    noPhone: 'No phone number',
-    hint: 'Try part of a name, a phone number or an agent ID, or choose All.',
   },
 } as const;

@@ -75,7 +75,6 @@ export const revisits = {
     search: 'Name, phone or street',
     noMatch: 'No provider matches. Check the spelling.',
     noProviders: 'No prospects yet. Find nearby or add one in Prospects.',
-    truncated: 'Search to find providers that are not listed.',
   },
   calendar: {
     toggle: 'Add to phone calendar',

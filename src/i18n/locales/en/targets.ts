@@ -58,7 +58,5 @@ export const targets = {
     visits: 'Recent check-ins',
     visitsMap: 'Map of recent check-ins',
     noVisits: 'This agent has not checked in yet.',
-    distance: '{{distance}} from the pin',
-    flagged: 'Flagged: {{reason}}',
   },
 } as const;

@@ -105,7 +105,7 @@ export const territories = {
     overlap: 'Overlaps {{name}}. You can still save it.',
     overlapWithOthers: 'Overlaps {{name}} and {{count}} more. You can still save it.',
   },
-  jump: {
+  placeSearch: {
     title: 'Go to a place',
     search: 'Town or coordinates',
     coordinates: 'Go to these coordinates',
@@ -125,7 +125,7 @@ export const territories = {
     noVisits: 'No check-ins yet.',
     hiddenTitle: 'Deletion requested',
     hiddenMessage: 'Hidden from agents until a reviewer decides.',
-    goneTitle: 'This provider is no longer available',
-    goneMessage: 'Their data was erased after a deletion request.',
+    missingTitle: 'This provider is no longer available',
+    missingMessage: 'Their data was erased after a deletion request.',
   },
 } as const;

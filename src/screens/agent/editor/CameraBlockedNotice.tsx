@@ -4,22 +4,22 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@components/ui/Notice';
 import { useDevice } from '@hooks/useServices';
-import { NoticeButton } from './NoticeButton';
 import type { CameraBlocker } from './usePackageCamera';
 
 export function CameraBlockedNotice({ blocker }: { blocker: CameraBlocker }): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
   const { permissions } = useDevice();
+  const openSettings = {
+    label: t('common:actions.openSettings'),
+    onPress: permissions.openSettings,
+  };
   return (
     <Notice
       icon={CameraOff}
       color="warning"
       title={t(`problems.${blocker}.title`)}
       message={t(`problems.${blocker}.message`)}
-    >
-      {blocker === 'blocked' && (
-        <NoticeButton label={t('common:actions.openSettings')} onPress={permissions.openSettings} />
-      )}
-    </Notice>
+      action={blocker === 'blocked' ? openSettings : undefined}
+    />
   );
 }

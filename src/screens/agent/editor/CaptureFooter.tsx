@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@components/ui/Button';
-import { Row } from '@components/ui/Stack';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import type { StepProps } from './usePackageEditor';
 
 /** The footer of a step that has no photo yet: the camera is the primary action. */
@@ -12,9 +12,9 @@ export function CaptureFooter({
 }: StepProps & { cameraButton: ButtonProps }): ReactNode {
   const { t } = useTranslation('editor');
   return (
-    <Row gap={10}>
+    <ButtonRow>
       <Button variant="secondary" label={t('skip')} onPress={editor.openNextStep} fills />
       <Button fills {...cameraButton} />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@components/ui/Notice';
 import { Text } from '@components/ui/Text';
 import { describeError } from '@services/describeError';
-import { NoticeButton } from './NoticeButton';
 import { RefusalNotice } from './RefusalNotice';
 import type { StepProps } from './usePackageEditor';
 
@@ -44,9 +43,8 @@ export function EditorNotices({ editor }: StepProps): ReactNode {
           color="error"
           title={t('saveFailedTitle')}
           message={describeError(editor.saveError)}
-        >
-          <NoticeButton label={t('common:actions.retry')} onPress={editor.applyEdits} />
-        </Notice>
+          action={{ label: t('common:actions.retry'), onPress: editor.applyEdits }}
+        />
       )}
       <RefusalNotice packageId={editor.details.id} />
       <ReturnNotice editor={editor} />

@@ -1,10 +1,10 @@
-import FileX from 'lucide-react-native/icons/file-x';
+import FolderX from 'lucide-react-native/icons/folder-x';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
-import { QueryView } from '@components/ui/QueryView';
+import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { usePackageDetails } from '@hooks/queries/usePackageDetails';
@@ -23,10 +23,19 @@ export function PackageEditorScreen({
   const query = usePackageDetails(packageId);
   const details = query.data;
 
-  if (details?.hasConflict && details.serverCopy) {
+  if (!details) {
+    return (
+      <QueryFallbackScreen
+        title={t('title')}
+        query={query}
+        notFound={{ icon: FolderX, title: t('missing.title'), message: t('missing.message') }}
+      />
+    );
+  }
+  if (details.hasConflict && details.serverCopy) {
     return <ConflictView details={details} serverCopy={details.serverCopy} />;
   }
-  if (details && (isDraftState(details.state) || details.state === 'returned')) {
+  if (isDraftState(details.state) || details.state === 'returned') {
     return details.noticeReadAt ? (
       <EditorSteps key={packageId} storedDetails={details} requestedStep={step} />
     ) : (
@@ -38,21 +47,13 @@ export function PackageEditorScreen({
     onPress: () => navigation.popTo('PackageDetail', { packageId }),
   };
   return (
-    <Screen header={<ScreenHeader title={t('title')} subtitle={details?.provider.businessName} />}>
-      <QueryView query={query}>
-        {(submittedPackage) =>
-          submittedPackage ? (
-            <EmptyState
-              icon={Send}
-              title={t('locked.title')}
-              message={t('locked.message')}
-              action={viewPackage}
-            />
-          ) : (
-            <EmptyState icon={FileX} title={t('missing.title')} message={t('missing.message')} />
-          )
-        }
-      </QueryView>
+    <Screen header={<ScreenHeader title={t('title')} subtitle={details.provider.businessName} />}>
+      <EmptyState
+        icon={Send}
+        title={t('locked.title')}
+        message={t('locked.message')}
+        action={viewPackage}
+      />
     </Screen>
   );
 }

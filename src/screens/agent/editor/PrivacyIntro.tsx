@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@components/ui/Button';
 import { RowGroup } from '@components/ui/Card';
+import { FieldLabel } from '@components/ui/Field';
 import { IconTile } from '@components/ui/IconTile';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
@@ -62,9 +63,7 @@ export function PrivacyIntro({ details }: { details: PackageDetails }): ReactNod
             <Row key={name} align="flex-start" style={styles.topic}>
               <IconTile icon={icon} color="primaryForeground" />
               <Column gap={2} fills>
-                <Text variant="label" color="textSecondary">
-                  {t(`intro.${name}.title`)}
-                </Text>
+                <FieldLabel>{t(`intro.${name}.title`)}</FieldLabel>
                 <Text>{t(`intro.${name}.message`, operator)}</Text>
               </Column>
             </Row>

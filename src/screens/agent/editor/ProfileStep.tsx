@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { QualityDefectBadge } from '@components/camera/PhotoBadges';
 import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { Card } from '@components/ui/Card';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Icon } from '@components/ui/Icon';
@@ -78,10 +79,10 @@ export function ProfileStep({ editor }: StepProps): ReactNode {
     onPress: () => camera.open('profile'),
   };
   const footer = photo ? (
-    <Row gap={10}>
+    <ButtonRow>
       <Button variant="secondary" fills {...cameraButton} />
       <Button label={t('next')} onPress={editor.openNextStep} fills />
-    </Row>
+    </ButtonRow>
   ) : (
     <CaptureFooter editor={editor} cameraButton={cameraButton} />
   );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/ui/Button';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
-import { useTextWidth } from '@hooks/useTextWidth';
-import { NARROW_TEXT_WIDTH } from '@theme/layout';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { joinDetails } from '@utils/text';
 import { EditorNotices } from './EditorNotices';
 import { SaveStatus } from './SaveStatus';
@@ -20,7 +19,7 @@ interface StepLayoutProps extends StepProps {
 
 export function StepLayout({ editor, footer, children }: StepLayoutProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
-  const isWide = useTextWidth() >= NARROW_TEXT_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const position = t('stepPosition', {
     number: EDITOR_STEPS.indexOf(editor.step) + 1,
     count: EDITOR_STEPS.length,
@@ -29,8 +28,8 @@ export function StepLayout({ editor, footer, children }: StepLayoutProps): React
     <>
       <ScreenHeader
         title={t(`common:packageStep.${editor.step}`)}
-        subtitle={joinDetails(position, isWide && editor.details.provider.businessName)}
-        trailing={<SaveStatus editor={editor} isCompact={!isWide} />}
+        subtitle={joinDetails(position, !isNarrow && editor.details.provider.businessName)}
+        trailing={<SaveStatus editor={editor} isCompact={isNarrow} />}
       />
       <StepBar editor={editor} />
     </>

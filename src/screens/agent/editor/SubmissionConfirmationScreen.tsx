@@ -1,16 +1,16 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileX from 'lucide-react-native/icons/file-x';
+import FolderX from 'lucide-react-native/icons/folder-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StatusAppearance } from '@components/ui/Badge';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { EmptyState } from '@components/ui/EmptyState';
 import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
-import { Row } from '@components/ui/Stack';
 import { usePackageDetails } from '@hooks/queries/usePackageDetails';
 import { useSendBlocker } from '@hooks/queries/useSyncStatus';
 import { isDraftState, type PackageDetails } from '@models/package';
@@ -59,7 +59,7 @@ export function SubmissionConfirmationScreen({
   const query = usePackageDetails(packageId);
   const isRefused = query.data && getOutcome(query.data) === 'refused';
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       {query.data && !isRefused && (
         <Button
           variant="secondary"
@@ -81,7 +81,7 @@ export function SubmissionConfirmationScreen({
           fills
         />
       )}
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen footer={footer}>
@@ -90,7 +90,7 @@ export function SubmissionConfirmationScreen({
           details ? (
             <SubmissionOutcome details={details} />
           ) : (
-            <EmptyState icon={FileX} title={t('missing.title')} message={t('missing.message')} />
+            <EmptyState icon={FolderX} title={t('missing.title')} message={t('missing.message')} />
           )
         }
       </QueryView>

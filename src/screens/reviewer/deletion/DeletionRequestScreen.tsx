@@ -12,7 +12,7 @@ import { useDeletionRequest } from '@hooks/queries/useDeletionRequests';
 import { formatDayAndTime } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
 import type { StackScreenProps } from '@navigation/routes';
-import { DecisionActions } from './DecisionActions';
+import { DeletionActions } from './DeletionActions';
 import { DELETION_APPEARANCES, DeletionRequestCard } from './DeletionRequestSummary';
 import { ErasureInventory } from './ErasureInventory';
 
@@ -26,7 +26,7 @@ export function DeletionRequestScreen({ route }: StackScreenProps<'DeletionReque
   return (
     <Screen
       header={<ScreenHeader title={t('title')} subtitle={query.data?.territoryName} />}
-      footer={query.data?.state === 'pending' && <DecisionActions request={query.data} />}
+      footer={query.data?.state === 'pending' && <DeletionActions request={query.data} />}
     >
       <StaleDataNotice query={query} />
       <QueryView query={query}>{(request) => <RequestDetails request={request} />}</QueryView>

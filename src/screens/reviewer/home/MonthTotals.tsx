@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TotalsCard } from '@components/progress/TotalsCard';
-import { Text } from '@components/ui/Text';
-import { Touchable } from '@components/ui/Touchable';
+import { TextLink } from '@components/ui/TextLink';
 import { useProgressTotals } from '@hooks/queries/useTeamProgress';
 import { getMonthKey } from '@utils/time';
 
@@ -13,11 +12,7 @@ export function MonthTotals({ now }: { now: number }): ReactNode {
   const navigation = useNavigation();
   const month = getMonthKey(now);
   const targetsLink = (
-    <Touchable hitSlop={15} onPress={() => navigation.navigate('Targets')}>
-      <Text variant="labelSemiBold" color="primaryForeground">
-        {t('title')}
-      </Text>
-    </Touchable>
+    <TextLink label={t('title')} onPress={() => navigation.navigate('Targets')} />
   );
   return (
     <TotalsCard month={month} query={useProgressTotals(month)} now={now} trailing={targetsLink} />

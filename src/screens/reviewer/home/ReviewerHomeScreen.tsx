@@ -24,7 +24,7 @@ import { QueueFilters } from './QueueFilters';
 import { QueueRow } from './QueueRow';
 
 export function ReviewerHomeScreen(): ReactNode {
-  const { t } = useTranslation('reviewQueue');
+  const { t } = useTranslation(['reviewQueue', 'search']);
   const navigation = useNavigation();
   const now = useNow();
   const [filter, setFilter] = useState<ReviewQueueFilter>({});
@@ -47,7 +47,7 @@ export function ReviewerHomeScreen(): ReactNode {
         <>
           <IconButton
             icon={Search}
-            label={t('search.title')}
+            label={t('search:title')}
             onPress={() => navigation.navigate('Search')}
           />
           <IconButton
@@ -74,7 +74,7 @@ export function ReviewerHomeScreen(): ReactNode {
       icon={ListFilter}
       title={t('noResults.title')}
       message={t('noResults.message')}
-      action={{ label: t('noResults.action'), onPress: () => setFilter({}) }}
+      action={{ label: t('search:showAll'), onPress: () => setFilter({}) }}
     />
   ) : (
     <EmptyState

@@ -1,14 +1,11 @@
 import { useFormik } from 'formik';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { postIssueResolution } from '@api/endpoints/issues';
-import { NetworkError } from '@api/errors';
+import { ErrorNotice } from '@components/domain/ErrorNotice';
 import { bindTextField } from '@components/ui/bindTextField';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
-import { Notice } from '@components/ui/Notice';
 import { TextField } from '@components/ui/TextField';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
@@ -31,7 +28,7 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
       onClose();
       showToast({ message: t('review.resolved') });
     },
-    // The sheet would cover a toast, so it shows the error itself.
+    // The sheet shows the error instead of a toast.
     onError: () => undefined,
   });
   const form = useFormik({
@@ -39,13 +36,18 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
     validate: ({ note }) => (note.trim() ? {} : { note: t('review.noteRequired') }),
     onSubmit: ({ note }) => resolve.mutate({ issueId: issue.id, note }),
   });
-  const isOffline = resolve.error instanceof NetworkError;
+
   return (
     <ConfirmSheet
       isOpen={isOpen}
       onClose={onClose}
       title={t('review.resolveTitle')}
       message={t('review.resolveMessage', { name: issue.agentName })}
+      notice={
+        resolve.error && (
+          <ErrorNotice error={resolve.error} message={describeIssueError(resolve.error)} />
+        )
+      }
       confirm={{
         label: t('review.resolve'),
         isLoading: resolve.isPending,
@@ -59,13 +61,6 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
         multiline
         {...bindTextField(form, 'note')}
       />
-      {resolve.error && (
-        <Notice
-          icon={isOffline ? CloudOff : CircleAlert}
-          color={isOffline ? 'textSecondary' : 'error'}
-          message={describeIssueError(resolve.error)}
-        />
-      )}
     </ConfirmSheet>
   );
 }

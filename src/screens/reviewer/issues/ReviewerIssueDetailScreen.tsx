@@ -10,11 +10,11 @@ import { IssueContent } from '@components/issues/IssueContent';
 import { IssueDetailLayout } from '@components/issues/IssueDetailLayout';
 import { Avatar } from '@components/ui/Avatar';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { RowGroup } from '@components/ui/Card';
 import { Icon } from '@components/ui/Icon';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { Row } from '@components/ui/Stack';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useReviewerIssue } from '@hooks/queries/useReviewerIssues';
 import { useToast } from '@hooks/useToast';
@@ -40,7 +40,7 @@ export function ReviewerIssueDetailScreen({
 
   const state = issueQuery.data?.state;
   const footer = state && state !== 'resolved' && (
-    <Row gap={10}>
+    <ButtonRow>
       {state === 'open' && (
         <Button
           variant="secondary"
@@ -52,7 +52,7 @@ export function ReviewerIssueDetailScreen({
         />
       )}
       <Button icon={Check} label={t('review.resolve')} onPress={() => setIsResolving(true)} fills />
-    </Row>
+    </ButtonRow>
   );
 
   const renderIssue = (issue: Schemas['IssueDetails']) => {

@@ -38,12 +38,14 @@ export function ProviderProfile({
       <ListRow
         title={formatCategories(categoryIds) || t('provider.noServices')}
         leading={<CategoryTile categoryId={categoryIds[0]} />}
+        keepsLeading
         trailing={<ProviderStatusBadge status={status} />}
       />
       <ListRow
         title={contactName || t('provider.noContact')}
         subtitle={phone ? formatPhone(phone) : t('provider.noPhone')}
         leading={<IconTile icon={User} />}
+        keepsLeading
         trailing={phone !== null && <CallButton phone={phone} />}
       />
       <ListRow

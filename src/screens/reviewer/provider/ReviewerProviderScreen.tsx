@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { hasStatus } from '@api/errors';
 import { Button } from '@components/ui/Button';
 import { RowGroup } from '@components/ui/Card';
-import { EmptyState } from '@components/ui/EmptyState';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { QueryView } from '@components/ui/QueryView';
+import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
@@ -24,65 +23,57 @@ export function ReviewerProviderScreen({
   route,
   navigation,
 }: StackScreenProps<'ReviewerProvider'>): ReactNode {
-  const { t } = useTranslation(['territories', 'providers', 'common']);
+  const { t } = useTranslation(['territories', 'providers']);
   const { providerId } = route.params;
   const query = useProviderOverview(providerId);
   // The query keeps its earlier data after an error, and erased details must not stay on screen.
-  if (hasStatus(query.error, 410)) {
+  const isErased = hasStatus(query.error, 410);
+  if (isErased || !query.data) {
     return (
-      <Screen header={<ScreenHeader title={t('providers:title')} />}>
-        <EmptyState
-          icon={EyeOff}
-          color="textSecondary"
-          title={t('provider.goneTitle')}
-          message={t('provider.goneMessage')}
-          action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
-        />
-      </Screen>
+      <QueryFallbackScreen
+        title={t('providers:title')}
+        query={{ ...query, data: isErased ? null : undefined }}
+        skeleton={<MapScreenSkeleton />}
+        notFound={{
+          icon: EyeOff,
+          title: t('provider.missingTitle'),
+          message: t('provider.missingMessage'),
+        }}
+      />
     );
   }
-  const header = (
-    <ScreenHeader
-      title={query.data?.provider.businessName ?? t('providers:title')}
-      isUserText={query.data !== undefined}
-      subtitle={query.data?.territory.name}
-    />
-  );
+  const { provider, territory, visits, packages } = query.data;
   return (
-    <Screen header={header}>
+    <Screen
+      header={<ScreenHeader title={provider.businessName} isUserText subtitle={territory.name} />}
+    >
       <StaleDataNotice query={query} />
-      <QueryView query={query} skeleton={<MapScreenSkeleton />}>
-        {({ provider, territory, visits, packages }) => (
-          <>
-            {provider.deletionRequested && (
-              <RowGroup>
-                <ListRow
-                  title={t('provider.hiddenTitle')}
-                  subtitle={t('provider.hiddenMessage')}
-                  leading={<IconTile icon={EyeOff} color="warning" />}
-                  onPress={() => navigation.navigate('DeletionRequests')}
-                />
-              </RowGroup>
-            )}
-            <ProviderProfile provider={provider} territory={territory} visits={visits} />
-            <PackageSection packages={packages} />
-            <VisitSection title={t('providers:visits.title')} visits={visits} />
-            {!provider.deletionRequested && (
-              <Button
-                variant="destructive"
-                icon={Trash}
-                label={t('providers:detail.requestDeletion')}
-                onPress={() =>
-                  navigation.navigate('RequestDeletion', {
-                    providerId,
-                    businessName: provider.businessName,
-                  })
-                }
-              />
-            )}
-          </>
-        )}
-      </QueryView>
+      {provider.deletionRequested && (
+        <RowGroup>
+          <ListRow
+            title={t('provider.hiddenTitle')}
+            subtitle={t('provider.hiddenMessage')}
+            leading={<IconTile icon={EyeOff} color="warning" />}
+            onPress={() => navigation.navigate('DeletionRequests')}
+          />
+        </RowGroup>
+      )}
+      <ProviderProfile provider={provider} territory={territory} visits={visits} />
+      <PackageSection packages={packages} />
+      <VisitSection title={t('providers:visits.title')} visits={visits} />
+      {!provider.deletionRequested && (
+        <Button
+          variant="destructive"
+          icon={Trash}
+          label={t('providers:detail.requestDeletion')}
+          onPress={() =>
+            navigation.navigate('RequestDeletion', {
+              providerId,
+              businessName: provider.businessName,
+            })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -3,10 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasStatus } from '@api/errors';
-import { EmptyState } from '@components/ui/EmptyState';
-import { ErrorState } from '@components/ui/ErrorState';
+import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
-import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
 import { usePackageReview } from '@hooks/queries/usePackageReview';
 import type { DecisionKind } from '@models/review';
@@ -24,22 +22,14 @@ export function ReviewPackageScreen({ route }: StackScreenProps<'ReviewPackage'>
   const isMissing = hasStatus(query.error, 404, 410);
   const review = query.data;
 
-  if (isMissing) {
+  if (isMissing || !review) {
     return (
-      <Screen header={<ScreenHeader title={t('title')} />}>
-        <EmptyState icon={FolderX} title={t('missing.title')} message={t('missing.message')} />
-      </Screen>
-    );
-  }
-  if (!review) {
-    return (
-      <Screen header={<ScreenHeader title={t('title')} />}>
-        {query.isError ? (
-          <ErrorState error={query.error} onRetry={query.refetch} />
-        ) : (
-          <ReviewSkeleton />
-        )}
-      </Screen>
+      <QueryFallbackScreen
+        title={t('title')}
+        query={{ ...query, data: isMissing ? null : undefined }}
+        skeleton={<ReviewSkeleton />}
+        notFound={{ icon: FolderX, title: t('missing.title'), message: t('missing.message') }}
+      />
     );
   }
   if (ownDecision) {

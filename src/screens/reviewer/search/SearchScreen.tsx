@@ -1,7 +1,9 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@components/ui/ChoiceChips';
+import { EmptyState } from '@components/ui/EmptyState';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SearchField } from '@components/ui/SearchField';
@@ -23,7 +25,7 @@ const PACKAGE_STATES: PackageState[] = [
 ];
 
 export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
-  const { t } = useTranslation(['reviewQueue', 'common']);
+  const { t } = useTranslation(['search', 'common']);
   const initialText = route.params?.text ?? '';
   const [text, setText] = useState(initialText);
   const [collection, setCollection] = useState<(typeof COLLECTIONS)[number]>('packages');
@@ -31,7 +33,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
   const [status, setStatus] = useState<ProviderStatus>();
   const searchText = useDebounce(text.trim(), TYPING_DELAY_MS);
 
-  const anyChoice = { value: undefined, label: t('search.anyState') };
+  const anyChoice = { value: undefined, label: t('anyState') };
   const stateChoices = PACKAGE_STATES.map((value) => ({
     value,
     label: t(`common:packageState.${value}`),
@@ -40,16 +42,30 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
     value,
     label: t(`common:providerStatus.${value}`),
   }));
+  const clearFilters = () => {
+    setText('');
+    setState(undefined);
+    setStatus(undefined);
+  };
+  const isFiltered = Boolean(searchText || (collection === 'packages' ? state : status));
+  const empty = (
+    <EmptyState
+      icon={SearchX}
+      title={t(collection === 'packages' ? 'noPackages' : 'noProviders')}
+      message={t(isFiltered ? 'hint' : 'emptyMessage')}
+      action={isFiltered ? { label: t('showAll'), onPress: clearFilters } : undefined}
+    />
+  );
   const toolbar = (
     <>
       <SearchField
         autoFocus={initialText === ''}
-        placeholder={t('search.placeholder')}
+        placeholder={t('placeholder')}
         value={text}
         onChangeText={setText}
       />
       <SegmentedControl
-        choices={COLLECTIONS.map((value) => ({ value, label: t(`search.${value}`) }))}
+        choices={COLLECTIONS.map((value) => ({ value, label: t(value) }))}
         selectedValue={collection}
         onSelect={setCollection}
       />
@@ -71,14 +87,14 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
   );
   return (
     <Screen
-      header={<ScreenHeader title={t('search.title')} subtitle={t('search.subtitle')} />}
+      header={<ScreenHeader title={t('title')} subtitle={t('subtitle')} />}
       toolbar={toolbar}
       isScrollable={false}
     >
       {collection === 'packages' ? (
-        <PackageResults text={searchText} state={state} />
+        <PackageResults text={searchText} state={state} empty={empty} />
       ) : (
-        <ProviderResults text={searchText} status={status} />
+        <ProviderResults text={searchText} status={status} empty={empty} />
       )}
     </Screen>
   );

@@ -92,7 +92,7 @@ export function AgentPerformanceScreen({
                   onPress={() => navigation.navigate('Search', { text: agentCode })}
                 />
               </RowGroup>
-              <RecentVisits visits={recentVisits} polygon={territory?.polygon} now={now} />
+              <RecentVisits visits={recentVisits} polygon={territory?.polygon} />
               {isEditing && (
                 <TargetSheet
                   subject={{

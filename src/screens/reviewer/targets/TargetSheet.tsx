@@ -3,16 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { putTarget, type TargetCollection } from '@api/endpoints/targets';
+import { ErrorNotice } from '@components/domain/ErrorNotice';
 import { bindTextField } from '@components/ui/bindTextField';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { Sheet } from '@components/ui/Sheet';
-import { Row } from '@components/ui/Stack';
-import { FieldMessage, TextField } from '@components/ui/TextField';
+import { TextField } from '@components/ui/TextField';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
 import { formatMonth } from '@i18n/format';
 import { isValidTargetCount, MAX_TARGET_COUNT } from '@models/progress';
-import { describeError } from '@services/describeError';
 
 const NO_TARGET = 0;
 
@@ -43,8 +43,8 @@ export function TargetSheet({ subject, month, onClose }: TargetSheetProps): Reac
           targetCount === NO_TARGET ? t('form.removed') : t('form.saved', { count: agentCount });
         showToast({ kind: 'success', message });
       },
-      // The sheet would cover a toast, so it shows the error itself.
-      onError: undefined,
+      // The sheet shows the error instead of a toast.
+      onError: () => undefined,
     },
   );
   const form = useFormik({
@@ -56,7 +56,7 @@ export function TargetSheet({ subject, month, onClose }: TargetSheetProps): Reac
     onSubmit: ({ targetCount }) => save.mutate(Number(targetCount)),
   });
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       {subject.targetCount !== null && (
         <Button
           variant="destructive"
@@ -67,7 +67,7 @@ export function TargetSheet({ subject, month, onClose }: TargetSheetProps): Reac
         />
       )}
       <Button label={t('form.save')} isLoading={save.isPending} onPress={form.submitForm} fills />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Sheet
@@ -76,6 +76,7 @@ export function TargetSheet({ subject, month, onClose }: TargetSheetProps): Reac
       title={subject.name}
       isUserText
       message={t(`form.${collection}Message`, { month: formatMonth(month) })}
+      notice={save.error && <ErrorNotice error={save.error} />}
       footer={footer}
     >
       <TextField
@@ -85,7 +86,6 @@ export function TargetSheet({ subject, month, onClose }: TargetSheetProps): Reac
         onSubmitEditing={form.submitForm}
         {...bindTextField(form, 'targetCount')}
       />
-      {save.isError && <FieldMessage error={describeError(save.error)} />}
     </Sheet>
   );
 }

@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { moveProviders } from '@api/endpoints/territories';
+import { ErrorNotice } from '@components/domain/ErrorNotice';
 import { RowGroup } from '@components/ui/Card';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { FieldMessage } from '@components/ui/TextField';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
 import type { TerritoryDetail } from '@models/territory';
-import { describeError } from '@services/describeError';
 import { sumBy } from '@utils/collections';
 
 interface MoveProvidersSheetProps {
@@ -33,7 +32,7 @@ export function MoveProvidersSheet({ territory, onClose }: MoveProvidersSheetPro
         showToast({ message: t('moves.moved', { count: movedCount }) });
         onClose();
       },
-      // The sheet would cover a toast, so it shows the error itself.
+      // The sheet shows the error instead of a toast.
       onError: () => undefined,
     },
   );
@@ -43,6 +42,7 @@ export function MoveProvidersSheet({ territory, onClose }: MoveProvidersSheetPro
       onClose={onClose}
       title={t('moves.title', { count: countMovableProviders(territory) })}
       message={t('moves.message')}
+      notice={error && <ErrorNotice error={error} />}
       cancelLabel={t('moves.later')}
       confirm={{ label: t('moves.confirm'), onPress: mutate, isLoading: isPending }}
     >
@@ -59,7 +59,6 @@ export function MoveProvidersSheet({ territory, onClose }: MoveProvidersSheetPro
           />
         ))}
       </RowGroup>
-      {error && <FieldMessage error={describeError(error)} />}
     </ConfirmSheet>
   );
 }

@@ -51,7 +51,13 @@ export function TerritoriesScreen(): ReactNode {
       isScrollable={!query.data?.territories.length}
     >
       <QueryView query={query}>
-        {(directory) => <TerritoryList directory={directory} searchText={searchText} />}
+        {(directory) => (
+          <TerritoryList
+            directory={directory}
+            searchText={searchText}
+            onClearSearch={() => setSearchText('')}
+          />
+        )}
       </QueryView>
     </Screen>
   );

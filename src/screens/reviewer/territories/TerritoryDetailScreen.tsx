@@ -16,10 +16,10 @@ import { joinDetails } from '@utils/text';
 import { AgentSection } from './agents/AgentSection';
 import { AssignAgentSheet } from './agents/AssignAgentSheet';
 import { AssignmentHistory } from './agents/AssignmentHistory';
+import { formatArea } from './formatArea';
 import { MapScreenSkeleton } from './MapScreenSkeleton';
 import { TerritoryMapCard } from './TerritoryMap';
 import { ProposedMovesRow, ProviderCounts, TerritoryTargets } from './TerritorySections';
-import { formatArea } from './territoryText';
 
 export function TerritoryDetailScreen({
   route,

@@ -13,20 +13,23 @@ import { Text } from '@components/ui/Text';
 import type { Schemas } from '@models/apiTypes';
 import type { TerritoryDirectory } from '@models/territory';
 import { groupBy } from '@utils/collections';
+import { matchesSearch } from '@utils/matchesSearch';
 import { joinDetails } from '@utils/text';
+import { formatArea } from './formatArea';
 import { OutlineThumbnail } from './OutlineThumbnail';
-import { formatArea, matchesSearch } from './territoryText';
 
 interface TerritoryListProps {
   directory: TerritoryDirectory;
   searchText: string;
+  onClearSearch: () => void;
 }
 
 export function TerritoryList({
   directory: { territories, agents },
   searchText,
+  onClearSearch,
 }: TerritoryListProps): ReactNode {
-  const { t } = useTranslation('territories');
+  const { t } = useTranslation(['territories', 'search']);
   if (territories.length === 0) {
     return (
       <EmptyState icon={MapIcon} title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
@@ -60,6 +63,7 @@ export function TerritoryList({
           icon={SearchX}
           title={t('list.noMatchTitle')}
           message={t('list.noMatchMessage')}
+          action={{ label: t('search:showAll'), onPress: onClearSearch }}
         />
       }
     />

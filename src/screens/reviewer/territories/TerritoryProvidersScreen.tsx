@@ -15,14 +15,14 @@ import { useTerritoryDetail } from '@hooks/queries/useTerritories';
 import { PROVIDER_STATUSES, type ProviderStatus } from '@models/provider';
 import type { TerritoryDetail } from '@models/territory';
 import type { StackScreenProps } from '@navigation/routes';
+import { matchesSearch } from '@utils/matchesSearch';
 import { TerritoryMap } from './TerritoryMap';
 import { TerritoryProviderList } from './TerritoryProviderList';
-import { matchesSearch } from './territoryText';
 
 export function TerritoryProvidersScreen({
   route,
 }: StackScreenProps<'TerritoryProviders'>): ReactNode {
-  const { t } = useTranslation(['territories', 'common']);
+  const { t } = useTranslation(['territories', 'search', 'common']);
   const query = useTerritoryDetail(route.params.territoryId);
   const [isMapShown, setIsMapShown] = useState(route.params.view === 'map');
   const [selectedStatus, setSelectedStatus] = useState(route.params.status ?? null);
@@ -41,6 +41,10 @@ export function TerritoryProvidersScreen({
   });
   const hasProviders = allProviders.length > 0;
 
+  const clearFilters = () => {
+    setSearchText('');
+    setSelectedStatus(null);
+  };
   const renderContent = (territory: TerritoryDetail) => {
     if (hasProviders && providers.length === 0) {
       return (
@@ -48,6 +52,7 @@ export function TerritoryProvidersScreen({
           icon={SearchX}
           title={t('providers.noMatchTitle')}
           message={t('providers.noMatchMessage')}
+          action={{ label: t('search:showAll'), onPress: clearFilters }}
         />
       );
     }

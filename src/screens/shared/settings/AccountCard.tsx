@@ -1,8 +1,7 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@components/ui/IconTile';
+import { Avatar } from '@components/ui/Avatar';
 import { Skeleton } from '@components/ui/Skeleton';
 import { Column, Row } from '@components/ui/Stack';
 import { SummaryCard } from '@components/ui/SummaryCard';
@@ -16,7 +15,7 @@ export function AccountCard(): ReactNode {
   return (
     <SummaryCard>
       <Row>
-        <IconTile icon={UserRound} color="primaryForeground" size={52} />
+        <Avatar name={account.displayName} />
         <Column gap={2} fills>
           <Text variant="heading" isUserText>
             {account.displayName}

@@ -66,6 +66,7 @@ export function StorageRow(): ReactNode {
       title={t('storage.title')}
       subtitle={usage && t('storage.photos', { count: usage.photoCount })}
       leading={<IconTile icon={HardDrive} />}
+      keepsLeading
       trailing={usage && <Text variant="bodySemiBold">{formatBytes(usage.byteCount)}</Text>}
     />
   );

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Photo } from '@components/domain/Photo';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { FullScreenModal } from '@components/ui/FullScreenModal';
-import { Row } from '@components/ui/Stack';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { formatDayAndTime } from '@i18n/format';
 import { findPhoto } from '@models/media';
@@ -52,10 +52,10 @@ export function ConsentStep({ editor }: StepProps): ReactNode {
     <>
       <ConsentCheckbox isChecked={isTicked} onPress={toggleConsent} />
       {signature ? (
-        <Row gap={10}>
+        <ButtonRow>
           <Button variant="secondary" label={t('consent.signAgain')} fills {...signButton} />
           <Button label={t('next')} onPress={editor.openNextStep} fills />
-        </Row>
+        </ButtonRow>
       ) : (
         <Button
           label={t(isTicked ? 'consent.sign' : 'consent.tickFirst')}

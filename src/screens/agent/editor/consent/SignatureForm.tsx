@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
-import { Column, Row } from '@components/ui/Stack';
+import { Column } from '@components/ui/Stack';
 import { FieldMessage } from '@components/ui/TextField';
 import type { SignaturePadHandle } from '@device/capture';
 import { useLocalMutation } from '@hooks/queries/useMutations';
@@ -63,7 +64,7 @@ export function SignatureForm({ details, onSigned, onClose }: SignatureFormProps
     />
   );
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       <Button variant="secondary" label={t('consent.clear')} onPress={clearPad} fills />
       <Button
         icon={Check}
@@ -72,7 +73,7 @@ export function SignatureForm({ details, onSigned, onClose }: SignatureFormProps
         onPress={saveSignature}
         fills
       />
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen header={header} footer={footer} isScrollable={false}>

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@components/ui/Chip';
+import { FieldLabel } from '@components/ui/Field';
 import { Column, Row } from '@components/ui/Stack';
-import { Text } from '@components/ui/Text';
 import { TextField } from '@components/ui/TextField';
 import { formatCacNumber } from '@models/identity';
 import { CAC_PREFIXES, type CacPrefix, parseCacInput } from '@models/identityInput';
@@ -32,9 +32,7 @@ export function CacNumberField({
     <Column gap={6}>
       <Row align="flex-end">
         <Column fills>
-          <Text variant="label" color="textSecondary" aria-hidden>
-            {fieldProps.label}
-          </Text>
+          <FieldLabel aria-hidden>{fieldProps.label}</FieldLabel>
         </Column>
         <Row role="radiogroup" aria-label={t('identity.cacType')} gap={8}>
           {CAC_PREFIXES.map((prefix) => (

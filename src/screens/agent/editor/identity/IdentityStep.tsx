@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@components/ui/Button';
-import { Row } from '@components/ui/Stack';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { FieldMessage } from '@components/ui/TextField';
 import { useNow } from '@hooks/useNow';
 import { type IdentityField, listInvalidFields, validateIdentity } from '@models/identity';
@@ -49,7 +49,7 @@ export function IdentityStep({ editor }: StepProps): ReactNode {
       {uncorrectedNames.length > 0 && (
         <FieldMessage error={t('identity.checkFields', { fields: uncorrectedNames.join(', ') })} />
       )}
-      <Row gap={10}>
+      <ButtonRow>
         <Button
           variant="secondary"
           icon={ShieldCheck}
@@ -63,7 +63,7 @@ export function IdentityStep({ editor }: StepProps): ReactNode {
           onPress={() => runUnlessRejected(malformedFields, editor.openNextStep)}
           fills
         />
-      </Row>
+      </ButtonRow>
     </>
   );
   return (

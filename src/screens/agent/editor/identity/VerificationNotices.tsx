@@ -13,7 +13,6 @@ import { useNow } from '@hooks/useNow';
 import { useAgentContext } from '@hooks/useServices';
 import { formatTimeAgo } from '@i18n/format';
 import type { CheckResult } from '@models/identityChecks';
-import { NoticeButton } from '../NoticeButton';
 
 const PROGRESS_ICONS = { checking: Loader, offline: CloudOff, wifi_only: Wifi };
 
@@ -24,20 +23,18 @@ export function VerificationProgress({
 }): ReactNode {
   const { t } = useTranslation(['verification', 'sync']);
   const { syncEngine } = useAgentContext();
+  const sendOnMobileData = {
+    label: t('sync:sendOnMobileData'),
+    onPress: () => syncEngine.sync({ allowMobileData: true, ignoreBackoff: true }),
+  };
   return (
     <Notice
       icon={PROGRESS_ICONS[progress]}
       color={progress === 'checking' ? 'info' : 'textSecondary'}
       title={t(`progress.${progress}.title`)}
       message={t(`progress.${progress}.message`)}
-    >
-      {progress === 'wifi_only' && (
-        <NoticeButton
-          label={t('sync:sendOnMobileData')}
-          onPress={() => syncEngine.sync({ allowMobileData: true, ignoreBackoff: true })}
-        />
-      )}
-    </Notice>
+      action={progress === 'wifi_only' ? sendOnMobileData : undefined}
+    />
   );
 }
 

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { EmptyState } from '@components/ui/EmptyState';
 import { Notice } from '@components/ui/Notice';
-import { Row } from '@components/ui/Stack';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { useViews } from '@hooks/useServices';
 import { useToast } from '@hooks/useToast';
@@ -82,10 +82,10 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
         )}
       />
       {remainingCount > 0 ? (
-        <Row gap={10}>
+        <ButtonRow>
           <Button variant="secondary" fills {...cameraButton} />
           <Button variant="secondary" fills {...pickerButton} />
-        </Row>
+        </ButtonRow>
       ) : (
         <Notice icon={Images} message={t('portfolio.limitReached')} />
       )}

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PACKAGE_STATE_APPEARANCES } from '@components/domain/StatusBadges';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { Notice } from '@components/ui/Notice';
-import { Row } from '@components/ui/Stack';
 import { formatDayAndTime } from '@i18n/format';
 import {
   countUploadedMedia,
@@ -52,11 +52,11 @@ function UndecidedActions({ review, onChoose }: DecisionActionsProps): ReactNode
           message={t('uploads.message')}
         />
       )}
-      <Row gap={8}>
+      <ButtonRow>
         <Button variant="destructive" fills {...bindButton('rejected')} />
         <Button variant="secondary" fills {...bindButton('returned')} />
         <Button icon={Check} isDisabled={uploadedCount < count} fills {...bindButton('approved')} />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PACKAGE_STATE_APPEARANCES } from '@components/domain/StatusBadges';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { RowGroup } from '@components/ui/Card';
 import { EmptyState } from '@components/ui/EmptyState';
 import { IconTile } from '@components/ui/IconTile';
@@ -15,7 +16,6 @@ import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { ListSkeleton } from '@components/ui/Skeleton';
-import { Row } from '@components/ui/Stack';
 import { useNextPackage } from '@hooks/queries/usePackageReview';
 import { formatTimeAgo } from '@i18n/format';
 import type { DecisionKind, PackageReview } from '@models/review';
@@ -36,7 +36,7 @@ export function DecisionResult({ review, decision }: DecisionResultProps): React
   const openPackage = (packageId: string) => navigation.replace('ReviewPackage', { packageId });
 
   const footer = (
-    <Row gap={10}>
+    <ButtonRow>
       <Button
         variant={isPending || nextPackage ? 'secondary' : 'primary'}
         label={t('result.back')}
@@ -46,7 +46,7 @@ export function DecisionResult({ review, decision }: DecisionResultProps): React
       {nextPackage && (
         <Button label={t('result.next')} onPress={() => openPackage(nextPackage.id)} fills />
       )}
-    </Row>
+    </ButtonRow>
   );
   return (
     <Screen

@@ -2,11 +2,9 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@components/ui/Chip';
+import { ReasonPresets } from '@components/domain/ReasonPresets';
 import { DiscardChangesGuard } from '@components/ui/DiscardChangesGuard';
-import { Row } from '@components/ui/Stack';
 import { canTransition } from '@models/package';
-import { applyPreset } from './applyPreset';
 import { DecisionSheet } from './DecisionSheet';
 import { ReasonField, validateReason } from './ReasonField';
 import type { DecisionFormProps } from './useDecision';
@@ -20,8 +18,6 @@ export function RejectSheet({ review, controller }: DecisionFormProps): ReactNod
     validate: validateReason,
     onSubmit: (values) => controller.saveDecision({ decision: 'rejected', ...values }),
   });
-  const { reason } = form.values;
-  const presetTexts = PRESETS.map((preset) => t(`reject.presets.${preset}`));
   return (
     <>
       <DecisionSheet
@@ -35,16 +31,11 @@ export function RejectSheet({ review, controller }: DecisionFormProps): ReactNod
           onPress: form.submitForm,
         }}
       >
-        <Row gap={8} wraps>
-          {presetTexts.map((text) => (
-            <Chip
-              key={text}
-              label={text}
-              isSelected={reason.startsWith(text)}
-              onPress={() => form.setFieldValue('reason', applyPreset(reason, text, presetTexts))}
-            />
-          ))}
-        </Row>
+        <ReasonPresets
+          presetTexts={PRESETS.map((preset) => t(`reject.presets.${preset}`))}
+          reason={form.values.reason}
+          onChange={(reason) => form.setFieldValue('reason', reason)}
+        />
         <ReasonField form={form} />
       </DecisionSheet>
       <DiscardChangesGuard

@@ -3,13 +3,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { applyPreset } from '@components/domain/applyPreset';
 import { Chip } from '@components/ui/Chip';
 import { DiscardChangesGuard } from '@components/ui/DiscardChangesGuard';
 import { Row } from '@components/ui/Stack';
 import type { Schemas } from '@models/apiTypes';
 import { canTransition, type PackageStep } from '@models/package';
 import { type PresetReturnReason, RETURN_REASON_STEPS } from '@models/review';
-import { applyPreset } from './applyPreset';
 import { DecisionSheet } from './DecisionSheet';
 import { ReasonField, validateReason } from './ReasonField';
 import { StepPicker } from './StepPicker';

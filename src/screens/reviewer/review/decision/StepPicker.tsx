@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@components/ui/Chip';
+import { FieldLabel } from '@components/ui/Field';
 import { Column, Row } from '@components/ui/Stack';
-import { Text } from '@components/ui/Text';
 import { PACKAGE_STEPS, type PackageStep } from '@models/package';
 
 interface StepPickerProps {
@@ -19,9 +19,7 @@ export function StepPicker({ steps, onChange }: StepPickerProps): ReactNode {
     onChange(steps.includes(step) ? steps.filter((other) => other !== step) : [...steps, step]);
   return (
     <Column gap={8}>
-      <Text variant="label" color="textSecondary">
-        {t('return.steps')}
-      </Text>
+      <FieldLabel>{t('return.steps')}</FieldLabel>
       <Row gap={8} wraps>
         {PACKAGE_STEPS.map((step) => (
           <Chip

@@ -8,9 +8,9 @@ import { Badge } from '@components/ui/Badge';
 import { SectionHeader } from '@components/ui/SectionHeader';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { useTextWidth } from '@hooks/useTextWidth';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { IDENTITY_MEDIA_KINDS, listReviewMedia, type PackageReview } from '@models/review';
-import { NARROW_TEXT_WIDTH, spacing } from '@theme/layout';
+import { spacing } from '@theme/layout';
 import { getMediaLabel } from '../reviewText';
 import { ReviewPhoto, type ReviewPhotoProps } from './ReviewPhoto';
 
@@ -53,8 +53,7 @@ export function DocumentsSection({ review }: { review: PackageReview }): ReactNo
 export function PortfolioSection({ review }: { review: PackageReview }): ReactNode {
   const { t } = useTranslation('review');
   const photos = listReviewMedia(review, ['portfolio']);
-  const isWide = useTextWidth() >= NARROW_TEXT_WIDTH;
-  const columnCount = isWide && photos.length > MAX_TWO_COLUMN_PHOTO_COUNT ? 3 : 2;
+  const columnCount = useIsNarrowWindow() || photos.length <= MAX_TWO_COLUMN_PHOTO_COUNT ? 2 : 3;
   const width = Math.floor((useContentWidth() + PHOTO_GAP) / columnCount) - PHOTO_GAP;
   const size = { width, height: width / PORTFOLIO_ASPECT_RATIO };
   return (

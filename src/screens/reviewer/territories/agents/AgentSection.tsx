@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import User from 'lucide-react-native/icons/user';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { Avatar } from '@components/ui/Avatar';
 import { RowGroup } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
-import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
 import { SectionHeader } from '@components/ui/SectionHeader';
-import { Column, Row } from '@components/ui/Stack';
 import type { AssignableAgent } from '@models/territory';
-import { spacing } from '@theme/layout';
 import { MoveAgentSheet } from './MoveAgentSheet';
 
 export function AgentSection({ agents }: { agents: AssignableAgent[] }): ReactNode {
@@ -29,22 +25,20 @@ export function AgentSection({ agents }: { agents: AssignableAgent[] }): ReactNo
       ) : (
         <RowGroup>
           {agents.map((agent) => (
-            <Row key={agent.id} gap={0} style={styles.row}>
-              <Column fills>
-                <ListRow
-                  title={agent.displayName}
-                  subtitle={agent.agentCode}
-                  leading={<IconTile icon={User} />}
-                  trailing={false}
-                  onPress={() => navigation.navigate('AgentPerformance', { agentId: agent.id })}
+            <ListRow
+              key={agent.id}
+              title={agent.displayName}
+              subtitle={agent.agentCode}
+              leading={<Avatar name={agent.displayName} />}
+              action={
+                <IconButton
+                  icon={ArrowRightLeft}
+                  label={t('agents.move', { name: agent.displayName })}
+                  onPress={() => setMovedAgent(agent)}
                 />
-              </Column>
-              <IconButton
-                icon={ArrowRightLeft}
-                label={t('agents.move', { name: agent.displayName })}
-                onPress={() => setMovedAgent(agent)}
-              />
-            </Row>
+              }
+              onPress={() => navigation.navigate('AgentPerformance', { agentId: agent.id })}
+            />
           ))}
         </RowGroup>
       )}
@@ -52,5 +46,3 @@ export function AgentSection({ agents }: { agents: AssignableAgent[] }): ReactNo
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingRight: spacing.cardPadding } });

@@ -1,17 +1,18 @@
-import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { ErrorNotice } from '@components/domain/ErrorNotice';
+import { SheetRows } from '@components/domain/SheetRows';
+import { Avatar } from '@components/ui/Avatar';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
-import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
-import { FieldMessage } from '@components/ui/TextField';
+import { QueryView } from '@components/ui/QueryView';
+import { SearchField } from '@components/ui/SearchField';
+import { Sheet } from '@components/ui/Sheet';
 import { useTerritoryDirectory } from '@hooks/queries/useTerritories';
-import type { AssignableAgent, Territory } from '@models/territory';
-import { SearchSheet } from '@screens/reviewer/territories/SearchSheet';
-import { matchesSearch } from '@screens/reviewer/territories/territoryText';
-import { describeError } from '@services/describeError';
+import type { AssignableAgent, Territory, TerritoryDirectory } from '@models/territory';
+import { matchesSearch } from '@utils/matchesSearch';
 import { joinDetails } from '@utils/text';
 import { useAgentAssignment } from './useAgentAssignment';
 
@@ -23,10 +24,12 @@ interface AssignAgentSheetProps {
 /** Assigns a free agent at once, and asks before taking one from another territory. */
 export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps): ReactNode {
   const { t } = useTranslation('territories');
-  const { data: directory, error: loadError } = useTerritoryDirectory();
+  const directoryQuery = useTerritoryDirectory();
   const { mutate, isPending, variables, error } = useAgentAssignment(onClose);
   const [searchText, setSearchText] = useState('');
   const [movedAgent, setMovedAgent] = useState<AssignableAgent | null>(null);
+  const notice = error && <ErrorNotice error={error} />;
+
   if (movedAgent) {
     return (
       <ConfirmSheet
@@ -40,14 +43,13 @@ export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps):
           onPress: () => mutate({ agent: movedAgent, territory }),
           isLoading: isPending,
         }}
-      >
-        {error && <FieldMessage error={describeError(error)} />}
-      </ConfirmSheet>
+        notice={notice}
+      />
     );
   }
 
   const renderAgent = (agent: AssignableAgent) => {
-    const name = directory?.territories.find(({ id }) => id === agent.territoryId)?.name;
+    const name = directoryQuery.data?.territories.find(({ id }) => id === agent.territoryId)?.name;
     return (
       <ListRow
         key={agent.id}
@@ -56,7 +58,7 @@ export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps):
           agent.agentCode,
           name ? t('agents.currentTerritory', { name }) : t('agents.noTerritory'),
         )}
-        leading={<IconTile icon={User} color={name ? 'textSecondary' : 'primaryForeground'} />}
+        leading={<Avatar name={agent.displayName} />}
         trailing={
           isPending && variables.agent.id === agent.id ? (
             <ActivityIndicator aria-hidden />
@@ -66,22 +68,35 @@ export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps):
       />
     );
   };
-  const rows = directory?.agents
-    .filter((agent) => agent.territoryId !== territory.id)
-    .filter((agent) => matchesSearch(searchText, agent.displayName, agent.agentCode))
-    .sort(
-      (first, second) => Number(first.territoryId !== null) - Number(second.territoryId !== null),
-    )
-    .map(renderAgent);
+  const listCandidates = ({ agents }: TerritoryDirectory) =>
+    agents
+      .filter((agent) => agent.territoryId !== territory.id)
+      .filter((agent) => matchesSearch(searchText, agent.displayName, agent.agentCode))
+      .sort(
+        (first, second) => Number(first.territoryId !== null) - Number(second.territoryId !== null),
+      );
   return (
-    <SearchSheet
+    <Sheet
+      isOpen
       title={t('agents.assign')}
       message={t('agents.assignMessage')}
+      notice={notice}
       onClose={onClose}
-      search={{ placeholder: t('agents.search'), value: searchText, onChangeText: setSearchText }}
-      rows={rows}
-      emptyMessage={t('agents.noMatch')}
-      error={error ?? loadError}
-    />
+    >
+      <SearchField
+        placeholder={t('agents.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <QueryView query={directoryQuery}>
+        {(directory) => (
+          <SheetRows
+            items={listCandidates(directory)}
+            renderItem={renderAgent}
+            emptyMessage={t('agents.noMatch')}
+          />
+        )}
+      </QueryView>
+    </Sheet>
   );
 }

@@ -11,7 +11,7 @@ interface Assignment {
   territory: Territory | null;
 }
 
-/** For use in a sheet, which would cover an error toast: the caller shows the result's error. */
+/** Shows no error toast: the caller's sheet shows the result's error. */
 export function useAgentAssignment(
   onAssigned: () => void,
 ): UseMutationResult<AssignableAgent, Error, Assignment> {

@@ -14,7 +14,7 @@ import { toCoordinates } from '@models/geometry';
 import { findOutlineError } from '@models/outline';
 import { createOutlineDraft, reduceOutlineDraft } from '@models/outlineEditor';
 import { MAX_TERRITORY_NAME_LENGTH, type Territory, type TerritoryDetail } from '@models/territory';
-import { formatArea } from '@screens/reviewer/territories/territoryText';
+import { formatArea } from '@screens/reviewer/territories/formatArea';
 import { joinDetails } from '@utils/text';
 import { OutlineMap } from './OutlineMap';
 import { OutlineNotice } from './OutlineNotice';
@@ -55,7 +55,11 @@ export function TerritoryEditor({
         !error && formatArea(polygon),
       )}
       trailing={
-        <IconButton icon={Search} label={t('jump.title')} onPress={() => setIsSearchOpen(true)} />
+        <IconButton
+          icon={Search}
+          label={t('placeSearch.title')}
+          onPress={() => setIsSearchOpen(true)}
+        />
       }
     />
   );

@@ -2,47 +2,48 @@ import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorNotice } from '@components/domain/ErrorNotice';
+import { ReasonPresets } from '@components/domain/ReasonPresets';
 import { bindTextField } from '@components/ui/bindTextField';
-import { Chip } from '@components/ui/Chip';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
-import { Row } from '@components/ui/Stack';
 import { TextField } from '@components/ui/TextField';
 
-const SUGGESTIONS = ['legalDuty', 'withdrawn', 'mistake'] as const;
+const PRESETS = ['legalDuty', 'withdrawn', 'mistake'] as const;
 
-interface DeclineSheetProps {
+interface DeclineRequestSheetProps {
   isOpen: boolean;
   isSaving: boolean;
+  error: Error | null;
   onClose: () => void;
   onDecline: (reason: string) => void;
 }
 
-/** Keeps the reason while it is closed, so that a failed request loses nothing. */
-export function DeclineSheet({ isSaving, onDecline, ...sheetProps }: DeclineSheetProps): ReactNode {
+/** The reason outlives a dismissal of the sheet and a failed request. */
+export function DeclineRequestSheet({
+  isSaving,
+  error,
+  onDecline,
+  ...sheetProps
+}: DeclineRequestSheetProps): ReactNode {
   const { t } = useTranslation('deletion', { keyPrefix: 'decline' });
   const form = useFormik({
     initialValues: { reason: '' },
     validate: ({ reason }) => (reason.trim() === '' ? { reason: t('reasonRequired') } : {}),
     onSubmit: ({ reason }) => onDecline(reason.trim()),
   });
-  const suggestedReasons = SUGGESTIONS.map((name) => t(`suggestions.${name}`));
   return (
     <ConfirmSheet
       title={t('title')}
       message={t('message')}
+      notice={error && <ErrorNotice error={error} />}
       confirm={{ label: t('confirm'), isLoading: isSaving, onPress: form.submitForm }}
       {...sheetProps}
     >
-      <Row wraps>
-        {suggestedReasons.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            isSelected={reason === form.values.reason}
-            onPress={() => form.setFieldValue('reason', reason)}
-          />
-        ))}
-      </Row>
+      <ReasonPresets
+        presetTexts={PRESETS.map((preset) => t(`presets.${preset}`))}
+        reason={form.values.reason}
+        onChange={(reason) => form.setFieldValue('reason', reason)}
+      />
       <TextField {...bindTextField(form, 'reason')} label={t('reason')} maxLength={500} multiline />
     </ConfirmSheet>
   );

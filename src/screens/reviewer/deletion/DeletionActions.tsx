@@ -4,39 +4,54 @@ import { useTranslation } from 'react-i18next';
 
 import { postDeletionConfirmation, postDeletionDecline } from '@api/endpoints/privacy';
 import { hasStatus } from '@api/errors';
+import { ErrorNotice } from '@components/domain/ErrorNotice';
 import { Button } from '@components/ui/Button';
+import { ButtonRow } from '@components/ui/ButtonRow';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
-import { Row } from '@components/ui/Stack';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
 import type { Schemas } from '@models/apiTypes';
-import { describeError } from '@services/describeError';
-import { DeclineSheet } from './DeclineSheet';
+import { DeclineRequestSheet } from './DeclineRequestSheet';
 
-interface DecisionActionsProps {
+interface DeletionActionsProps {
   request: Schemas['DeletionRequestSummary'];
 }
 
-export function DecisionActions({ request }: DecisionActionsProps): ReactNode {
+export function DeletionActions({ request }: DeletionActionsProps): ReactNode {
   const { t } = useTranslation('deletion');
   const showToast = useToast();
   const [openSheet, setOpenSheet] = useState<'erase' | 'decline' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
-  const showError = (error: Error) => {
-    const message = hasStatus(error, 409) ? t('detail.alreadyDecided') : describeError(error);
-    showToast({ kind: 'error', message });
-  };
+
+  const buildCallbacks = (successMessage: string) => ({
+    onSuccess: () => {
+      closeSheet();
+      showToast({ message: successMessage });
+    },
+    // Any other failure shows in the sheet, which stays open for a retry.
+    onError: (error: Error) => {
+      if (hasStatus(error, 409)) {
+        closeSheet();
+        showToast({ kind: 'info', message: t('detail.alreadyDecided') });
+      }
+    },
+  });
   const erase = useRemoteMutation(
-    (api) => postDeletionConfirmation(api, request.id).finally(closeSheet),
-    { onSuccess: () => showToast({ message: t('erase.done') }), onError: showError },
+    (api) => postDeletionConfirmation(api, request.id),
+    buildCallbacks(t('erase.done')),
   );
   const decline = useRemoteMutation(
-    (api, reason: string) => postDeletionDecline(api, request.id, { reason }).finally(closeSheet),
-    { onSuccess: () => showToast({ message: t('decline.done') }), onError: showError },
+    (api, reason: string) => postDeletionDecline(api, request.id, { reason }),
+    buildCallbacks(t('decline.done')),
   );
 
+  function closeSheet(): void {
+    setOpenSheet(null);
+    erase.reset();
+    decline.reset();
+  }
+
   return (
-    <Row gap={10}>
+    <ButtonRow>
       <Button
         variant="secondary"
         label={t('decline.action')}
@@ -56,6 +71,7 @@ export function DecisionActions({ request }: DecisionActionsProps): ReactNode {
         title={t('erase.title', { businessName: request.businessName })}
         isUserText
         message={t('erase.message')}
+        notice={erase.error && <ErrorNotice error={erase.error} />}
         confirm={{
           variant: 'destructive',
           label: t('erase.confirm'),
@@ -63,12 +79,13 @@ export function DecisionActions({ request }: DecisionActionsProps): ReactNode {
           onPress: erase.mutate,
         }}
       />
-      <DeclineSheet
+      <DeclineRequestSheet
         isOpen={openSheet === 'decline'}
         isSaving={decline.isPending}
+        error={decline.error}
         onClose={closeSheet}
         onDecline={decline.mutate}
       />
-    </Row>
+    </ButtonRow>
   );
 }

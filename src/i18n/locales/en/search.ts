@@ -1,0 +1,15 @@
+export const search = {
+  title: 'Search',
+  subtitle: 'All territories · latest first',
+  placeholder: 'Name, phone or agent',
+  packages: 'Packages',
+  providers: 'Providers',
+  anyState: 'All',
+  noPackages: 'No packages found',
+  noProviders: 'No providers found',
+  noPhone: 'No phone number',
+  hint: 'Try part of a name, a phone number or an agent ID.',
+  emptyMessage: 'They appear here as agents send their work.',
+  showAll: 'Show all',
+  omittedRows: 'Search to find the other {{count, number}}.',
+} as const;
