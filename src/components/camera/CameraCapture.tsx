@@ -1,11 +1,14 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { ButtonProps } from '@components/ui/Button';
+import { Button, type ButtonProps } from '@components/ui/Button';
 import { EmptyState } from '@components/ui/EmptyState';
+import { Column } from '@components/ui/Stack';
 import { usePermission } from '@hooks/usePermission';
 import { useDevice } from '@hooks/useServices';
+import { spacing } from '@theme/layout';
 import { ThemeContext, themes } from '@theme/theme';
 import { CameraLayout } from './CameraLayout';
 import { LiveCamera } from './LiveCamera';
@@ -35,22 +38,30 @@ export function CameraCapture(options: CameraOptions): ReactNode {
   };
   const isGranted = status === 'granted' || status === 'approximate';
   const problem = isGranted ? 'failed' : status;
+  const action = problem && actions[problem];
   return (
     <ThemeContext value={themes.dark}>
       {isGranted && !cameraError ? (
         <LiveCamera options={options} onError={setCameraError} />
       ) : (
-        <CameraLayout title={t(`common:mediaKind.${options.kind}`)} onClose={options.onClose}>
+        <CameraLayout
+          title={t(`common:mediaKind.${options.kind}`)}
+          onClose={options.onClose}
+          panel={action && <Button {...action} />}
+        >
           {problem && (
-            <EmptyState
-              icon={CameraOff}
-              title={t(`problems.${problem}.title`)}
-              message={t(`problems.${problem}.message`)}
-              action={actions[problem]}
-            />
+            <Column fills style={styles.explanation}>
+              <EmptyState
+                icon={CameraOff}
+                title={t(`problems.${problem}.title`)}
+                message={t(`problems.${problem}.message`)}
+              />
+            </Column>
           )}
         </CameraLayout>
       )}
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({ explanation: { paddingHorizontal: spacing.screenMargin } });

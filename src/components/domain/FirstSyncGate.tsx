@@ -18,7 +18,7 @@ export function FirstSyncGate({
   skeleton = <ListSkeleton rowCount={3} />,
   children,
 }: FirstSyncGateProps): ReactNode {
-  const { t } = useTranslation(['sync', 'common']);
+  const { t } = useTranslation('sync');
   const { syncEngine } = useAgentContext();
   const firstSyncState = useFirstSyncState();
   if (firstSyncState === 'complete') {
@@ -32,7 +32,7 @@ export function FirstSyncGate({
       icon={CloudOff}
       color="textSecondary"
       title={t('neverSynced')}
-      message={t('common:errors.offline')}
+      message={t('neverSyncedMessage')}
       action={{
         label: t('syncNow'),
         icon: RefreshCw,

@@ -6,6 +6,7 @@ import { IconTile } from '@components/ui/IconTile';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { formatDayAndTime } from '@i18n/format';
 import type { Issue, IssueDisplayState } from '@models/issue';
 import { spacing } from '@theme/layout';
@@ -23,13 +24,16 @@ interface IssueRowProps {
 
 export function IssueRow({ issue, state, detail, onPress }: IssueRowProps): ReactNode {
   const { t } = useTranslation('issues');
+  const isNarrow = useIsNarrowWindow();
   return (
     <Touchable onPress={onPress}>
       <Row align="flex-start" style={styles.row}>
-        <IconTile
-          icon={ISSUE_TYPE_ICONS[issue.type]}
-          color={state === 'resolved' ? 'textSecondary' : 'primaryForeground'}
-        />
+        {!isNarrow && (
+          <IconTile
+            icon={ISSUE_TYPE_ICONS[issue.type]}
+            color={state === 'resolved' ? 'textSecondary' : 'primaryForeground'}
+          />
+        )}
         <Column gap={2} fills>
           <Text variant="bodySemiBold" numberOfLines={2}>
             {issue.text}

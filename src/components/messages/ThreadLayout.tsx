@@ -8,6 +8,7 @@ import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import type { MessageHistoryQuery } from '@hooks/queries/useMessageHistory';
 import type { Message } from '@models/message';
+import { spacing } from '@theme/layout';
 import { MessageComposer, type MessageComposerProps } from './MessageComposer';
 import { MessageList } from './MessageList';
 import { ThreadSkeleton } from './ThreadSkeleton';
@@ -70,4 +71,7 @@ export function ThreadLayout({
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, placeholder: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  placeholder: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
+});

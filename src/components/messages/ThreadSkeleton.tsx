@@ -29,4 +29,4 @@ export function ThreadSkeleton(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ container: { padding: spacing.screenMargin } });
+const styles = StyleSheet.create({ container: { paddingVertical: spacing.screenMargin } });

@@ -3,6 +3,8 @@ import { computeCumulativeCounts, getMonthSpan, type MonthProgress } from '@mode
 export const CHART_HEIGHT = 96;
 // Keeps the markers at the edges of the plot inside the view.
 const PLOT_INSET = 6;
+// Without a target, one submission must not fill the height of the plot.
+const DEFAULT_MAX_COUNT = 5;
 
 export interface ChartScale {
   dayCount: number;
@@ -15,7 +17,7 @@ export interface ChartScale {
 export function createChartScale(progress: MonthProgress, now: number, width: number): ChartScale {
   const { dayCount } = getMonthSpan(progress.month, now);
   const { targetCount, submittedCount, approvedCount } = progress;
-  const maxCount = Math.max(1, targetCount ?? 0, submittedCount, approvedCount);
+  const maxCount = Math.max(1, targetCount ?? DEFAULT_MAX_COUNT, submittedCount, approvedCount);
   const plotWidth = Math.max(1, width - 2 * PLOT_INSET);
   const plotHeight = CHART_HEIGHT - 2 * PLOT_INSET;
   return {

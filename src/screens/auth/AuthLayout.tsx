@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { Logo } from '@components/domain/Logo';
 import { Screen } from '@components/ui/Screen';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useTheme } from '@theme/theme';
-
-import Svg, { Circle, G } from 'react-native-svg';
 
 const MIN_EXPANDED_WINDOW_HEIGHT = 760;
 

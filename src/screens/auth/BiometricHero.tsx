@@ -1,14 +1,13 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G } from 'react-native-svg';
 
 import { Icon } from '@components/ui/Icon';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useIsShortWindow } from '@hooks/useBreakpoints';
 import { useTheme } from '@theme/theme';
-
-import Svg, { Circle, G } from 'react-native-svg';
 
 const ILLUSTRATION_SIZE = 216;
 const COMPACT_ILLUSTRATION_SIZE = 104;

@@ -22,7 +22,7 @@ export const editor = {
     steps: 'To fix: {{steps}}',
     unchanged: 'Not changed',
   },
-  refusedTitle: 'The server did not accept this package',
+  refusedTitle: 'This package was not accepted',
   missing: {
     title: 'This package is no longer here',
     message: 'It was discarded, or the provider asked for their data to be deleted.',
@@ -91,8 +91,8 @@ export const editor = {
       cacNumber: 'CAC number',
     },
     hints: {
-      bvn: 'They can dial *565*0# on their registered SIM.',
-      nin: 'They can dial *346# on their registered SIM.',
+      bvn: 'Dial *565*0# on their registered SIM.',
+      nin: 'Dial *346# on their registered SIM.',
       cacNumber: 'RC is a company. BN is a business name.',
       reenter: 'To change it, enter all 11 digits again.',
     },
@@ -257,7 +257,7 @@ export const editor = {
       consent: 'Sign',
     },
     uploadSize: '{{size}} to upload. Works without signal.',
-    noUpload: 'You can submit without signal.',
+    noUpload: 'Submitting works without signal.',
     submit: 'Submit',
     mismatch: {
       title: 'Submit with a mismatch?',

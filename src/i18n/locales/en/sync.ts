@@ -2,6 +2,7 @@ export const sync = {
   title: 'Sync status',
   lastSynced: 'Last synced {{timeAgo}}',
   neverSynced: 'Not synced yet',
+  neverSyncedMessage: 'Your work appears here once this phone has had signal.',
   badge: {
     label: 'Sync status: {{status}}',
     queued: '{{count}} queued',

@@ -17,6 +17,7 @@ import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { useOperator } from '@hooks/queries/useOperator';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import type { PackageDetails } from '@models/package';
 import { recordNoticeRead } from '@services/packages/consent';
 import { spacing } from '@theme/layout';
@@ -35,6 +36,7 @@ export function PrivacyIntro({ details }: { details: PackageDetails }): ReactNod
   const { t } = useTranslation('editor');
   const operator = useOperator();
   const accept = useLocalMutation(recordNoticeRead);
+  const isNarrow = useIsNarrowWindow();
   const [isDeclining, setIsDeclining] = useState(false);
   const footer = (
     <Column gap={4}>
@@ -61,7 +63,7 @@ export function PrivacyIntro({ details }: { details: PackageDetails }): ReactNod
         <RowGroup>
           {TOPICS.map(({ name, icon }) => (
             <Row key={name} align="flex-start" style={styles.topic}>
-              <IconTile icon={icon} color="primaryForeground" />
+              <IconTile icon={icon} color="primaryForeground" size={isNarrow ? 28 : undefined} />
               <Column gap={2} fills>
                 <FieldLabel>{t(`intro.${name}.title`)}</FieldLabel>
                 <Text>{t(`intro.${name}.message`, operator)}</Text>

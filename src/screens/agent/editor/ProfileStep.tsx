@@ -88,8 +88,9 @@ export function ProfileStep({ editor }: StepProps): ReactNode {
   );
   return (
     <StepLayout editor={editor} footer={footer}>
-      {camera.blocker && <CameraBlockedNotice blocker={camera.blocker} />}
-      {photo ? <ProfilePhoto photo={photo} /> : <ProfileGuide />}
+      {camera.blocker && <CameraBlockedNotice blocker={camera.blocker} fills={!photo} />}
+      {photo && <ProfilePhoto photo={photo} />}
+      {!photo && !camera.blocker && <ProfileGuide />}
     </StepLayout>
   );
 }

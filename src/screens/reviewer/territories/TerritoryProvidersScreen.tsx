@@ -40,13 +40,14 @@ export function TerritoryProvidersScreen({
     return { value: status, label: `${name} ${filterByStatus(status).length}` };
   });
   const hasProviders = allProviders.length > 0;
+  const hasNoMatch = hasProviders && providers.length === 0;
 
   const clearFilters = () => {
     setSearchText('');
     setSelectedStatus(null);
   };
   const renderContent = (territory: TerritoryDetail) => {
-    if (hasProviders && providers.length === 0) {
+    if (hasNoMatch) {
       return (
         <EmptyState
           icon={SearchX}
@@ -89,7 +90,7 @@ export function TerritoryProvidersScreen({
         />
       }
       toolbar={toolbar}
-      isScrollable={!query.data}
+      isScrollable={!query.data || hasNoMatch}
     >
       <QueryView query={query}>{renderContent}</QueryView>
     </Screen>

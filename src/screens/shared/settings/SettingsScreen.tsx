@@ -62,6 +62,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
         <ListRow
           title={t('version')}
           leading={<IconTile icon={Tag} />}
+          keepsLeading
           trailing={<Text color="textSecondary">{config.appVersion}</Text>}
         />
       </RowGroup>

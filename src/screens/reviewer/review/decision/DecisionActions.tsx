@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { PACKAGE_STATE_APPEARANCES } from '@components/domain/StatusBadges';
 import { Button } from '@components/ui/Button';
@@ -55,7 +56,10 @@ function UndecidedActions({ review, onChoose }: DecisionActionsProps): ReactNode
       <ButtonRow>
         <Button variant="destructive" fills {...bindButton('rejected')} />
         <Button variant="secondary" fills {...bindButton('returned')} />
-        <Button icon={Check} isDisabled={uploadedCount < count} fills {...bindButton('approved')} />
+        {/* With `fills`, the minimum width of a primary button would wrap the other two labels. */}
+        <View style={styles.approve}>
+          <Button icon={Check} isDisabled={uploadedCount < count} {...bindButton('approved')} />
+        </View>
       </ButtonRow>
     </>
   );
@@ -107,3 +111,5 @@ function DeletionRequestActions(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ approve: { flexGrow: 2 } });
