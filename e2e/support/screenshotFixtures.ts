@@ -64,6 +64,8 @@ async function takeSettledScreenshot(page: Page): Promise<Buffer> {
 }
 
 async function applyVariant(page: Page, { colorScheme, size, fontScale }: Variant): Promise<void> {
+  // Undone first, because the new size can select other text styles.
+  await page.evaluate(scaleFonts, 1);
   await page.setViewportSize(size);
   await page.emulateMedia({ colorScheme });
   await page.evaluate(scaleFonts, fontScale);
