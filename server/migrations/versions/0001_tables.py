@@ -299,6 +299,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_provider_external_place_id"), "provider", ["external_place_id"], unique=False
     )
+    op.create_index(op.f("ix_provider_lat_lng"), "provider", ["lat", "lng"], unique=False)
     op.create_index(op.f("ix_provider_phone"), "provider", ["phone"], unique=False)
     op.create_index(
         op.f("ix_provider_search_text"),
@@ -553,6 +554,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_package_bvn_hash"), "package", ["bvn_hash"], unique=False)
     op.create_index(op.f("ix_package_cac_number"), "package", ["cac_number"], unique=False)
     op.create_index(op.f("ix_package_nin_hash"), "package", ["nin_hash"], unique=False)
+    op.create_index(
+        op.f("ix_package_onboarding_visit_id"), "package", ["onboarding_visit_id"], unique=False
+    )
     op.create_index(op.f("ix_package_provider_id"), "package", ["provider_id"], unique=False)
     op.create_index(
         "ix_package_review_queue",
@@ -565,6 +569,7 @@ def upgrade() -> None:
         op.f("ix_package_state_submitted_at"), "package", ["state", "submitted_at"], unique=False
     )
     op.create_index(op.f("ix_package_submitted_at"), "package", ["submitted_at"], unique=False)
+    op.create_index(op.f("ix_package_visit_id"), "package", ["visit_id"], unique=False)
     op.create_index(
         "uq_package_submitted_provider_id",
         "package",
@@ -788,6 +793,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_issue_agent_id_change_seq"), "issue", ["agent_id", "change_seq"], unique=False
     )
+    op.create_index(op.f("ix_issue_media_id"), "issue", ["media_id"], unique=False)
     op.create_index(op.f("ix_issue_provider_id"), "issue", ["provider_id"], unique=False)
     op.create_index(
         op.f("ix_issue_state_created_at"), "issue", ["state", "created_at"], unique=False

@@ -28,7 +28,9 @@ class Issue(UuidKeyed, AgentOwned, Synced, Base):
     __table_args__ = (Index(None, "agent_id", "change_seq"), Index(None, "state", "created_at"))
 
     provider_id: Mapped[UUID | None] = mapped_column(ForeignKey("provider.id"), index=True)
-    media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    media_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
     type: Mapped[IssueType]
     text: Mapped[str]
     state: Mapped[IssueState] = mapped_column(default=IssueState.OPEN)

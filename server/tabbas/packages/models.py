@@ -76,9 +76,9 @@ class Package(UuidKeyed, AgentOwned, Synced, Base):
     )
 
     provider_id: Mapped[UUID] = mapped_column(ForeignKey("provider.id"), index=True)
-    visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visit.id"))
+    visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visit.id"), index=True)
     # The visit of the first submission: where the onboarding took place.
-    onboarding_visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visit.id"))
+    onboarding_visit_id: Mapped[UUID | None] = mapped_column(ForeignKey("visit.id"), index=True)
     state: Mapped[PackageState]
     version: Mapped[int]
 

@@ -27,6 +27,7 @@ class Provider(UuidKeyed, Synced, Base):
     __tablename__ = "provider"
     __table_args__ = (
         Index(None, "territory_id", "change_seq"),
+        Index(None, "lat", "lng"),
         Index(
             None,
             "search_text",
