@@ -75,6 +75,7 @@ def test_route_never_answers_5xx(app, records, find_path_id, create_headers, rou
     path_ids = dict.fromkeys(["id", "key"], find_path_id(path))
     provider = records.provider
     body_ids = {"providerId": str(provider.id), "territoryId": str(provider.territory_id)}
+    headers = create_headers(method, path)
 
     @given(build_case_strategy(path, method.lower(), definition), strategies.booleans())
     @limit_examples
@@ -82,7 +83,6 @@ def test_route_never_answers_5xx(app, records, find_path_id, create_headers, rou
         if not keeps_random_ids:
             case.path_parameters = replace_fields(case.path_parameters, path_ids)
             case.body = replace_fields(case.body, body_ids)
-        headers = create_headers(method, path)
         with app.app_context():
             response = case.call(app=app, headers=headers)
         assert response.status_code < 500, response.text
