@@ -29,3 +29,22 @@ test('settings', async ({ openPhone, captureScreen }) => {
   await reviewerPhone.tapButton('Change password');
   await captureScreen(reviewerPhone, 'Field errors, offline');
 });
+
+test('fatal error', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  // A response without its lists makes the screen throw a TypeError, which React logs.
+  await phone.page.route('**/api/territories', (route) =>
+    route.fulfill({ headers: { 'Tabbas-Api': '1' }, json: {} }),
+  );
+  await phone.page.evaluate(() => {
+    const logError = console.error;
+    console.error = (...values) => {
+      if (!values.some((value) => value instanceof TypeError)) {
+        logError(...values);
+      }
+    };
+  });
+  await phone.openTab('Territories');
+  await expect(phone.getText('Tabbas ran into a problem')).toBeVisible();
+  await captureScreen(phone, 'Fatal error');
+});

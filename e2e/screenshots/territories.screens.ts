@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 
+import type { TerritoryDirectory } from '@models/territory';
 import { expect, seededLogins } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
 import {
@@ -19,6 +20,17 @@ async function overrideFields(route: Route, getFields: (body: Record<string, obj
   const response = await route.fetch({ method: 'GET', postData: '' });
   const body = await response.json();
   await route.fulfill({ headers: API_HEADERS, json: { ...body, ...getFields(body) } });
+}
+
+/** Removes the territories of other tests, which all have the same outline over Yaba. */
+async function omitTestTerritories(route: Route) {
+  const response = await route.fetch();
+  if (route.request().method() !== 'GET') {
+    return route.fulfill({ response });
+  }
+  const directory: TerritoryDirectory = await response.json();
+  const territories = directory.territories.filter(({ name }) => !name.startsWith('Zone '));
+  return route.fulfill({ headers: API_HEADERS, json: { ...directory, territories } });
 }
 
 test('territories', async ({ openPhone, captureScreen }) => {
@@ -59,6 +71,7 @@ test('territories', async ({ openPhone, captureScreen }) => {
 
 test('territory editor', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
+  await phone.page.route('**/api/territories', omitTestTerritories);
   await phone.openTab('Territories');
   await phone.tapButton('New territory');
   await expect(phone.getButton(/^Lagos$/)).toBeVisible();

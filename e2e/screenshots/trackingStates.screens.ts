@@ -129,7 +129,7 @@ test('review queue states', async ({ openPhone, captureScreen }) => {
 
   await phone.tapButton('Search');
   await phone.getField('Name, phone or agent').fill('zzz');
-  await expect(phone.getText('No packages found')).toBeVisible();
+  await expect(phone.getText('No packages match')).toBeVisible();
   await captureScreen(phone, 'No results');
   await phone.tapButton('Back');
 

@@ -10,11 +10,11 @@ import { usePermission } from '@hooks/usePermission';
 import { useDevice } from '@hooks/useServices';
 import { spacing } from '@theme/layout';
 import { ThemeContext, themes } from '@theme/theme';
-import { CameraLayout } from './CameraLayout';
 import { LiveCamera } from './LiveCamera';
+import { PhotoScreenLayout } from './PhotoScreenLayout';
 import type { CameraOptions } from './useCameraSession';
 
-type CameraProblem = 'denied' | 'blocked' | 'unavailable' | 'failed';
+type CameraFailure = 'denied' | 'blocked' | 'unavailable' | 'failed';
 
 /** The full-screen camera: permission, viewfinder and photo review. It is dark in both themes. */
 export function CameraCapture(options: CameraOptions): ReactNode {
@@ -31,34 +31,34 @@ export function CameraCapture(options: CameraOptions): ReactNode {
     }
   }, [request, status]);
 
-  const actions: Partial<Record<CameraProblem, ButtonProps>> = {
+  const actions: Partial<Record<CameraFailure, ButtonProps>> = {
     denied: { label: t('allowCamera'), onPress: request },
     blocked: { label: t('common:actions.openSettings'), onPress: permissions.openSettings },
     failed: { label: t('common:actions.retry'), onPress: () => setCameraError(null) },
   };
   const isGranted = status === 'granted' || status === 'approximate';
-  const problem = isGranted ? 'failed' : status;
-  const action = problem && actions[problem];
+  const failure = isGranted ? 'failed' : status;
+  const action = failure && actions[failure];
   return (
     <ThemeContext value={themes.dark}>
       {isGranted && !cameraError ? (
         <LiveCamera options={options} onError={setCameraError} />
       ) : (
-        <CameraLayout
+        <PhotoScreenLayout
           title={t(`common:mediaKind.${options.kind}`)}
           onClose={options.onClose}
           panel={action && <Button {...action} />}
         >
-          {problem && (
+          {failure && (
             <Column fills style={styles.explanation}>
               <EmptyState
                 icon={CameraOff}
-                title={t(`problems.${problem}.title`)}
-                message={t(`problems.${problem}.message`)}
+                title={t(`failures.${failure}.title`)}
+                message={t(`failures.${failure}.message`)}
               />
             </Column>
           )}
-        </CameraLayout>
+        </PhotoScreenLayout>
       )}
     </ThemeContext>
   );

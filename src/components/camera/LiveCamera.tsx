@@ -11,9 +11,9 @@ import { useIsScreenActive } from '@hooks/useIsScreenActive';
 import { useViews } from '@hooks/useServices';
 import { fitSize, type FrameShape, VIEWFINDER_SIZE } from '@models/cameraFrame';
 import type { MediaKind } from '@models/media';
-import { CameraLayout } from './CameraLayout';
 import { PhotoPreview } from './PhotoPreview';
 import { PhotoReviewPanel } from './PhotoReviewPanel';
+import { PhotoScreenLayout } from './PhotoScreenLayout';
 import { ShutterPanel } from './ShutterPanel';
 import { type CameraOptions, useCameraSession } from './useCameraSession';
 import { Viewfinder } from './Viewfinder';
@@ -63,7 +63,7 @@ export function LiveCamera({ options, onError }: LiveCameraProps): ReactNode {
     />
   );
   return (
-    <CameraLayout title={title} onClose={options.onClose} trailing={torchButton} panel={panel}>
+    <PhotoScreenLayout title={title} onClose={options.onClose} trailing={torchButton} panel={panel}>
       <View style={styles.container} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
         {/* The camera keeps running under the preview, so that Retake needs no restart. */}
         <Viewfinder
@@ -95,7 +95,7 @@ export function LiveCamera({ options, onError }: LiveCameraProps): ReactNode {
         )}
         {pendingPhoto && <PhotoPreview photo={pendingPhoto} bounds={bounds} />}
       </View>
-    </CameraLayout>
+    </PhotoScreenLayout>
   );
 }
 

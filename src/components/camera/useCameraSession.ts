@@ -9,7 +9,7 @@ import type { MediaKind, NewPhoto } from '@models/media';
 import { describeError } from '@services/describeError';
 import { type CameraPhoto, encodeCameraPhoto } from '@services/media/encodePhoto';
 
-export interface PhotoSeries {
+interface PhotoSeries {
   /** The photos that are already stored. */
   mediaIds: string[];
   maxCount: number;

@@ -4,13 +4,10 @@ import { BackHandler } from 'react-native';
 import { simulateBackgroundPeriod } from '@dev/fakes/deviceControls';
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
 import { setUpBiometricPhone } from '@dev/testing/biometricPhone';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { MINUTE_MS } from '@utils/time';
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
 
 describe('sign-in', () => {
   async function openSignIn(deviceState = {}) {

@@ -33,7 +33,7 @@ export const capture = {
   sharp: 'Sharp',
   goodLight: 'Good light',
   allowCamera: 'Allow camera',
-  problems: {
+  failures: {
     denied: {
       title: 'Tabbas needs the camera',
       message: 'Photos are kept inside the app and never appear in your gallery.',

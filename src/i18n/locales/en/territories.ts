@@ -15,7 +15,7 @@ export const territories = {
     unassigned_other: '{{count}} agents have no territory',
     emptyTitle: 'No territories yet',
     emptyMessage: 'Draw the first one on the map, then assign an agent to it.',
-    noMatchTitle: 'No territory matches',
+    noMatchTitle: 'No territories match',
     noMatchMessage: 'Check the spelling, or search by an agent’s name.',
   },
   detail: {
@@ -41,7 +41,7 @@ export const territories = {
     all: 'All',
     showMap: 'Show the map',
     showList: 'Show the list',
-    noMatchTitle: 'No provider matches',
+    noMatchTitle: 'No providers match',
     noMatchMessage: 'Try another name or status.',
   },
   agents: {
@@ -68,7 +68,7 @@ export const territories = {
     title_one: 'Move {{count}} provider?',
     title_other: 'Move {{count}} providers?',
     message:
-      'A pin that lies in another territory’s outline can move there with its visits. Packages stay with the agent who made them.',
+      'Each provider moves, with their visits, to the territory that contains their pin. Packages stay with the agent who made them.',
     to: '{{providers}} to {{name}}',
     from: 'From {{name}}',
     confirm: 'Move',

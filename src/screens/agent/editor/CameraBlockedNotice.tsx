@@ -25,8 +25,8 @@ export function CameraBlockedNotice({ blocker, fills }: CameraBlockedNoticeProps
     <Message
       icon={CameraOff}
       color="warning"
-      title={t(`problems.${blocker}.title`)}
-      message={t(`problems.${blocker}.message`)}
+      title={t(`failures.${blocker}.title`)}
+      message={t(`failures.${blocker}.message`)}
       action={blocker === 'blocked' ? openSettings : undefined}
     />
   );

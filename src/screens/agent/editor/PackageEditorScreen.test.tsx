@@ -4,6 +4,7 @@ import { BackHandler } from 'react-native';
 import { buildPhoto } from '@dev/testing/builders';
 import { refuseEntity } from '@dev/testing/faults';
 import { readPackage } from '@dev/testing/inspection';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft, REQUIRED_MEDIA_KINDS } from '@dev/testing/workflows';
@@ -40,10 +41,6 @@ async function openEditor(step, draftOptions = {}, deviceState = {}) {
     changeServerCopy,
     readDraft: () => readPackage(phone, packageId),
   };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 describe('the editor', () => {

@@ -9,7 +9,7 @@ import type { PackageDetails } from '@models/package';
 import { requestVerification } from '@services/packages/packageLifecycle';
 import { usePackageQueueItems } from './usePackageQueueItems';
 
-export interface Verification {
+interface Verification {
   /** The results that apply to the current values. */
   checks: CheckResult[];
   /** What a requested check is waiting for; null when none is. */

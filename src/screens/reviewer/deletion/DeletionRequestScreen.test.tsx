@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
 import { buildProvider, REVIEWER } from '@dev/testing/builders';
 import { failWithTimeout } from '@dev/testing/faults';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { getCurrentTimestamp } from '@utils/time';
@@ -24,10 +25,6 @@ async function openRequest(overrides = {}) {
   await renderApp(phone, 'DeletionRequest', { requestId: 'request-1' });
   await screen.findByText('What will be erased');
   return backend;
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('warns about a duty to retain when the provider was onboarded', async () => {

@@ -89,6 +89,16 @@ describe('the queue', () => {
     });
   });
 
+  it('names the chosen territory in the header', async () => {
+    const { phone } = await setUpReviewer();
+    await renderApp(phone);
+
+    await userEvent.press(await screen.findByRole('button', { name: 'Territory' }));
+    await userEvent.press(await screen.findByText('Wuse'));
+
+    expect(screen.getByText('Wuse · 4 waiting · oldest first')).toBeOnTheScreen();
+  });
+
   it('says that there is no signal and loads on Retry', async () => {
     const { phone, backend } = await setUpReviewer();
     const restoreSignal = backend.stub('GET /', failWithTimeout);

@@ -50,15 +50,17 @@ export function ProgressRow({ item, month, now, onPress, onEdit }: ProgressRowPr
   return (
     <Row style={styles.row}>
       <Touchable onPress={onPress} style={styles.content}>
-        <Row justify="space-between" align="flex-start" gap={4} wraps>
-          <Column gap={0} style={styles.name}>
-            <Text variant="bodySemiBold">{name}</Text>
-            <Text variant="bodySmall" color="textSecondary">
+        <Column gap={0}>
+          <Text variant="bodySemiBold">{name}</Text>
+          <Row gap={4}>
+            <Text variant="bodySmall" color="textSecondary" style={styles.scope}>
               {scope}
             </Text>
-          </Column>
-          <TargetVarianceBadge status={deriveTargetStatus(item, item.targetVariance, month, now)} />
-        </Row>
+            <TargetVarianceBadge
+              status={deriveTargetStatus(item, item.targetVariance, month, now)}
+            />
+          </Row>
+        </Column>
         <Column aria-hidden>
           <TargetBar label={name} progress={item} />
         </Column>
@@ -81,5 +83,5 @@ export function ProgressRow({ item, month, now, onPress, onEdit }: ProgressRowPr
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.cardPadding },
   content: { flex: 1, gap: 8, paddingVertical: spacing.gap },
-  name: { flexShrink: 1 },
+  scope: { flex: 1 },
 });

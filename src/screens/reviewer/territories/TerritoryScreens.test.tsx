@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildErrorResponse, type FakeBackend } from '@dev/fakes/fakeBackend';
 import { AGENT, buildProvider, REVIEWER, TERRITORY } from '@dev/testing/builders';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { type Polygon, toCoordinates } from '@models/geometry';
@@ -33,10 +34,6 @@ async function setUpReviewer(overrides: Partial<TerritoryDetail> = {}) {
   backend.stub('GET /territories/', () => ({ data: detail }));
   backend.stub('POST /territories', () => ({ data: detail }));
   return { phone, backend };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function drawTerritory(polygon: Polygon): Promise<FakeBackend> {

@@ -2,7 +2,7 @@ import RotateCwSquare from 'lucide-react-native/icons/rotate-cw-square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CameraLayout } from '@components/camera/CameraLayout';
+import { PhotoScreenLayout } from '@components/camera/PhotoScreenLayout';
 import { IconButton } from '@components/ui/IconButton';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
@@ -47,7 +47,7 @@ export function PhotoViewerScreen({
   );
   return (
     <ThemeContext value={themes.dark}>
-      <CameraLayout
+      <PhotoScreenLayout
         title={t('viewer.title', { position: index + 1, count: photos.length })}
         onClose={navigation.goBack}
         trailing={
@@ -57,7 +57,7 @@ export function PhotoViewerScreen({
       >
         <PhotoPager photos={photos} currentPhoto={currentPhoto} onIndexChange={setIndex} />
         <PhotoLoadStatus mediaId={currentPhoto.mediaId} />
-      </CameraLayout>
+      </PhotoScreenLayout>
     </ThemeContext>
   );
 }

@@ -38,7 +38,7 @@ export function VerificationProgress({
   );
 }
 
-/** When the latest verdict was given. */
+/** Shows the time of the latest match or mismatch. */
 export function VerificationFootnote({ checks }: { checks: CheckResult[] }): ReactNode {
   const { t } = useTranslation('verification');
   const now = useNow();

@@ -21,7 +21,7 @@ interface AssignAgentSheetProps {
   onClose: () => void;
 }
 
-/** Assigns a free agent at once, and asks before taking one from another territory. */
+/** Assigns an unassigned agent at once, and confirms a move from another territory. */
 export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps): ReactNode {
   const { t } = useTranslation('territories');
   const directoryQuery = useTerritoryDirectory();

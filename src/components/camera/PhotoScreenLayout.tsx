@@ -10,7 +10,7 @@ import { Text } from '@components/ui/Text';
 import { darkColors } from '@theme/colors';
 import { radii, spacing } from '@theme/layout';
 
-interface CameraLayoutProps {
+interface PhotoScreenLayoutProps {
   title: string;
   onClose: () => void;
   /** One IconButton. */
@@ -20,13 +20,14 @@ interface CameraLayoutProps {
   children: ReactNode;
 }
 
-export function CameraLayout({
+/** The frame of the camera and of the photo viewer. It is dark in both themes. */
+export function PhotoScreenLayout({
   title,
   onClose,
   trailing,
   panel,
   children,
-}: CameraLayoutProps): ReactNode {
+}: PhotoScreenLayoutProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
