@@ -310,6 +310,13 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
+        "ix_provider_short_search_term",
+        "provider",
+        ["search_text"],
+        unique=False,
+        postgresql_include=["id"],
+    )
+    op.create_index(
         op.f("ix_provider_territory_id_change_seq"),
         "provider",
         ["territory_id", "change_seq"],

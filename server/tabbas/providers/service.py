@@ -16,6 +16,8 @@ from tabbas.text import fold_text
 from tabbas.transactions import FOR_KEY_SHARE
 
 REQUIRED_FIELDS = ("business_name", "lat", "lng", "pin_source")
+# Folding expands some characters, and a B-tree index entry holds at most 2,704 bytes.
+MAX_SEARCH_TEXT_LENGTH = 600
 
 
 def get_provider(provider_id: UUID) -> Provider:
@@ -76,7 +78,7 @@ def apply_fields(provider: Provider, agent: Account, fields: dict[str, Any]) -> 
     for name, value in fields.items():
         setattr(provider, name, value)
     searchable = (provider.business_name, provider.contact_name, provider.phone, provider.address)
-    provider.search_text = fold_text(" ".join(filter(None, searchable)))
+    provider.search_text = fold_text(" ".join(filter(None, searchable)))[:MAX_SEARCH_TEXT_LENGTH]
     if requested_status == ProviderStatus.IN_PROGRESS:
         start_onboarding(provider, agent)
     elif requested_status == ProviderStatus.PROSPECT:

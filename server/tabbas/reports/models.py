@@ -16,4 +16,6 @@ SEARCH_INDEXES = (
     Index(None, Package.submitted_at),
     Index(None, Provider.updated_at),
     Index(None, Provider.created_by),
+    # A term under 3 characters has no trigram, so it scans this index instead of the table.
+    Index("ix_provider_short_search_term", Provider.search_text, postgresql_include=["id"]),
 )

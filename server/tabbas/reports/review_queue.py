@@ -10,6 +10,7 @@ from tabbas.reports.package_list import (
     select_package_items,
     select_visible_package_ids,
 )
+from tabbas.reports.planner import configure_planner
 from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
 from tabbas.territories.models import Territory
 from tabbas.verification.schemas import VerificationStatus
@@ -22,6 +23,7 @@ OLDEST_FIRST = (Package.submitted_at, Package.id)
 
 
 def list_review_queue(query: ReviewQueueQuery) -> PackageListPage:
+    configure_planner()
     package_ids = select_visible_package_ids().where(IS_AWAITING_REVIEW).order_by(*OLDEST_FIRST)
     if query.territory_id:
         package_ids = package_ids.where(Provider.territory_id == query.territory_id)
@@ -34,6 +36,7 @@ def list_review_queue(query: ReviewQueueQuery) -> PackageListPage:
 
 
 def count_review_queue() -> ReviewQueueCounts:
+    configure_planner()
     statement = (
         select(
             Territory.id,

@@ -121,10 +121,25 @@ def list_progress_by_territory(
     )
 
 
+def count_negative_variances(month: str, territory_id: UUID | None) -> int:
+    counts = select_event_counts(month, ProgressEvent.agent_id)
+    statement = (
+        select(func.coalesce(counts.c.approved, 0), Target.target_count)
+        .outerjoin_from(Target, counts, counts.c.id == Target.agent_id)
+        .where(Target.month == month)
+    )
+    if territory_id:
+        statement = statement.where(Target.territory_id == territory_id)
+    today = get_current_date()
+    return sum(
+        (compute_target_variance(approved_count, target_count, month, today) or 0) < 0
+        for approved_count, target_count in db.session.execute(statement).all()
+    )
+
+
 def compute_progress_totals(month: str, territory_id: UUID | None) -> ProgressTotals:
     territory_name = get_territory(territory_id).name if territory_id else None
     territories = list_progress_by_territory(month, territory_id)
-    agents = list_progress_by_agent(month, territory_id)
     copyable_targets = select_copyable_targets(month, territory_id).subquery()
     return ProgressTotals(
         territory_name=territory_name,
@@ -132,7 +147,7 @@ def compute_progress_totals(month: str, territory_id: UUID | None) -> ProgressTo
         submitted_count=sum(territory.submitted_count for territory in territories),
         approved_count=sum(territory.approved_count for territory in territories),
         agent_count=sum(territory.agent_count for territory in territories),
-        negative_variance_count=sum((agent.target_variance or 0) < 0 for agent in agents),
+        negative_variance_count=count_negative_variances(month, territory_id),
         copyable_target_count=db.session.scalars(
             select(func.count()).select_from(copyable_targets)
         ).one(),

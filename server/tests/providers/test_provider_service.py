@@ -3,7 +3,7 @@ import pytest
 from tabbas.errors import ForbiddenError
 from tabbas.providers.models import ProviderStatus
 from tabbas.providers.schemas import ProviderUpsert
-from tabbas.providers.service import save_provider
+from tabbas.providers.service import MAX_SEARCH_TEXT_LENGTH, save_provider
 from tabbas.territories.assignments import assign_agent
 from tests.factories import create_agent, create_provider, create_territory
 from tests.payloads import build_provider_payload, build_push_item, push_items
@@ -117,3 +117,9 @@ def test_edit_from_another_territory_is_refused(agent):
 
     with pytest.raises(ForbiddenError):
         edit_provider(other_agent, provider, address="2 Queens Street")
+
+
+def test_search_text_that_folding_expands_is_truncated(agent):
+    provider = create_provider(agent, address="\N{LATIN SMALL LIGATURE FFI}" * 250)
+
+    assert len(provider.search_text) == MAX_SEARCH_TEXT_LENGTH
