@@ -75,7 +75,7 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingBottom: 8 },
+  container: { flexGrow: 1, paddingHorizontal: 12, paddingBottom: 8 },
   padded: { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 16 },
   action: { marginTop: 4 },
   illustration: { alignItems: 'center', justifyContent: 'center' },

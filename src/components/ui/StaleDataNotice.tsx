@@ -15,7 +15,7 @@ interface StaleDataNoticeProps {
 
 /** Says that a remote query shows earlier data because its refetch failed. */
 export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactNode {
-  const { t } = useTranslation(['common', 'reviewQueue']);
+  const { t } = useTranslation();
   const refetch = useRemoteRefetch();
   if (!query.isRefetchError) {
     return null;
@@ -28,7 +28,7 @@ export function StaleDataNotice({ query }: StaleDataNoticeProps): ReactNode {
           title={t(
             query.error instanceof NetworkError ? 'errors.offlineTitle' : 'errors.loadTitle',
           )}
-          message={t('reviewQueue:updatedAt', { time: formatTime(query.dataUpdatedAt) })}
+          message={t('time.updatedAt', { time: formatTime(query.dataUpdatedAt) })}
         />
       </Column>
       <Button

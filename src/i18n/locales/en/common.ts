@@ -38,6 +38,7 @@ export const common = {
     offline: 'This needs a connection. Check your signal and try again.',
     loadTitle: 'This did not load',
     server: 'The server could not do that. Try again in a moment.',
+    noApp: 'No app on this phone can open that.',
     notFound: 'This is no longer available.',
     storageFull:
       'Your phone’s storage is full, so this was not saved. Free some space and try again.',
@@ -49,6 +50,7 @@ export const common = {
     today: 'Today',
     yesterday: 'Yesterday',
     tomorrow: 'Tomorrow',
+    updatedAt: 'Last updated at {{time}}',
     justNow: 'just now',
     ago: '{{duration}} ago',
     minutes: '{{count}} min',

@@ -24,6 +24,10 @@ export const prospects = {
     message: 'Try part of a name, a phone number or a street.',
     action: 'Show all providers',
   },
+  firstProspect: {
+    title: 'Start with a prospect',
+    message: 'Find a business near you, or add one.',
+  },
   noTerritory: {
     title: 'You have no territory yet',
     message: 'Contact operations to get one. You can add providers after that.',

@@ -14,7 +14,6 @@ export const providers = {
     directions: 'Directions',
     revisit: 'Revisit',
     logIssue: 'Log issue',
-    noApp: 'No app on this phone can open that.',
     contact: 'Contact',
     addPhone: 'Add a phone number',
     addPhoneHint: 'Needed before you submit',

@@ -4,7 +4,6 @@ export const reviewQueue = {
   subtitle_one: '{{count}} waiting',
   subtitle_other: '{{count}} waiting · oldest first',
   sortOrder: 'Oldest first',
-  updatedAt: 'Last updated at {{time}}',
   settings: 'Settings',
   counters: {
     issues_one: 'Open issue',

@@ -10,7 +10,6 @@ export const sync = {
     synced: 'Synced',
     syncing: 'Syncing',
     offline: 'Offline',
-    never: 'not yet',
   },
   summary: {
     waiting: '{{count}} waiting',

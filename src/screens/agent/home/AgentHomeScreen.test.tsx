@@ -114,6 +114,15 @@ it('opens the operations thread from the card of an agent without a territory', 
   expect(await screen.findByPlaceholderText('Message operations')).toBeOnTheScreen();
 });
 
+it('leads an agent whose territory is empty to Prospects', async () => {
+  const { phone } = await setUpPhone();
+  await renderApp(phone);
+
+  await userEvent.press(await screen.findByText('Start with a prospect'));
+
+  expect(await screen.findByText('No prospects yet — find nearby or add one')).toBeOnTheScreen();
+});
+
 describe('the chart', () => {
   async function touchTenthDay() {
     const days = [

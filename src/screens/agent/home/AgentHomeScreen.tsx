@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@components/ui/IconButton';
 import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
-import { useLastSyncAt, useTerritory } from '@hooks/queries/useProfile';
+import { useTerritory } from '@hooks/queries/useProfile';
 import { useNow } from '@hooks/useNow';
 import { useSession } from '@hooks/useServices';
 import { OperationsLinks } from '@screens/agent/issues/OperationsLinks';
@@ -16,7 +16,7 @@ import { SyncWarnings } from '@screens/agent/syncStatus/SyncWarnings';
 import { joinDetails } from '@utils/text';
 import { formatInLagos } from '@utils/time';
 import { CurrentMonthCard } from './CurrentMonthCard';
-import { NoTerritoryCard } from './NoTerritoryCard';
+import { FirstStepCard } from './FirstStepCard';
 import { PackageCountsCard } from './PackageCountsCard';
 import { RequiredActions } from './RequiredActions';
 
@@ -28,7 +28,7 @@ export function AgentHomeScreen(): ReactNode {
   const now = useNow();
   const [firstName = ''] = useSession().account.displayName.split(' ');
   const { data: territory } = useTerritory();
-  const { data: lastSyncAt } = useLastSyncAt();
+
   const header = (
     <TabHeader
       title={t('greeting', { name: firstName })}
@@ -49,7 +49,7 @@ export function AgentHomeScreen(): ReactNode {
   return (
     <Screen header={header}>
       <SyncWarnings />
-      {Boolean(lastSyncAt) && territory === null && <NoTerritoryCard />}
+      <FirstStepCard />
       <CurrentMonthCard now={now} />
       <PackageCountsCard />
       <RequiredActions />

@@ -7,10 +7,12 @@ import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SectionHeader } from '@components/ui/SectionHeader';
+import { Row } from '@components/ui/Stack';
 import { Timeline } from '@components/ui/Timeline';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { usePackageDetails } from '@hooks/queries/usePackageDetails';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { useIsScreenActive } from '@hooks/useIsScreenActive';
 import { isDraftState, type PackageDetails } from '@models/package';
 import type { StackScreenProps } from '@navigation/routes';
@@ -53,6 +55,9 @@ function LoadedPackage({ details }: { details: PackageDetails }): ReactNode {
   useMarkAsSeen(details);
   const { state, provider, categoryIds } = details;
   const isEditable = isDraftState(state) || state === 'returned';
+  // In a narrow header, the badge would leave the business name less than a word of width.
+  const isNarrow = useIsNarrowWindow();
+  const badge = <PackageStateBadge state={state} />;
   return (
     <Screen
       header={
@@ -60,11 +65,12 @@ function LoadedPackage({ details }: { details: PackageDetails }): ReactNode {
           title={provider.businessName}
           isUserText
           subtitle={formatCategories(categoryIds)}
-          trailing={<PackageStateBadge state={state} />}
+          trailing={!isNarrow && badge}
         />
       }
       footer={isEditable && <PackageActions details={details} />}
     >
+      {isNarrow && <Row>{badge}</Row>}
       <PackageStatus details={details} />
       <SectionHeader title={t('detail.progress')} />
       <Timeline entries={buildTimelineEntries(details)} />

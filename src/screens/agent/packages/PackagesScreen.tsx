@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
 import { SearchField } from '@components/ui/SearchField';
 import { useActionablePackages, usePackageCounts } from '@hooks/queries/usePackageSummaries';
+import { useBackButton } from '@hooks/useBackButton';
 import type { AgentTabParams } from '@navigation/routes';
 import { sumBy } from '@utils/collections';
 import { joinDetails } from '@utils/text';
@@ -26,6 +28,7 @@ export function PackagesScreen({
   const state = route.params?.state;
   const totalCount = sumBy(Object.values(counts), (count) => count);
   const isSearching = searchText !== null;
+  useBackButton(useIsFocused() && isSearching, () => setSearchText(null));
 
   function clearFilter(): void {
     setSearchText(null);

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { CardList } from '@components/ui/CardList';
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
@@ -76,6 +77,16 @@ describe('the list', () => {
 
     expect(await screen.findByLabelText('Ade Shop')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Zainab Shop')).not.toBeOnTheScreen();
+  });
+
+  it("returns from the map to the list on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openProspects();
+    await userEvent.press(await screen.findByLabelText('Show map'));
+
+    act(() => addListener.mock.lastCall[1]());
+
+    expect(await screen.findByText('40 m')).toBeOnTheScreen();
   });
 
   it('disables nearby search offline and says why', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +10,7 @@ import { IconButton } from '@components/ui/IconButton';
 import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
 import { useProspectCounts } from '@hooks/queries/useProspects';
+import { useBackButton } from '@hooks/useBackButton';
 import { usePosition } from '@hooks/useLocation';
 import { EMPTY_PROSPECT_FILTER, type ProspectFilter } from '@models/provider';
 import type { Territory } from '@models/territory';
@@ -29,6 +31,7 @@ export function TerritoryProspects({ territory }: { territory: Territory }): Rea
   const [isMapShown, setIsMapShown] = useState(false);
   const totalCount = useProspectCounts('').data?.all;
   const hasProviders = Boolean(totalCount);
+  useBackButton(useIsFocused() && isMapShown, () => setIsMapShown(false));
 
   const changeFilter = (nextFilter: ProspectFilter) => {
     setFilter(nextFilter);

@@ -10,9 +10,8 @@ import { Icon, type IconComponent } from '@components/ui/Icon';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
-import { useAction } from '@hooks/queries/useMutations';
 import { useIsNarrowWindow } from '@hooks/useBreakpoints';
-import { useDevice } from '@hooks/useServices';
+import { useOpenUrl } from '@hooks/useOpenUrl';
 import { useToast } from '@hooks/useToast';
 import type { Provider } from '@models/provider';
 import { buildDirectionsUrl } from '@services/providers/providerLinks';
@@ -24,10 +23,7 @@ export function ProviderActions({ provider }: { provider: Provider }): ReactNode
   const navigation = useNavigation();
   const showToast = useToast();
   const isNarrow = useIsNarrowWindow();
-  const { links } = useDevice();
-  const { mutate: openUrl } = useAction((url: string) => links.openUrl(url), {
-    onError: () => showToast({ kind: 'error', message: t('detail.noApp') }),
-  });
+  const openUrl = useOpenUrl();
   const { id: providerId, phone } = provider;
   return (
     <Row gap={isNarrow ? 4 : 8} align="stretch">

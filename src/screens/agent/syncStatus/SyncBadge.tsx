@@ -57,9 +57,11 @@ export function SyncBadge(): ReactNode {
       <Icon {...APPEARANCES[refusedCount > 0 ? 'refused' : state]} size={18} />
       <View>
         <Text variant="captionSemiBold">{status}</Text>
-        <Text variant="caption" color="textSecondary">
-          {lastSyncAt ? formatTimeAgo(lastSyncAt, now) : t('badge.never')}
-        </Text>
+        {lastSyncAt ? (
+          <Text variant="caption" color="textSecondary">
+            {formatTimeAgo(lastSyncAt, now)}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -72,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: 7,
     paddingHorizontal: 10,
+    paddingVertical: 4,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.border,

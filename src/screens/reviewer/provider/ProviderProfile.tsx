@@ -13,9 +13,7 @@ import { IconButton } from '@components/ui/IconButton';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
-import { useAction } from '@hooks/queries/useMutations';
-import { useDevice } from '@hooks/useServices';
-import { useToast } from '@hooks/useToast';
+import { useOpenUrl } from '@hooks/useOpenUrl';
 import type { Schemas } from '@models/apiTypes';
 import { formatPhone } from '@models/phone';
 
@@ -59,12 +57,10 @@ export function ProviderProfile({
 
 function CallButton({ phone }: { phone: string }): ReactNode {
   const { t } = useTranslation('providers');
-  const { links } = useDevice();
-  const showToast = useToast();
-  const { mutate } = useAction(() => links.openUrl(`tel:${phone}`), {
-    onError: () => showToast({ kind: 'error', message: t('detail.noApp') }),
-  });
-  return <IconButton icon={Phone} label={t('detail.call')} onPress={mutate} />;
+  const openUrl = useOpenUrl();
+  return (
+    <IconButton icon={Phone} label={t('detail.call')} onPress={() => openUrl(`tel:${phone}`)} />
+  );
 }
 
 const styles = StyleSheet.create({ map: { height: 210 } });

@@ -26,7 +26,7 @@ export function PackagePhotos({ details }: { details: PackageDetails }): ReactNo
         <Row gap={0} wraps style={styles.grid}>
           {photos.map((photo) => (
             <View key={photo.id} style={styles.cell}>
-              <PhotoButton photo={photo} gallery={photos} style={styles.photo} />
+              <PhotoButton photo={photo} gallery={photos} aspectRatio={1} />
             </View>
           ))}
         </Row>
@@ -43,5 +43,4 @@ export function PackagePhotos({ details }: { details: PackageDetails }): ReactNo
 const styles = StyleSheet.create({
   grid: { margin: -4 },
   cell: { width: '33.3%', padding: 4 },
-  photo: { aspectRatio: 1 },
 });

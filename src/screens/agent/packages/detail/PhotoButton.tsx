@@ -1,10 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Photo } from '@components/domain/Photo';
-import { Touchable } from '@components/ui/Touchable';
+import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import type { Media } from '@models/media';
 
 type GalleryPhoto = Pick<Media, 'id' | 'kind' | 'caption'>;
@@ -13,21 +10,20 @@ interface PhotoButtonProps {
   photo: GalleryPhoto;
   /** The photos that the viewer pages through, photo among them. */
   gallery: GalleryPhoto[];
-  style: StyleProp<ViewStyle>;
+  aspectRatio: number;
 }
 
-export function PhotoButton({ photo, gallery, style }: PhotoButtonProps): ReactNode {
+export function PhotoButton({ photo, gallery, aspectRatio }: PhotoButtonProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const getLabel = ({ caption, kind }: GalleryPhoto) => caption || t(`mediaKind.${kind}`);
-  const openViewer = () =>
-    navigation.navigate('PhotoViewer', {
-      photos: gallery.map((item) => ({ mediaId: item.id, label: getLabel(item) })),
-      initialIndex: gallery.indexOf(photo),
-    });
+  const toViewerPhoto = ({ id, caption, kind }: GalleryPhoto) => ({
+    mediaId: id,
+    label: caption || t(`mediaKind.${kind}`),
+  });
   return (
-    <Touchable aria-label={getLabel(photo)} onPress={openViewer} style={style}>
-      <Photo mediaId={photo.id} label={getLabel(photo)} style={StyleSheet.absoluteFill} />
-    </Touchable>
+    <ViewablePhoto
+      {...toViewerPhoto(photo)}
+      gallery={gallery.map(toViewerPhoto)}
+      style={{ aspectRatio }}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@components/ui/Badge';
 import { Card } from '@components/ui/Card';
@@ -33,11 +33,11 @@ export function ReviewReasonCard({ record }: { record: PackageRecord }): ReactNo
   );
   const isHeadline = reason.length <= MAX_HEADLINE_LENGTH;
   const isPhotoInline = isHeadline && photos.length === 1;
-  const photoButtons = photos
-    .slice(0, MAX_PHOTO_COUNT)
-    .map((photo) => (
-      <PhotoButton key={photo.id} photo={photo} gallery={photos} style={styles.photo} />
-    ));
+  const photoButtons = photos.slice(0, MAX_PHOTO_COUNT).map((photo) => (
+    <View key={photo.id} style={styles.photo}>
+      <PhotoButton photo={photo} gallery={photos} aspectRatio={1.4} />
+    </View>
+  ));
   return (
     <Card>
       <Row>
@@ -70,4 +70,4 @@ export function ReviewReasonCard({ record }: { record: PackageRecord }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: '31%', aspectRatio: 1.4 } });
+const styles = StyleSheet.create({ photo: { width: '31%' } });
