@@ -59,7 +59,7 @@ export const common = {
     days_other: '{{count}} days',
   },
   units: {
-    metres: '{{value}}\u00a0m',
+    metres: '{{value}} m',
     kilometres: '{{value}}\u00a0km',
     kilobytes: '{{value}}\u00a0KB',
     megabytes: '{{value}}\u00a0MB',

@@ -30,7 +30,7 @@ export const prospects = {
   },
   noTerritory: {
     title: 'You have no territory yet',
-    message: 'Contact operations to get one. You can add providers after that.',
+    message: 'Contact operations to be assigned one. You can add providers after that.',
     action: 'Message operations',
   },
   nearby: {
