@@ -1,5 +1,5 @@
 import { useInfiniteQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { fetchMessagePage } from '@api/endpoints/messages';
 import { loadMessageHistory } from '@db/repositories/messageRepository';
@@ -52,9 +52,20 @@ export function useReviewerMessageHistory(agentId: string): MessageHistoryQuery 
     // A cached thread would refetch every page that was ever scrolled to before it is current.
     gcTime: 0,
   });
+  const { fetchNextPage, hasNextPage, isError, isFetching } = query;
+  const pageCount = Math.ceil((query.data?.messages.length ?? 0) / MESSAGE_PAGE_SIZE);
+  const [requestedPageCount, setRequestedPageCount] = useState(0);
+
+  // A live update cancels a page request, so the request is state that outlasts the refetch.
+  useEffect(() => {
+    if (pageCount < requestedPageCount && hasNextPage && !isFetching && !isError) {
+      void fetchNextPage();
+    }
+  }, [fetchNextPage, hasNextPage, isError, isFetching, pageCount, requestedPageCount]);
+
   return {
     query,
-    loadOlder: () => query.fetchNextPage({ cancelRefetch: false }),
+    loadOlder: () => (isError ? fetchNextPage() : setRequestedPageCount(pageCount + 1)),
     isLoadingOlder: query.isFetchingNextPage,
   };
 }
