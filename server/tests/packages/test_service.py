@@ -45,7 +45,7 @@ def test_incomplete_submission_names_the_step(agent):
         create_package(agent, kinds=("nin_card", "profile"))
 
 
-def test_scenario_19_visit_age_is_measured_at_the_submit_tap(agent):
+def test_visit_age_is_measured_at_the_submit_tap(agent):
     visit = create_visit(agent, at=get_days_ago(11))
 
     assert create_package(agent, visit, queuedAt=get_days_ago(10)).state == "submitted"

@@ -66,9 +66,7 @@ def upload_signature(client, item):
     return client.put(f"/media/{media_id}", data=build_jpeg(media_id), content_type="image/jpeg")
 
 
-def test_scenario_1_replayed_requests_enqueue_one_verification_job(
-    agent_client, submission_item, list_jobs
-):
+def test_replayed_requests_enqueue_one_verification_job(agent_client, submission_item, list_jobs):
     for _ in range(2):
         push_items(agent_client, submission_item)
         upload_signature(agent_client, submission_item)
@@ -76,7 +74,7 @@ def test_scenario_1_replayed_requests_enqueue_one_verification_job(
     assert list_jobs() == [submission_item["entityId"]]
 
 
-def test_scenario_24_submission_during_a_broker_outage_is_verified_afterwards(
+def test_submission_during_a_broker_outage_is_verified_afterwards(
     agent_client, submission_item, monkeypatch, run_recovery
 ):
     with monkeypatch.context() as outage:
@@ -87,7 +85,7 @@ def test_scenario_24_submission_during_a_broker_outage_is_verified_afterwards(
     assert run_recovery(minutes_later=2) == [submission_item["entityId"]]
 
 
-def test_scenario_29_package_of_a_hidden_provider_is_accepted_without_verifying(hidden_package):
+def test_package_of_a_hidden_provider_is_accepted_without_verifying(hidden_package):
     partner = ScriptedPartner()
 
     run_checks(hidden_package.id, partner)
@@ -95,7 +93,7 @@ def test_scenario_29_package_of_a_hidden_provider_is_accepted_without_verifying(
     assert (hidden_package.state, partner.requested_numbers) == ("submitted", [])
 
 
-def test_scenario_29_verification_starts_once_the_provider_is_visible(hidden_package, run_recovery):
+def test_verification_starts_once_the_provider_is_visible(hidden_package, run_recovery):
     provider = get_provider(hidden_package.provider_id)
     provider.deletion_requested = False
     commit_row(provider)

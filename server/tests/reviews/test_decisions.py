@@ -102,9 +102,7 @@ def test_decision_waits_for_a_pending_deletion_request(reviewer_client, package_
     assert (response.status_code, response.json["code"]) == (409, "deletion_requested")
 
 
-def test_scenario_17_only_one_of_two_concurrent_decisions_is_stored(
-    app, create_client, package_in_review
-):
+def test_only_one_of_two_concurrent_decisions_is_stored(app, create_client, package_in_review):
     clients = [create_client(create_reviewer()) for _ in range(2)]
     path = f"/packages/{package_in_review.id}/decision"
 

@@ -92,13 +92,13 @@ def test_read_is_audited(read_review, reviewer, package_in_review):
     assert (event.actor_id, event.subject_id) == (reviewer.id, package_in_review.id)
 
 
-def test_scenario_9_reviewer_sees_how_many_photos_arrived(read_review, package_with_4_of_20_photos):
+def test_reviewer_sees_how_many_photos_arrived(read_review, package_with_4_of_20_photos):
     media = read_review(package_with_4_of_20_photos)["package"]["media"]
 
     assert [item["isUploaded"] for item in media] == [True] * 4 + [False] * 16
 
 
-def test_scenario_9_approval_needs_every_photo(reviewer_client, package_with_4_of_20_photos):
+def test_approval_needs_every_photo(reviewer_client, package_with_4_of_20_photos):
     path = f"/packages/{package_with_4_of_20_photos.id}"
     reviewer_client.post(f"{path}/open")
 
@@ -107,7 +107,7 @@ def test_scenario_9_approval_needs_every_photo(reviewer_client, package_with_4_o
     assert (response.status_code, response.json["code"]) == (409, "media_incomplete")
 
 
-def test_scenario_17_reviewer_sees_who_else_decided(read_review, package_in_review):
+def test_reviewer_sees_who_else_decided(read_review, package_in_review):
     review_package(create_reviewer("Ngozi Eze"), package_in_review, "approved")
 
     event = read_review(package_in_review)["history"][-1]

@@ -28,7 +28,7 @@ describe('locking', () => {
   it.each([
     ['to 1970', 0],
     ['a year ahead', Date.now() + 365 * DAY_MS],
-  ])('scenario 18: locks when the clock is set %s in the background', async (_name, changedAt) => {
+  ])('locks when the clock is set %s in the background', async (_name, changedAt) => {
     const { phone } = await setUpBiometricPhone();
 
     phone.controls.setState({ lifecycle: { isForeground: false, changedAt: Date.now() } });
@@ -141,7 +141,7 @@ describe('unlocking with the password', () => {
     expect(isLocked(phone)).toBe(false);
   });
 
-  it('scenario 18: keeps the lockout at 15 min when the clock is set back a year', async () => {
+  it('keeps the lockout at 15 min when the clock is set back a year', async () => {
     const { phone, password } = await setUpLockedPhone();
     await enterWrongPasswords(phone, 5);
 

@@ -44,7 +44,7 @@ describe('token refresh', () => {
   it.each([
     ['times out', failWithTimeout],
     ['gets 503', () => buildErrorResponse(503, 'unavailable')],
-  ])('scenario 13: stays signed in when the refresh %s', async (_name, failRefresh) => {
+  ])('stays signed in when the refresh %s', async (_name, failRefresh) => {
     const { phone, backend } = await setUpQueuedWork();
     expireAccessToken(backend);
     backend.stub('POST /auth/refresh', failRefresh);
@@ -64,13 +64,13 @@ describe('token refresh', () => {
     return fixture;
   }
 
-  it('scenario 13: a refresh 401 shows sign-in', async () => {
+  it('a refresh 401 shows sign-in', async () => {
     const { phone } = await setUpRefusedRefresh();
 
     expect(getStatus(phone)).toBe('expired');
   });
 
-  it('scenario 13: a refresh 401 keeps the queue', async () => {
+  it('a refresh 401 keeps the queue', async () => {
     const fixture = await setUpRefusedRefresh();
 
     await signInAs(fixture, AGENT);
@@ -79,7 +79,7 @@ describe('token refresh', () => {
     expect(fixture.backend.store.listRows('providers')).toHaveLength(1);
   });
 
-  it('scenario 14: five concurrent 401 responses cause one refresh', async () => {
+  it('five concurrent 401 responses cause one refresh', async () => {
     const { phone, backend } = await setUpPhone();
     expireAccessToken(backend);
 
@@ -88,7 +88,7 @@ describe('token refresh', () => {
     expect(listRequests(backend, 'POST /auth/refresh')).toHaveLength(1);
   });
 
-  it('scenario 14: the session survives a lost refresh response', async () => {
+  it('the session survives a lost refresh response', async () => {
     const { phone, backend } = await setUpPhone();
     expireAccessToken(backend);
     const deliverResponses = backend.stub('POST /auth/refresh', dropResponse);
@@ -164,7 +164,7 @@ describe('sign-in and sign-out', () => {
     expect(await readPackage(fixture.phone, packageId)).not.toBeNull();
   });
 
-  it("scenario 15: the next account sees and sends nothing of the first one's work", async () => {
+  it("the next account sees and sends nothing of the first one's work", async () => {
     const fixture = await setUpQueuedWork();
     await signOut(fixture.phone.services);
 
@@ -175,7 +175,7 @@ describe('sign-in and sign-out', () => {
     expect(listRequests(fixture.backend, 'POST /sync/push')).toEqual([]);
   });
 
-  it('scenario 15: queued work is sent when its account returns', async () => {
+  it('queued work is sent when its account returns', async () => {
     const fixture = await setUpQueuedWork();
     await signOut(fixture.phone.services);
     await signInAs(fixture, { ...AGENT, id: 'agent-2' });

@@ -71,7 +71,7 @@ it('names a colleague who has the package open', async () => {
   expect(await screen.findByText('Ngozi Eze also has this open')).toBeOnTheScreen();
 });
 
-it('scenario 9: counts the photos and disables Approve while some are missing', async () => {
+it('counts the photos and disables Approve while some are missing', async () => {
   const media = [buildMediaRecord('profile'), buildMediaRecord('nin_card', { isUploaded: false })];
 
   await renderReview(buildPackageReview({ media }));
@@ -138,7 +138,7 @@ it('keeps the typed reason when the decision cannot be sent', async () => {
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('NIN blurred');
 });
 
-it('scenario 17: shows the decision of the colleague who decided first', async () => {
+it('shows the decision of the colleague who decided first', async () => {
   const backend = await renderReview();
   await openSheet('Approve');
   const history = [buildEvent('rejected')];
