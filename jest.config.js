@@ -17,7 +17,12 @@ module.exports = {
     './jest.setup.js',
   ],
   moduleNameMapper,
-  fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+  fakeTimers: {
+    enableGlobally: true,
+    // A fixed start keeps results independent of the time of day and the day of the month.
+    now: Date.parse('2027-01-09T10:00:00Z'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  },
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
