@@ -10,7 +10,7 @@ it.each<[string, RiskSignal]>([
     { kind: 'duplicate', field: 'bvn', providers: PROVIDERS, hasMore: false },
   ],
   ['Checked in 310 m from the pin: “Provider has moved”', { kind: 'far_from_pin', ...CHECK_IN }],
-  ['The check-in position could be out by 180\u00a0m', { kind: 'low_accuracy', ...CHECK_IN }],
+  ['The check-in position could be out by 180 m', { kind: 'low_accuracy', ...CHECK_IN }],
   ['The pin was moved at check-in', { kind: 'pin_moved', seconds: 0 }],
   ['The pin was moved 4 min before the check-in', { kind: 'pin_moved', seconds: 240 }],
   ['The phone’s clock was 2 h behind', { kind: 'clock_behind', seconds: 7200 }],
