@@ -1,3 +1,5 @@
+from sqlalchemy import update
+
 from tabbas.clock import get_current_time
 from tabbas.extensions import db
 from tabbas.media.models import Media, MediaKind
@@ -10,13 +12,12 @@ from tabbas.providers.models import Provider
 
 @media_verified.connect
 def publish_upload_progress(media: Media) -> None:
-    """Notify reviewers of each photo. The agent pulls the package again only after the last."""
-    if media.package_id is None:
-        return
-    package = db.session.get_one(Package, media.package_id)
-    if all(item.is_uploaded for item in package.media):
-        package.updated_at = get_current_time()
-    notify_reviewers()
+    """Mark the package as changed, so that the agent's next pull has each photo's state."""
+    if media.package_id:
+        db.session.execute(
+            update(Package).filter_by(id=media.package_id).values(updated_at=get_current_time())
+        )
+        notify_reviewers()
 
 
 @media_verified.connect
