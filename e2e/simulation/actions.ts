@@ -102,6 +102,9 @@ async function discardUnsubmittedDraft(actor: Actor): Promise<void> {
 async function fixReturnedPackage(actor: Actor): Promise<void> {
   const returnedPackage = await choosePackage(actor, 'returned');
   if (returnedPackage) {
+    for (const { id } of returnedPackage.media.filter(({ kind }) => kind === 'nin_card')) {
+      actor.ledger.retakenMediaIds.add(id);
+    }
     await addPackagePhoto(actor.phone.agent, returnedPackage.id, await buildJpegPhoto('nin_card'));
     await submitDraft(actor);
   }

@@ -56,13 +56,23 @@ export async function expectLedgerOnServer(
     businessNames: new Map(ownProviders.map((row) => [row.id, row.businessName])),
     revisitIds: new Set(rows.revisits.map((row) => row.id)),
     messageBodies: rows.messages.map((row) => row.body),
+    retakenMediaIds: ledger.retakenMediaIds,
     submissionCounts: new Map(),
     photoDigests: new Map(),
     issueDigests: new Map(),
   };
   for (const { id, events, media } of rows.packages.filter((row) => row.submittedAt)) {
     stored.submissionCounts.set(id, events.filter((event) => event.kind === 'submitted').length);
-    stored.photoDigests.set(id, await Promise.all(media.map((photo) => downloadDigest(photo.id))));
+    stored.photoDigests.set(
+      id,
+      await Promise.all(
+        media.map((photo) =>
+          !photo.isUploaded && ledger.retakenMediaIds.has(photo.id)
+            ? photo.sha256
+            : downloadDigest(photo.id),
+        ),
+      ),
+    );
   }
   for (const { id, mediaId } of rows.issues) {
     stored.issueDigests.set(id, await downloadDigest(mediaId ?? ''));

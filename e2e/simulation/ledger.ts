@@ -6,6 +6,8 @@ export interface AgentLedger {
   submissionCounts: Map<string, number>;
   /** The SHA-256 digests of the latest submission's photos, by package id. */
   photoDigests: Map<string, string[]>;
+  /** Photos that the agent replaced after a return. A retake cancels an unfinished upload. */
+  retakenMediaIds: Set<string>;
   revisitIds: Set<string>;
   /** The digest of each issue's photo, by issue id. */
   issueDigests: Map<string, string>;
@@ -17,6 +19,7 @@ export function createLedger(): AgentLedger {
     businessNames: new Map(),
     submissionCounts: new Map(),
     photoDigests: new Map(),
+    retakenMediaIds: new Set(),
     revisitIds: new Set(),
     issueDigests: new Map(),
     messageBodies: [],
