@@ -9,6 +9,7 @@ import type { AgentContext } from '@services/agentContext';
 import type { Services } from '@services/createServices';
 import { signIn, signOut } from '@services/session/sessionLifecycle';
 import { sumBy } from '@utils/collections';
+import { createFontScaleSetter } from './fontScale';
 
 /** What the control panel and the end-to-end tests can do to the simulated phone. */
 export interface PreviewPhone {
@@ -17,6 +18,8 @@ export interface PreviewPhone {
   signInAs(login: Schemas['LoginRequest']): Promise<void>;
   /** Moves the phone distanceM south of the provider that the current screen shows. */
   moveToCurrentProvider(distanceM: number): Promise<void>;
+  /** Sets the font scale that layouts read. It does not resize text. */
+  setFontScale(fontScale: number): void;
   relaunch(): void;
 }
 
@@ -36,6 +39,7 @@ export function createPreviewPhone(services: Services, controls: DeviceControls)
   return {
     controls,
     services,
+    setFontScale: createFontScaleSetter(),
     relaunch: () => location.reload(),
     async signInAs({ agentCode, password }) {
       await signOut(services);

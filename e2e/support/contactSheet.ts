@@ -9,7 +9,7 @@ const LABEL_HEIGHT = 28;
 
 export interface Screenshot {
   label: string;
-  png: Buffer;
+  image: Buffer;
 }
 
 /** Writes screenshots side by side, COLUMN_COUNT to a file, as `<name>-<number>.png`. */
@@ -22,8 +22,8 @@ export async function writeContactSheets(
   const getLeft = (index: number) => MARGIN + index * (size.width + MARGIN);
   for (let startIndex = 0; startIndex < screenshots.length; startIndex += COLUMN_COUNT) {
     const row = screenshots.slice(startIndex, startIndex + COLUMN_COUNT);
-    const layers = row.flatMap(({ label, png }, index) => [
-      { input: png, left: getLeft(index), top: LABEL_HEIGHT },
+    const layers = row.flatMap(({ label, image }, index) => [
+      { input: image, left: getLeft(index), top: LABEL_HEIGHT },
       { input: { text: { text: label, dpi: 84, rgba: true } }, left: getLeft(index), top: 7 },
     ]);
     await sharp({

@@ -4,9 +4,12 @@ import type { Page } from '@playwright/test';
 import { type Screenshot, writeContactSheets } from './contactSheet';
 import { expect, test as base } from './fixtures';
 import type { Phone } from './phone';
+import { scaleFonts } from './scaleFonts';
 
 const STANDARD_SIZE = { width: 390, height: 844 };
 const MAX_SETTLE_ATTEMPTS = 8;
+// JPEG is faster to encode than PNG.
+const SCREENSHOT_OPTIONS = { animations: 'disabled', type: 'jpeg', quality: 95 } as const;
 
 const ALL_VARIANTS = [
   { name: 'light', colorScheme: 'light', size: STANDARD_SIZE, fontScale: 1 },
@@ -22,39 +25,11 @@ const variants = ALL_VARIANTS.filter(
   ({ name }) => process.env.VARIANTS?.split(',').includes(name) ?? true,
 );
 
-/** Scales text as the system font size setting does, which a browser does not emulate. */
-function scaleFonts(fontScale: number): void {
-  const elements = [
-    ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
-  ];
-  for (const element of elements.filter(({ dataset }) => dataset.originalFont)) {
-    Object.assign(element.style, JSON.parse(element.dataset.originalFont ?? ''));
-    delete element.dataset.originalFont;
-  }
-  if (fontScale === 1) {
-    return;
-  }
-  const scaledFonts = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return {
-      fontSize: `${parseFloat(fontSize) * fontScale}px`,
-      lineHeight: `${parseFloat(lineHeight) * fontScale}px`,
-    };
-  });
-  elements.forEach(({ dataset, style }, index) => {
-    dataset.originalFont = JSON.stringify({
-      fontSize: style.fontSize,
-      lineHeight: style.lineHeight,
-    });
-    Object.assign(style, scaledFonts[index]);
-  });
-}
-
 /** Resolves once two consecutive screenshots are equal, so that no transition is captured. */
 async function takeSettledScreenshot(page: Page): Promise<Buffer> {
-  let previous = await page.screenshot({ animations: 'disabled' });
+  let previous = await page.screenshot(SCREENSHOT_OPTIONS);
   for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
-    const current = await page.screenshot({ animations: 'disabled' });
+    const current = await page.screenshot(SCREENSHOT_OPTIONS);
     if (current.equals(previous)) {
       break;
     }
@@ -68,13 +43,16 @@ async function applyVariant(page: Page, { colorScheme, size, fontScale }: Varian
   await page.evaluate(scaleFonts, 1);
   await page.setViewportSize(size);
   await page.emulateMedia({ colorScheme });
-  await page.evaluate(scaleFonts, fontScale);
+  if (fontScale !== 1) {
+    await page.evaluate(scaleFonts, fontScale);
+  }
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   // A phone scrolls by touch, so a scroll view needs no keyboard focus.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .disableRules('scrollable-region-focusable')
     .analyze();
   return violations
@@ -95,7 +73,7 @@ export const test = base.extend<Fixtures>({
     await provide(async ({ page }, label) => {
       for (const { variant, screenshots } of sheets) {
         await applyVariant(page, variant);
-        screenshots.push({ label, png: await takeSettledScreenshot(page) });
+        screenshots.push({ label, image: await takeSettledScreenshot(page) });
         if (variant.name === variant.colorScheme) {
           expect.soft(await listSeriousViolations(page), `${label}, ${variant.name}`).toEqual([]);
         }
