@@ -3,8 +3,9 @@
 from secrets import randbelow, token_hex, token_urlsafe
 from typing import Any
 
+from werkzeug.security import generate_password_hash
+
 from tabbas.accounts.models import Account, Role
-from tabbas.accounts.service import create_account
 from tabbas.extensions import db
 from tabbas.territories.assignments import assign_agent
 from tabbas.territories.models import Territory
@@ -14,9 +15,21 @@ from tabbas.transactions import commit_transaction
 POLYGON = [[6.49, 3.36], [6.53, 3.36], [6.53, 3.40], [6.49, 3.40]]
 
 
+def build_account(role: Role, display_name: str, password: str) -> Account:
+    """Hash with one PBKDF2 iteration. A hash names its method, so the server needs no setting."""
+    return Account(
+        role=role,
+        agent_code=f"T-{token_hex(4).upper()}",
+        display_name=display_name,
+        password_hash=generate_password_hash(password, "pbkdf2:sha256:1"),
+    )
+
+
 def create_login(role: Role, display_name: str) -> tuple[Account, dict[str, Any]]:
     password = token_urlsafe()
-    account = create_account(f"T-{token_hex(3)}", display_name, role, password)
+    account = build_account(role, display_name, password)
+    db.session.add(account)
+    db.session.flush()
     login = {
         "id": account.id,
         "agentCode": account.agent_code,

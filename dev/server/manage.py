@@ -1,12 +1,9 @@
 """Prepares or drops the development database."""
 
-import json
-
 import click
 
 from dev_database import check_redis_connection, create_database, drop_database, migrate_database
 from dev_environment import load_dev_settings
-from dev_team import create_team
 from seed.database import seed_database
 from tabbas.app import create_app
 
@@ -25,14 +22,6 @@ def run_prepare(seed: bool) -> None:
     if seed:
         with app.app_context():
             seed_database()
-
-
-@commands.command("create-team")
-@click.argument("agent_count", type=int)
-def run_create_team(agent_count: int) -> None:
-    """Create an empty territory with agents and a reviewer, and print their logins as JSON."""
-    with create_app(load_dev_settings()).app_context():
-        click.echo(json.dumps(create_team(agent_count), default=str))
 
 
 @commands.command("drop")

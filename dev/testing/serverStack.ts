@@ -6,6 +6,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import axios from 'axios';
 
 import type { Schemas } from '@models/apiTypes';
 
@@ -15,8 +16,9 @@ const STARTUP_TIMEOUT_MS = 120_000;
 
 const runFile = promisify(execFile);
 
-/** What a Python process needs to use the stack's database. It can be passed on as JSON. */
+/** What another process needs to use the stack. It can be passed on as JSON. */
 export interface ServerEnvironment {
+  apiUrl: string;
   pythonPath: string;
   variables: Record<string, string>;
 }
@@ -47,7 +49,7 @@ export async function findFreePort(): Promise<number> {
 
 /** Runs Python in dev/server and resolves its standard output. */
 export async function runPython(
-  { pythonPath, variables }: ServerEnvironment,
+  { pythonPath, variables }: Omit<ServerEnvironment, 'apiUrl'>,
   args: string[],
 ): Promise<string> {
   const { stdout } = await runFile(pythonPath, args, {
@@ -58,11 +60,8 @@ export async function runPython(
 }
 
 /** Creates an empty territory with new accounts, so that a test shares no rows with another. */
-export async function createTeam(
-  environment: ServerEnvironment,
-  agentCount = 1,
-): Promise<TestTeam> {
-  return JSON.parse(await runPython(environment, ['manage.py', 'create-team', String(agentCount)]));
+export async function createTeam({ apiUrl }: ServerEnvironment, agentCount = 1): Promise<TestTeam> {
+  return (await axios.post<TestTeam>(`${apiUrl}/fixtures/teams`, { agentCount })).data;
 }
 
 async function waitForHttpServer(url: string): Promise<void> {
@@ -93,8 +92,8 @@ export async function startServerStack({
     DATABASE_URL: await runPython({ pythonPath, variables: {} }, ['dev_environment.py']),
     PARTNER_BASE_URL: `http://127.0.0.1:${partnerPort}`,
   };
-  const environment = { pythonPath, variables };
-  await runPython(environment, ['manage.py', 'prepare', isSeeded ? '--seed' : '--no-seed']);
+  const apiUrl = `http://127.0.0.1:${apiPort}`;
+  const environment = { apiUrl, pythonPath, variables };
 
   mkdirSync('build', { recursive: true });
   const log = openSync(LOG_PATH, 'a');
@@ -107,9 +106,8 @@ export async function startServerStack({
     });
   const spawnApi = () =>
     spawnModule(
-      `gunicorn --worker-class gevent --workers ${apiWorkerCount} --keep-alive 75 --no-control-socket --bind 127.0.0.1:${apiPort} dev_app:app`,
+      `gunicorn --worker-class gevent --workers ${apiWorkerCount} --keep-alive 75 --no-control-socket --bind 127.0.0.1:${apiPort} stack_app:app`,
     );
-  const apiUrl = `http://127.0.0.1:${apiPort}`;
 
   let api = spawnApi();
   const worker = spawnModule(
@@ -118,7 +116,9 @@ export async function startServerStack({
   const partner = spawnModule(`flask --app fake_partner run --port ${partnerPort}`);
   const killProcesses = () => Promise.all([api, worker, partner].map(killProcessGroup));
   process.once('exit', killProcesses);
-  await waitForHttpServer(apiUrl);
+  // The processes connect to the database on first use, so they can start before it exists.
+  await runPython(environment, ['manage.py', 'prepare', isSeeded ? '--seed' : '--no-seed']);
+  await Promise.all([apiUrl, variables.PARTNER_BASE_URL].map(waitForHttpServer));
 
   return {
     apiUrl,

@@ -3,9 +3,8 @@
 from datetime import timedelta
 from uuid import uuid4
 
-from werkzeug.security import generate_password_hash
-
-from tabbas.accounts.models import Account, Role
+from dev_team import build_account
+from tabbas.accounts.models import Role
 from tabbas.extensions import db
 from tabbas.media.service import append_part
 from tabbas.packages.schemas import PackageUpsert
@@ -38,14 +37,7 @@ def create_territory(name="Yaba", polygon=YABA_POLYGON):
 
 
 def create_account(role, display_name, password=None):
-    # One PBKDF2 iteration keeps the suite fast; the hash names its own method.
-    password_hash = generate_password_hash(password or uuid4().hex, "pbkdf2:sha256:1")
-    agent_code = f"T-{uuid4().hex[:8].upper()}"
-    return commit_row(
-        Account(
-            role=role, agent_code=agent_code, display_name=display_name, password_hash=password_hash
-        )
-    )
+    return commit_row(build_account(role, display_name, password or uuid4().hex))
 
 
 def create_reviewer(display_name="Funke Adeyemi", password=None):
