@@ -38,16 +38,18 @@ def save_package(
         events=[],
     )
     check_upsert(package, upsert, version)
-    package.version = version
-    apply_fields(package, upsert)
-    reset_checks(package, provider)
-    db.session.add(package)
-    attach_media(agent, package, upsert.media)
-    if upsert.queued_at:
-        visit = get_submission_visit(agent, provider, upsert.visit_id)
-        check_submission(package, provider, visit, upsert, upsert.queued_at)
-        delete_unlisted_media(package, upsert.media)
-        submit_package(package, provider, visit, clock_skew)
+    # Otherwise each query in this block would first write the incomplete package.
+    with db.session.no_autoflush:
+        package.version = version
+        apply_fields(package, upsert)
+        reset_checks(package, provider)
+        db.session.add(package)
+        attach_media(agent, package, upsert.media)
+        if upsert.queued_at:
+            visit = get_submission_visit(agent, provider, upsert.visit_id)
+            check_submission(package, provider, visit, upsert, upsert.queued_at)
+            delete_unlisted_media(package, upsert.media)
+            submit_package(package, provider, visit, clock_skew)
     enqueue_verification(package, provider)
     return package
 
