@@ -15,6 +15,7 @@ from tabbas.accounts.authorization import authorize_request
 from tabbas.accounts.sockets import handle_socket_connect
 from tabbas.api import ApiApplication
 from tabbas.config import Settings, load_settings
+from tabbas.connection_pool import CHECKOUT_TIMEOUT_SECONDS, FairQueuePool
 from tabbas.connections import convert_database_connect_error
 from tabbas.extensions import db, jwt, socketio
 from tabbas.notifications.mail import configure_mail
@@ -23,9 +24,6 @@ from tabbas.task_queue import configure_celery
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MAX_JSON_BODY_BYTES = 1_000_000
-# Both are below the app's 20 s request timeout, so that it receives the 503.
-DATABASE_CONNECT_TIMEOUT_SECONDS = 5
-DATABASE_POOL_TIMEOUT_SECONDS = 15
 
 
 def import_feature_modules(module_name: str) -> list[ModuleType]:
@@ -38,10 +36,11 @@ def configure_database(app: Flask, settings: Settings) -> None:
     app.config.update(
         SQLALCHEMY_DATABASE_URI=settings.sqlalchemy_url,
         SQLALCHEMY_ENGINE_OPTIONS={
-            "connect_args": {"connect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS},
+            "connect_args": {"connect_timeout": CHECKOUT_TIMEOUT_SECONDS},
             "hide_parameters": True,
+            "poolclass": FairQueuePool,
             "pool_pre_ping": True,
-            "pool_timeout": DATABASE_POOL_TIMEOUT_SECONDS,
+            "pool_timeout": CHECKOUT_TIMEOUT_SECONDS,
         },
     )
     db.init_app(app)
