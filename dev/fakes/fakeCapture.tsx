@@ -7,7 +7,7 @@ import type {
   SignaturePadProps,
   SourceBitmap,
 } from '@device/capture';
-import type { Size } from '@models/cameraFrame';
+import type { Size } from '@models/dimensions';
 import type { PixelData } from '@models/imageQuality';
 import type { DeviceControls, DeviceState } from './deviceControls';
 

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import type { MapAdapters, MapRendererProps } from '@device/map';
 import { MarkerContent } from '@device/svgMap/MarkerContent';
-import { encodePath, type TilePackManifest } from '@models/tilePack';
+import { encodePath } from '@models/polyline';
+import type { TilePackManifest } from '@models/tilePack';
 
 const MAP_SIZE = { width: 360, height: 480 };
 

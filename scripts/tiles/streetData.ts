@@ -31,7 +31,7 @@ const PLACE_CLASSES = ['city', 'town', 'suburb', 'quarter', 'neighbourhood', 'vi
 type Properties = Partial<Record<'name' | 'class' | 'highway' | 'place' | 'population', string>>;
 type Collection = FeatureCollection<Geometry | null, Properties | null>;
 
-export interface StreetData {
+interface StreetData {
   roads: VectorFeature[];
   ocean: VectorFeature[];
   inlandWater: VectorFeature[];

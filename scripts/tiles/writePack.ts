@@ -1,9 +1,9 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { encodePath } from '@models/polyline';
 import {
   type EncodedFeature,
-  encodePath,
   getImageTilePath,
   getTileKey,
   getVectorTilePath,

@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { FrameShape, Point, Rectangle, Size } from '@models/cameraFrame';
+import type { FrameShape } from '@models/cameraFrame';
+import type { Point, Rectangle, Size } from '@models/dimensions';
 import type { PixelData } from '@models/imageQuality';
 import type { Stroke } from '@models/signature';
 

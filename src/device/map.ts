@@ -1,7 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 
+import type { Size } from '@models/dimensions';
 import type { Coordinates } from '@models/geometry';
-import type { MapCamera, MapRegion, Size } from '@models/mapRegion';
+import type { MapCamera, MapRegion } from '@models/mapRegion';
 import type { TileIndex } from '@models/tilePack';
 
 export interface MapTileLayer {

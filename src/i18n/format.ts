@@ -68,6 +68,13 @@ export function formatDistance(distanceM: number): string {
     : i18n.t('units.kilometres', { value: (roundedM / 1000).toFixed(roundedM < 10_000 ? 1 : 0) });
 }
 
+/** "500 m" or "2 km": a whole number of kilometres has no decimal. */
+export function formatRoundDistance(distanceM: number): string {
+  return distanceM % 1000 === 0
+    ? i18n.t('units.kilometres', { value: distanceM / 1000 })
+    : formatDistance(distanceM);
+}
+
 /** "820 KB" or "1.4 MB" */
 export function formatBytes(byteCount: number): string {
   return byteCount < 1_000_000

@@ -1,5 +1,5 @@
 import { planBasemap, type TilePack } from './basemap';
-import { decodePath, encodePath, getTileKey } from './tilePack';
+import { getTileKey } from './tilePack';
 
 const YABA = { lat: 6.5095, lng: 3.3792 };
 const KANO = { lat: 12, lng: 8.52 };
@@ -27,10 +27,4 @@ it('changes to vectors instead of enlarging the closest image', () => {
 
 it('reports streets only where the pack has them', () => {
   expect([planView(16, YABA).hasStreets, planView(16, KANO).hasStreets]).toEqual([true, false]);
-});
-
-it('decodes a path as it was encoded', () => {
-  const path = [YABA, KANO, { lat: -0.00001, lng: 0 }];
-
-  expect(decodePath(encodePath(path))).toEqual(path);
 });

@@ -7,8 +7,8 @@ import {
   isInBounds,
   type MapRegion,
 } from './mapRegion';
+import { decodePath } from './polyline';
 import {
-  decodePath,
   type EncodedFeature,
   getTileKey,
   getTileZoom,
@@ -36,7 +36,7 @@ export interface VectorFeature extends Omit<EncodedFeature, 'paths'> {
   bounds: Bounds;
 }
 
-export interface BasemapPlan {
+interface BasemapPlan {
   imageTiles: TileIndex[];
   vectorTileKeys: string[];
   towns: Town[];

@@ -1,16 +1,5 @@
 /** The outline that the camera shows, and the part of the photo that it stands for. */
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export type Rectangle = Point & Size;
+import { fitSize, type Rectangle, type Size } from './dimensions';
 
 export type DocumentShape = 'card' | 'strip' | 'page';
 /** `full` has no outline. */
@@ -18,6 +7,9 @@ export type FrameShape = DocumentShape | 'face' | 'full';
 
 /** The coordinate space of FRAMES. It has the sensor's aspect ratio. */
 export const VIEWFINDER_SIZE: Size = { width: 300, height: 400 };
+
+/** ISO/IEC 7810 ID-1, the format of a NIN card. */
+export const CARD_ASPECT_RATIO = 1.586;
 
 // The preview and the photo can differ slightly in their field of view.
 const CROP_MARGIN_RATIO = 0.1;
@@ -33,7 +25,7 @@ function centerFrame(width: number, aspectRatio: number): Rectangle {
 }
 
 export const FRAMES: Record<Exclude<FrameShape, 'full'>, Rectangle> = {
-  card: centerFrame(268, 1.586),
+  card: centerFrame(268, CARD_ASPECT_RATIO),
   strip: centerFrame(272, 2.3),
   page: centerFrame(252, 0.707),
   face: centerFrame(196, 0.76),
@@ -55,19 +47,4 @@ export function computeCropRectangle(shape: DocumentShape, photoSize: Size): Rec
     width,
     height,
   };
-}
-
-/** Returns the largest whole size inside bounds that has the aspect ratio of size. */
-export function fitSize(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
-  return {
-    width: Math.max(1, Math.round(size.width * scale)),
-    height: Math.max(1, Math.round(size.height * scale)),
-  };
-}
-
-/** Scales size down, never up, until its long edge is at most maxLength. */
-export function limitLongEdge(size: Size, maxLength: number): Size {
-  const length = Math.min(maxLength, Math.max(size.width, size.height));
-  return fitSize(size, { width: length, height: length });
 }

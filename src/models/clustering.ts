@@ -1,6 +1,7 @@
 import { sumBy } from '@utils/collections';
+import type { Point } from './dimensions';
 import type { Coordinates } from './geometry';
-import { MAX_ZOOM, type Pixel, projectToWorld, unprojectFromWorld } from './mapRegion';
+import { MAX_ZOOM, projectToWorld, unprojectFromWorld } from './mapRegion';
 
 const CLUSTER_RADIUS = 44;
 const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].map((y) => ({ x, y })));
@@ -21,10 +22,10 @@ export function createSingleCluster<Item extends Positioned>(item: Item): Cluste
 
 /** A cluster stays at its first item, so no two clusters are closer than CLUSTER_RADIUS. */
 function groupNearbyItems<Item extends Positioned>(items: Item[], zoom: number): Cluster<Item>[] {
-  const clustersByCell = new Map<string, (Cluster<Item> & Pixel)[]>();
+  const clustersByCell = new Map<string, (Cluster<Item> & Point)[]>();
   for (const item of items) {
     const { x, y } = projectToWorld(item.position, zoom);
-    const getCellKey = (offset: Pixel) =>
+    const getCellKey = (offset: Point) =>
       `${Math.floor(x / CLUSTER_RADIUS) + offset.x}/${Math.floor(y / CLUSTER_RADIUS) + offset.y}`;
     const cluster = NEIGHBOR_OFFSETS.flatMap(
       (offset) => clustersByCell.get(getCellKey(offset)) ?? [],

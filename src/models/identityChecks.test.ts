@@ -1,5 +1,5 @@
 import { buildPackageRecord } from '@dev/testing/builders';
-import { combineIdentityChecks, listCurrentChecks } from './identityChecks';
+import { combineIdentityChecks, findMatchingField, listCurrentChecks } from './identityChecks';
 
 function buildCheck(kind, status = 'match') {
   return { kind, status, reasons: [], checkedAt: null };
@@ -42,4 +42,13 @@ it.each([
   const checks = Object.entries(statuses).map(([kind, status]) => buildCheck(kind, status));
 
   expect(combineIdentityChecks(checks)).toBe(expectedStatus);
+});
+
+it.each([
+  ['nin', ['name_mismatch'], 'dob'],
+  ['nin', ['dob_transposed'], 'fullName'],
+  ['nin', ['partial_name_match', 'dob_mismatch'], null],
+  ['cac', ['business_name_mismatch'], null],
+])('reports the matching field of a %s check with %j as %p', (kind, reasons, expectedField) => {
+  expect(findMatchingField({ ...buildCheck(kind, 'mismatch'), reasons })).toBe(expectedField);
 });

@@ -13,6 +13,12 @@ const COMPARED_FIELDS: Record<CheckKind, (keyof Identity)[]> = {
   cac: ['cacNumber'],
 };
 
+const NAME_REASONS: Schemas['CheckReason'][] = [
+  'name_mismatch',
+  'partial_name_match',
+  'business_name_mismatch',
+];
+
 function hasEqualInputs(kind: CheckKind, first: Identity, second: Identity | null): boolean {
   // The server trims the name that it stores.
   return COMPARED_FIELDS[kind].every(
@@ -49,12 +55,15 @@ export function combineIdentityChecks(checks: CheckResult[]): CheckResult['statu
   return problem ?? (statuses.length === 2 ? 'match' : null);
 }
 
+export function hasNameMismatch(reasons: Schemas['CheckReason'][]): boolean {
+  return reasons.some((reason) => NAME_REASONS.includes(reason));
+}
+
 /** Returns the field that agrees with the record when only the other one differs. */
-export function findMatchingField({ reasons }: CheckResult): 'fullName' | 'dob' | null {
-  const isNameDifferent =
-    reasons.includes('name_mismatch') || reasons.includes('partial_name_match');
+export function findMatchingField({ kind, reasons }: CheckResult): 'fullName' | 'dob' | null {
+  const isNameDifferent = hasNameMismatch(reasons);
   const isDobDifferent = reasons.includes('dob_mismatch') || reasons.includes('dob_transposed');
-  if (isNameDifferent === isDobDifferent) {
+  if (kind === 'cac' || isNameDifferent === isDobDifferent) {
     return null;
   }
   return isNameDifferent ? 'dob' : 'fullName';

@@ -1,4 +1,5 @@
-import { type DocumentShape, type FrameShape, isDocumentShape, type Size } from './cameraFrame';
+import { type DocumentShape, type FrameShape, isDocumentShape } from './cameraFrame';
+import type { Size } from './dimensions';
 import type { QualityDefect } from './media';
 import { computeSharpness, type GrayImage } from './sharpness';
 

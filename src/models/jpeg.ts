@@ -1,4 +1,4 @@
-import type { Size } from './cameraFrame';
+import type { Size } from './dimensions';
 
 const MARKER_BYTE_COUNT = 2;
 // Start of frame: baseline, extended and progressive.

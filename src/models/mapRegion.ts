@@ -1,19 +1,10 @@
 /** The Web Mercator projection. Pixels are density-independent. */
+import type { Point, Size } from './dimensions';
 import { type Coordinates, METRES_PER_DEGREE, toRadians } from './geometry';
 
 export const TILE_SIZE = 256;
 export const MIN_ZOOM = 5;
 export const MAX_ZOOM = 19;
-
-export interface Pixel {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface MapCamera {
   center: Coordinates;
@@ -43,13 +34,13 @@ function clamp(value: number, minimum: number, maximum: number): number {
 }
 
 /** Returns the position in a picture of the whole world at zoom. */
-export function projectToWorld({ lat, lng }: Coordinates, zoom: number): Pixel {
+export function projectToWorld({ lat, lng }: Coordinates, zoom: number): Point {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const mercatorY = Math.asinh(Math.tan(toRadians(lat)));
   return { x: (lng / 360 + 0.5) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };
 }
 
-export function unprojectFromWorld({ x, y }: Pixel, zoom: number): Coordinates {
+export function unprojectFromWorld({ x, y }: Point, zoom: number): Coordinates {
   const worldSize = TILE_SIZE * 2 ** zoom;
   const mercatorY = (0.5 - y / worldSize) * 2 * Math.PI;
   return {
@@ -59,7 +50,7 @@ export function unprojectFromWorld({ x, y }: Pixel, zoom: number): Coordinates {
 }
 
 /** Returns a function from coordinates to pixels measured from the region's top left corner. */
-export function createProjection(region: MapRegion): (position: Coordinates) => Pixel {
+export function createProjection(region: MapRegion): (position: Coordinates) => Point {
   const center = projectToWorld(region.center, region.zoom);
   return (position) => {
     const { x, y } = projectToWorld(position, region.zoom);
@@ -67,7 +58,7 @@ export function createProjection(region: MapRegion): (position: Coordinates) => 
   };
 }
 
-export function unprojectPixel({ x, y }: Pixel, region: MapRegion): Coordinates {
+export function unprojectPixel({ x, y }: Point, region: MapRegion): Coordinates {
   const center = projectToWorld(region.center, region.zoom);
   return unprojectFromWorld(
     { x: center.x + x - region.width / 2, y: center.y + y - region.height / 2 },
@@ -143,7 +134,7 @@ export function fitCamera(
 }
 
 /** Returns the camera after the picture is scaled about its centre and then translated. */
-export function transformCamera(region: MapRegion, scale: number, translation: Pixel): MapCamera {
+export function transformCamera(region: MapRegion, scale: number, translation: Point): MapCamera {
   const centerPixel = {
     x: region.width / 2 - translation.x / scale,
     y: region.height / 2 - translation.y / scale,

@@ -1,6 +1,7 @@
 /** The editing of an outline, with undo. */
+import type { Point } from './dimensions';
 import { type Coordinates, listEdges, type Polygon, toCoordinates, type Vertex } from './geometry';
-import { type Pixel, projectToWorld } from './mapRegion';
+import { projectToWorld } from './mapRegion';
 import { MAX_VERTEX_COUNT } from './outline';
 
 const SNAP_DISTANCE = 14;
@@ -67,7 +68,7 @@ function findIndexOfMinimum(values: number[]): number {
   return values.indexOf(values.reduce((minimum, value) => Math.min(minimum, value), Infinity));
 }
 
-function computeDistanceToSegment(point: Pixel, start: Pixel, end: Pixel): number {
+function computeDistanceToSegment(point: Point, start: Point, end: Point): number {
   const [dx, dy] = [end.x - start.x, end.y - start.y];
   const projection = ((point.x - start.x) * dx + (point.y - start.y) * dy) / (dx ** 2 + dy ** 2);
   const fraction = Math.min(1, Math.max(0, projection || 0));

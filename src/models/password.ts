@@ -1,12 +1,12 @@
 export const MIN_PASSWORD_LENGTH = 10;
 
-export interface PasswordChangeValues {
+interface PasswordChangeValues {
   currentPassword: string;
   newPassword: string;
   confirmation: string;
 }
 
-export type PasswordChangeError = 'required' | 'tooShort' | 'unchanged' | 'mismatch';
+type PasswordChangeError = 'required' | 'tooShort' | 'unchanged' | 'mismatch';
 
 export function validatePasswordChange({
   currentPassword,

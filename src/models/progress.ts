@@ -15,7 +15,7 @@ export type TargetProgress = Pick<
 export const HISTORY_MONTH_COUNT = 6;
 export const MAX_TARGET_COUNT = 9999;
 
-export interface MonthSpan {
+interface MonthSpan {
   dayCount: number;
   /** Includes today. It is dayCount for a past month and 0 for a later one. */
   elapsedDayCount: number;
@@ -90,7 +90,7 @@ export function getLastReportedDay(progress: MonthProgress, now: number): number
   return Math.max(1, elapsedDayCount, ...progress.days.map(({ day }) => day));
 }
 
-export interface RemainingTarget {
+interface RemainingTarget {
   approvalCount: number;
   /** Includes today. */
   dayCount: number;

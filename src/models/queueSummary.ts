@@ -2,7 +2,7 @@ import { groupBy, sumBy } from '@utils/collections';
 import type { QueueItem } from './queue';
 
 /** A queue item with the values of its row that Sync status shows. */
-export interface QueueEntry extends QueueItem {
+interface QueueEntry extends QueueItem {
   providerName: string | null;
   receivedBytes: number | null;
   /** Set for an issue and for its photo. */
@@ -12,7 +12,7 @@ export interface QueueEntry extends QueueItem {
 }
 
 /** The photos of one package that the server already has. */
-export interface UploadedPhotos {
+interface UploadedPhotos {
   packageId: string | null;
   photoCount: number;
   byteCount: number;

@@ -1,4 +1,4 @@
-import { DAY_MS, fromLagosDate, getDayIndex, toEpochMs } from '@utils/time';
+import { getDayIndex, toEpochMs } from '@utils/time';
 import type { Schemas } from './apiTypes';
 import type { Provider } from './provider';
 
@@ -10,11 +10,6 @@ export interface Revisit extends Readonly<Schemas['RevisitRecord']> {
 
 export interface RevisitDetails extends Revisit {
   provider: Provider;
-}
-
-/** Returns the epoch milliseconds of midnight in Lagos. The inverse of getDayIndex. */
-export function getDayStart(dayIndex: number): number {
-  return fromLagosDate(new Date(dayIndex * DAY_MS));
 }
 
 /** An open revisit is due from the start of its day, because an agent can arrive early. */

@@ -6,8 +6,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { fromLagosDate, getDayIndex, toLagosDate } from '@utils/time';
-import { getDayStart, isRevisitOverdue, type RevisitDetails } from './revisit';
+import { fromLagosDate, getDayIndex, getDayStart, toLagosDate } from '@utils/time';
+import { isRevisitOverdue, type RevisitDetails } from './revisit';
 
 export type CalendarPeriod = 'week' | 'month';
 

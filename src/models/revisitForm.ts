@@ -1,5 +1,5 @@
-import { DAY_MS, getDayIndex, HOUR_MS, toEpochMs } from '@utils/time';
-import { getDayStart, type Revisit } from './revisit';
+import { DAY_MS, getDayIndex, getDayStart, HOUR_MS, toEpochMs } from '@utils/time';
+import type { Revisit } from './revisit';
 
 const MORNING_HOUR = 9;
 const AFTERNOON_HOUR = 14;
@@ -13,7 +13,7 @@ export interface RevisitFormValues {
   isInCalendar: boolean;
 }
 
-export interface TimeShortcut {
+interface TimeShortcut {
   name: 'later_today' | 'tomorrow_morning' | 'tomorrow_afternoon' | 'next_week';
   dueAt: number;
 }

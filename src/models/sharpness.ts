@@ -3,7 +3,7 @@
  * not depend on contrast, exposure or the amount of text.
  */
 import { sumBy } from '@utils/collections';
-import type { Point, Size } from './cameraFrame';
+import type { Point, Size } from './dimensions';
 
 export interface GrayImage extends Size {
   values: Uint8Array;

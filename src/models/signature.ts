@@ -1,5 +1,5 @@
 import { sumBy } from '@utils/collections';
-import type { Point } from './cameraFrame';
+import type { Point } from './dimensions';
 
 /** The points of one touch, in density-independent pixels. */
 export type Stroke = Point[];

@@ -23,7 +23,7 @@ export interface LocationFix extends Coordinates {
   isMocked: boolean | null;
 }
 
-export interface CheckInResult {
+interface CheckInResult {
   distanceM: number;
   insideTerritory: boolean;
   requiresReason: boolean;

@@ -42,6 +42,11 @@ export function getDayIndex(instant: Instant): number {
   return Math.floor((toEpochMs(instant) + LAGOS_OFFSET_MS) / DAY_MS);
 }
 
+/** Returns the epoch milliseconds of midnight in Lagos. The inverse of getDayIndex. */
+export function getDayStart(dayIndex: number): number {
+  return dayIndex * DAY_MS - LAGOS_OFFSET_MS;
+}
+
 export function getMonthKey(instant: Instant): string {
   return formatInLagos(instant, 'yyyy-MM');
 }

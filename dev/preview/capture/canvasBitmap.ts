@@ -1,7 +1,7 @@
 import { toByteArray } from 'base64-js';
 
 import type { SourceBitmap } from '@device/capture';
-import type { Rectangle, Size } from '@models/cameraFrame';
+import type { Rectangle, Size } from '@models/dimensions';
 
 export const FILL_PARENT = { position: 'absolute', width: '100%', height: '100%' } as const;
 

@@ -1,4 +1,5 @@
-import { type DocumentShape, FRAMES, type Size } from '@models/cameraFrame';
+import { type DocumentShape, FRAMES } from '@models/cameraFrame';
+import type { Size } from '@models/dimensions';
 import { buildColor, listIndexes, type Painter, pickNumber } from './painter';
 import { drawPortrait } from './portraitScene';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { FRAMES, type Rectangle, VIEWFINDER_SIZE } from '@models/cameraFrame';
+import { FRAMES, VIEWFINDER_SIZE } from '@models/cameraFrame';
+import type { Rectangle } from '@models/dimensions';
 import { darkColors } from '@theme/colors';
 
 const CORNER_RADIUS = 12;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useViews } from '@hooks/useServices';
-import { fitSize, type Size } from '@models/cameraFrame';
+import { fitSize, type Size } from '@models/dimensions';
 import type { CameraPhoto } from '@services/media/encodePhoto';
 import { encodeJpegUri } from '@services/media/photos';
 import { darkColors } from '@theme/colors';

@@ -1,7 +1,8 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
-import type { FrameShape, Point, Size } from '@models/cameraFrame';
+import type { FrameShape } from '@models/cameraFrame';
+import type { Point, Size } from '@models/dimensions';
 import { darkColors } from '@theme/colors';
 import { radii } from '@theme/layout';
 import { SECOND_MS } from '@utils/time';

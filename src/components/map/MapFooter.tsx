@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { formatRoundDistance } from '@i18n/formatRoundDistance';
+import { formatRoundDistance } from '@i18n/format';
 import { getMetresPerPixel, getRoundDistanceM, type MapCamera } from '@models/mapRegion';
 import { mapColors } from '@theme/mapStyle';
 import { createThemedStyles, useTheme } from '@theme/theme';

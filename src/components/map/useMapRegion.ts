@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
+import type { Size } from '@models/dimensions';
 import type { Coordinates } from '@models/geometry';
 import {
   computeBounds,
@@ -8,7 +9,6 @@ import {
   fitCamera,
   type MapCamera,
   type MapRegion,
-  type Size,
 } from '@models/mapRegion';
 
 const MAX_FIT_ZOOM = 17;

@@ -7,7 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsLocked } from '@hooks/useIsLocked';
-import type { Size } from '@models/mapRegion';
+import type { Size } from '@models/dimensions';
 import { radii, spacing } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 import { Column } from './Stack';

@@ -4,8 +4,8 @@ import type { Executor } from '@db/database';
 import { providers } from '@db/schema/providers';
 import { revisits } from '@db/schema/revisits';
 import { upsertRows } from '@db/upsertRows';
-import { getDayStart, type Revisit, type RevisitDetails } from '@models/revisit';
-import { toTimestamp } from '@utils/time';
+import type { Revisit, RevisitDetails } from '@models/revisit';
+import { getDayStart, toTimestamp } from '@utils/time';
 import { isProviderVisible } from './providerRepository';
 
 export const REVISIT_DETAILS_TABLES = [revisits, providers];

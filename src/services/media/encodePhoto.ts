@@ -1,12 +1,7 @@
 /** Turns bitmaps into stored photos. Encoding from pixels leaves no EXIF data. */
 import type { Bitmap, SourceBitmap } from '@device/capture';
-import {
-  computeCropRectangle,
-  type FrameShape,
-  isDocumentShape,
-  limitLongEdge,
-  type Size,
-} from '@models/cameraFrame';
+import { computeCropRectangle, type FrameShape, isDocumentShape } from '@models/cameraFrame';
+import { limitLongEdge, type Size } from '@models/dimensions';
 import { ANALYSIS_LONG_EDGE_PX, detectQualityDefect } from '@models/imageQuality';
 import { type EncodedPhoto, PHOTO_LONG_EDGE_PX, type QualityDefect } from '@models/media';
 

@@ -3,7 +3,7 @@ import { storedMessageDraft } from '@db/repositories/messageRepository';
 import type { KeyValueStorage } from '@device/storage';
 import type { Session } from '@services/session/openSession';
 
-export interface DraftStorage {
+interface DraftStorage {
   load(): Promise<string>;
   save(text: string): Promise<void>;
 }

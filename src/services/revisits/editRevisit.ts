@@ -12,9 +12,9 @@ import type { QueueWriter } from '@sync/syncContext';
 import { reconcileCalendar } from './deviceCalendar';
 
 /** Without an id, a new revisit is created. */
-export type RevisitInput = Omit<Revisit, 'id' | 'done'> & Partial<Revisit>;
+type RevisitInput = Omit<Revisit, 'id' | 'done'> & Partial<Revisit>;
 
-export interface SavedRevisit {
+interface SavedRevisit {
   revisit: Revisit;
   /** The revisit is saved, but its device calendar event could not be changed. */
   hasCalendarError: boolean;

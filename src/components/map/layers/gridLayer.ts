@@ -1,5 +1,5 @@
 import { buildLabel } from '@components/map/labels';
-import { formatRoundDistance } from '@i18n/formatRoundDistance';
+import { formatRoundDistance } from '@i18n/format';
 import {
   type Coordinates,
   METRES_PER_DEGREE,

@@ -1,11 +1,11 @@
 import type { MapMarker, MapScene } from '@device/map';
+import type { Size } from '@models/dimensions';
 import {
   createProjection,
   type EdgePadding,
   getRegionBounds,
   isInBounds,
   type MapRegion,
-  type Size,
 } from '@models/mapRegion';
 
 // A marker is larger than what it shows, and this much of each side may be overlapped.

@@ -8,7 +8,7 @@ import { Button } from '@components/ui/Button';
 import { Chip, ChipBar } from '@components/ui/Chip';
 import { Sheet } from '@components/ui/Sheet';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
-import { formatRoundDistance } from '@i18n/formatRoundDistance';
+import { formatRoundDistance } from '@i18n/format';
 import { NEARBY_RADII_M, type NearbyFilter } from '@models/place';
 
 interface NearbyFiltersProps {

@@ -9,7 +9,7 @@ import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useTerritory } from '@hooks/queries/useProfile';
 import { useIsShortWindow } from '@hooks/useBreakpoints';
-import { formatRoundDistance } from '@i18n/formatRoundDistance';
+import { formatRoundDistance } from '@i18n/format';
 import type { Coordinates } from '@models/geometry';
 import type { NearbyPlaceList } from '@models/place';
 import type { LocationFix } from '@models/visit';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@components/ui/EmptyState';
 import { useTerritory } from '@hooks/queries/useProfile';
-import { formatRoundDistance } from '@i18n/formatRoundDistance';
+import { formatRoundDistance } from '@i18n/format';
 import { type Coordinates, isPointInPolygon } from '@models/geometry';
 import { NEARBY_RADII_M, type NearbyFilter } from '@models/place';
 

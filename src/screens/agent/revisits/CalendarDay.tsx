@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
-import { getDayStart, isRevisitOverdue, type Revisit } from '@models/revisit';
+import { isRevisitOverdue, type Revisit } from '@models/revisit';
 import { MIN_TOUCH_TARGET, radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
-import { formatInLagos, getDayIndex } from '@utils/time';
+import { formatInLagos, getDayIndex, getDayStart } from '@utils/time';
 
 const MAX_MARKER_COUNT = 3;
 const MARKER_SIZE = 5;

@@ -10,10 +10,9 @@ import { Icon } from '@components/ui/Icon';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { Touchable } from '@components/ui/Touchable';
-import { getDayStart } from '@models/revisit';
 import { addPeriods, type CalendarPeriod } from '@models/revisitAgenda';
 import { MIN_TOUCH_TARGET } from '@theme/layout';
-import { formatInLagos } from '@utils/time';
+import { formatInLagos, getDayStart } from '@utils/time';
 
 interface CalendarToolbarProps {
   period: CalendarPeriod;

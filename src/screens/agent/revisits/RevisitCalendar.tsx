@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@components/ui/Card';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { getDayStart, type Revisit } from '@models/revisit';
+import type { Revisit } from '@models/revisit';
 import { type CalendarPeriod, getPeriodBounds } from '@models/revisitAgenda';
 import { groupBy, splitIntoChunks } from '@utils/collections';
-import { formatInLagos, getDayIndex, getMonthKey } from '@utils/time';
+import { formatInLagos, getDayIndex, getDayStart, getMonthKey } from '@utils/time';
 import { CalendarDay } from './CalendarDay';
 import { CalendarToolbar } from './CalendarToolbar';
 

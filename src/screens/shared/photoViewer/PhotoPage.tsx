@@ -4,7 +4,7 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 
 import { usePhotoUri } from '@hooks/queries/usePhotoUri';
 import { useViews } from '@hooks/useServices';
-import type { Size } from '@models/cameraFrame';
+import type { Size } from '@models/dimensions';
 import type { EncodedPhoto } from '@models/media';
 import { NO_ZOOM, type Zoom } from './viewerGeometry';
 

@@ -4,9 +4,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { usePhotoAspectRatio } from '@hooks/queries/usePhotoAspectRatio';
+import { fitSize } from '@models/dimensions';
 import { PhotoPage, type ViewerPhoto } from './PhotoPage';
 import { useViewerGesture, VIEWER_TIMING } from './useViewerGesture';
-import { fitPhoto, NO_ZOOM } from './viewerGeometry';
+import { NO_ZOOM } from './viewerGeometry';
 
 interface PhotoPagerProps {
   photos: ViewerPhoto[];
@@ -20,7 +21,8 @@ export function PhotoPager({ photos, currentPhoto, onIndexChange }: PhotoPagerPr
   const viewport = { width, height };
   const { mediaId, quarterTurnCount } = currentPhoto;
   const aspectRatio = usePhotoAspectRatio(mediaId) ?? 1;
-  const photoSize = fitPhoto(viewport, quarterTurnCount % 2 ? 1 / aspectRatio : aspectRatio);
+  const rotatedAspectRatio = quarterTurnCount % 2 ? 1 / aspectRatio : aspectRatio;
+  const photoSize = fitSize({ width: rotatedAspectRatio, height: 1 }, viewport);
 
   const index = photos.indexOf(currentPhoto);
   const position = useSharedValue(index);

@@ -1,5 +1,5 @@
 /** The photo viewer's arithmetic. Positions are relative to the centre of the viewport. */
-import type { Point, Size } from '@models/cameraFrame';
+import type { Point, Size } from '@models/dimensions';
 
 export type Zoom = { scale: number; x: number; y: number };
 
@@ -15,11 +15,6 @@ const MAX_SCALE = 6;
 // A swipe counts the distance that it would cover in this time after release.
 const SWIPE_PROJECTION_SECONDS = 0.15;
 const MIN_SWIPE_FRACTION = 0.3;
-
-export function fitPhoto(viewport: Size, aspectRatio: number): Size {
-  const width = Math.min(viewport.width, viewport.height * aspectRatio);
-  return { width, height: width / aspectRatio };
-}
 
 function clampOffset(offset: number, photoLength: number, viewportLength: number): number {
   'worklet';

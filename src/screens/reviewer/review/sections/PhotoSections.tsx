@@ -9,13 +9,13 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useIsNarrowWindow } from '@hooks/useBreakpoints';
+import { CARD_ASPECT_RATIO } from '@models/cameraFrame';
 import { IDENTITY_MEDIA_KINDS, listReviewMedia, type PackageReview } from '@models/review';
 import { spacing } from '@theme/layout';
 import { getMediaLabel } from '../reviewText';
 import { ReviewPhoto, type ReviewPhotoProps } from './ReviewPhoto';
 
 const PHOTO_GAP = 8;
-const CARD_ASPECT_RATIO = 1.586;
 const PORTRAIT_ASPECT_RATIO = 3 / 4;
 const PORTFOLIO_ASPECT_RATIO = 4 / 3;
 const MAX_TWO_COLUMN_PHOTO_COUNT = 4;

@@ -5,23 +5,16 @@ import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import type { Schemas } from '@models/apiTypes';
 import { formatDob } from '@models/identity';
+import { hasNameMismatch } from '@models/identityChecks';
 import type { PackageReview } from '@models/review';
 import { radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 import { sectionStyles } from './sectionStyles';
 
-type CheckReason = Schemas['CheckReason'];
-
-const NAME_REASONS: CheckReason[] = [
-  'name_mismatch',
-  'partial_name_match',
-  'business_name_mismatch',
-];
-
 interface RegistryComparisonProps {
   review: PackageReview;
   record: Schemas['RegistryValues'];
-  reasons: CheckReason[];
+  reasons: Schemas['CheckReason'][];
 }
 
 export function RegistryComparison({
@@ -46,7 +39,7 @@ export function RegistryComparison({
           record.kind === 'cac' ? review.provider.businessName : review.package.fullName
         }
         recordValue={record.name}
-        isDifferent={reasons.some((reason) => NAME_REASONS.includes(reason))}
+        isDifferent={hasNameMismatch(reasons)}
       />
       {record.dob !== null && (
         <ComparisonRow

@@ -6,7 +6,7 @@ import { ViewablePhoto } from '@components/domain/ViewablePhoto';
 import { Icon } from '@components/ui/Icon';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import type { Size } from '@models/cameraFrame';
+import type { Size } from '@models/dimensions';
 import {
   IDENTITY_MEDIA_KINDS,
   listReviewMedia,
