@@ -17,8 +17,6 @@ export interface IssueFilter {
   type?: IssueType;
 }
 
-export const MAX_RESOLUTION_NOTE_LENGTH = 500;
-
 export const ISSUE_STATES: IssueState[] = ['open', 'acknowledged', 'resolved'];
 export const ISSUE_TYPES: IssueType[] = [
   'access',

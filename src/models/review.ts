@@ -11,8 +11,6 @@ export type PackageDecision = Schemas['PackageDecision'];
 export type DecisionKind = PackageDecision['decision'];
 export type PresetReturnReason = Exclude<Schemas['ReturnReasonCode'], 'other'>;
 
-export const MAX_REASON_LENGTH = 500;
-
 /** The profile photo comes first, so that it is shown beside the ID. */
 export const IDENTITY_MEDIA_KINDS: MediaKind[] = ['profile', ...DOCUMENT_KINDS];
 

@@ -2,8 +2,6 @@ import { getDayIndex, toEpochMs } from '@utils/time';
 import type { Schemas } from './apiTypes';
 import type { Provider } from './provider';
 
-export const MAX_REASON_LENGTH = 500;
-
 export interface Revisit extends Readonly<Schemas['RevisitRecord']> {
   isInCalendar: boolean;
 }

@@ -13,7 +13,6 @@ export const GEOFENCE_RADIUS_M = 150;
 export const MAX_ACCURACY_M = 100;
 export const ACCURACY_WAIT_SECONDS = 30;
 export const MAX_VISIT_AGE_MS = 7 * DAY_MS;
-export const MAX_FLAG_REASON_LENGTH = 500;
 
 export interface LocationFix extends Coordinates {
   accuracyM: number;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
 import type { SheetProps } from '@components/ui/Sheet';
 import { TextField } from '@components/ui/TextField';
-import { MAX_FLAG_REASON_LENGTH } from '@models/visit';
+import { MAX_REASON_LENGTH } from '@models/textLimits';
 
 interface TypedReasonSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   text: string;
@@ -32,7 +32,7 @@ export function TypedReasonSheet({
         value={text}
         onChangeText={onChangeText}
         error={isTouched && isEmpty ? t('reasons.otherRequired') : undefined}
-        maxLength={MAX_FLAG_REASON_LENGTH}
+        maxLength={MAX_REASON_LENGTH}
         multiline
         autoFocus
       />

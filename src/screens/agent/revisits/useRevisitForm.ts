@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
 import { formatDayAndTime } from '@i18n/format';
-import { MAX_REASON_LENGTH, type Revisit } from '@models/revisit';
+import type { Revisit } from '@models/revisit';
 import {
   getDefaultDueAt,
   isRescheduled,
   listInvalidFields,
   type RevisitFormValues,
 } from '@models/revisitForm';
+import { MAX_REASON_LENGTH } from '@models/textLimits';
 import type { StackParams } from '@navigation/routes';
 import { saveRevisit } from '@services/revisits/editRevisit';
 import { toEpochMs, toTimestamp } from '@utils/time';

@@ -7,6 +7,7 @@ import { ReasonPresets } from '@components/domain/ReasonPresets';
 import { bindTextField } from '@components/ui/bindTextField';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
 import { TextField } from '@components/ui/TextField';
+import { MAX_REASON_LENGTH } from '@models/textLimits';
 
 const PRESETS = ['legalDuty', 'withdrawn', 'mistake'] as const;
 
@@ -44,7 +45,12 @@ export function DeclineRequestSheet({
         reason={form.values.reason}
         onChange={(reason) => form.setFieldValue('reason', reason)}
       />
-      <TextField {...bindTextField(form, 'reason')} label={t('reason')} maxLength={500} multiline />
+      <TextField
+        {...bindTextField(form, 'reason')}
+        label={t('reason')}
+        maxLength={MAX_REASON_LENGTH}
+        multiline
+      />
     </ConfirmSheet>
   );
 }

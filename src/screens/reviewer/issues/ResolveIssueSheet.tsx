@@ -10,7 +10,7 @@ import { TextField } from '@components/ui/TextField';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useToast } from '@hooks/useToast';
 import type { Schemas } from '@models/apiTypes';
-import { MAX_RESOLUTION_NOTE_LENGTH } from '@models/issue';
+import { MAX_REASON_LENGTH } from '@models/textLimits';
 import { describeIssueError } from './describeIssueError';
 
 interface ResolveIssueSheetProps {
@@ -57,7 +57,7 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
       <TextField
         label={t('review.noteLabel')}
         placeholder={t('review.notePlaceholder')}
-        maxLength={MAX_RESOLUTION_NOTE_LENGTH}
+        maxLength={MAX_REASON_LENGTH}
         multiline
         {...bindTextField(form, 'note')}
       />

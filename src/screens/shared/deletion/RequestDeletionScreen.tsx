@@ -20,6 +20,7 @@ import { useRemoteMutation } from '@hooks/queries/useMutations';
 import { useIsOffline } from '@hooks/useIsOffline';
 import { useSession } from '@hooks/useServices';
 import { useToast } from '@hooks/useToast';
+import { MAX_REASON_LENGTH } from '@models/textLimits';
 import type { StackScreenProps } from '@navigation/routes';
 import { requestDeletion } from '@services/privacy/requestDeletion';
 
@@ -75,7 +76,7 @@ export function RequestDeletionScreen({
         placeholder={t('notePlaceholder')}
         value={note}
         onChangeText={setNote}
-        maxLength={500}
+        maxLength={MAX_REASON_LENGTH}
         multiline
       />
       <SectionHeader title={t('next')} />

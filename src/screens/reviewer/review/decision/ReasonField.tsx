@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { bindTextField } from '@components/ui/bindTextField';
 import { TextField } from '@components/ui/TextField';
 import { i18n } from '@i18n/i18n';
-import { MAX_REASON_LENGTH } from '@models/review';
+import { MAX_REASON_LENGTH } from '@models/textLimits';
 
 interface ReasonValues {
   reason: string;
