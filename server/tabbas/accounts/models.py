@@ -37,7 +37,8 @@ class AuthSession(UuidKeyed, Base):
     __tablename__ = "auth_session"
 
     account_id: Mapped[UUID] = mapped_column(ForeignKey("account.id"), index=True)
-    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # When its latest refresh token was issued.
+    refreshed_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
 class FailureCounter(Base):

@@ -18,7 +18,7 @@ from tabbas.accounts.schemas import (
     PasswordChange,
     TokenPair,
 )
-from tabbas.accounts.sessions import issue_tokens, revoke_session, start_session
+from tabbas.accounts.sessions import refresh_session, revoke_session, start_session
 from tabbas.api import create_blueprint
 from tabbas.audit.service import record_audit_event
 from tabbas.errors import ApiError
@@ -53,7 +53,9 @@ def sign_in(body: LoginRequest) -> LoginResponse:
 @blueprint.post("/auth/refresh", responses={200: TokenPair})
 @allow_refresh_token
 def refresh_tokens() -> TokenPair:
-    return issue_tokens(get_current_session_id())
+    tokens = refresh_session(get_current_session_id())
+    commit_transaction()
+    return tokens
 
 
 @blueprint.post("/auth/logout", responses={204: None})

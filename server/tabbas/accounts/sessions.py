@@ -6,10 +6,11 @@ from uuid import UUID
 from flask_jwt_extended import create_access_token, create_refresh_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from tabbas.accounts.models import Account, AuthSession
 from tabbas.accounts.schemas import TokenPair
+from tabbas.clock import get_current_time
 from tabbas.errors import UnauthorizedError
 from tabbas.extensions import db
 from tabbas.notifications.live import notify_account
@@ -24,8 +25,15 @@ def start_session(account: Account) -> TokenPair:
     return issue_tokens(session.id)
 
 
-def issue_tokens(session_id: UUID) -> TokenPair:
+def refresh_session(session_id: UUID) -> TokenPair:
     """Earlier refresh tokens stay valid, so a lost response does not end the session."""
+    db.session.execute(
+        update(AuthSession).filter_by(id=session_id).values(refreshed_at=get_current_time())
+    )
+    return issue_tokens(session_id)
+
+
+def issue_tokens(session_id: UUID) -> TokenPair:
     return TokenPair(
         access_token=create_access_token(str(session_id)),
         refresh_token=create_refresh_token(str(session_id)),

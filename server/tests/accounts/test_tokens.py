@@ -1,8 +1,13 @@
 from datetime import timedelta
 
 import jwt
+import pytest
 import time_machine
+from sqlalchemy import select
 
+from tabbas.accounts.models import AuthSession
+from tabbas.accounts.tasks import delete_expired_sessions
+from tabbas.extensions import db
 from tests.accounts.requests import build_headers, get_protected_route, post_login, post_refresh
 
 
@@ -60,3 +65,21 @@ def test_sign_out_keeps_the_session_of_another_device(anonymous_client, agent, p
     post_logout(anonymous_client, post_login(anonymous_client, agent.agent_code, password).json)
 
     assert post_refresh(anonymous_client, tokens["refreshToken"]).status_code == 200
+
+
+@pytest.mark.usefixtures("tokens")
+def test_expired_session_is_deleted():
+    with time_machine.travel(timedelta(days=61)):
+        delete_expired_sessions()
+
+    assert db.session.scalars(select(AuthSession)).all() == []
+
+
+def test_refreshed_session_outlives_its_first_refresh_token(anonymous_client, tokens):
+    with time_machine.travel(timedelta(days=45)):
+        refresh_token = post_refresh(anonymous_client, tokens["refreshToken"]).json["refreshToken"]
+
+    with time_machine.travel(timedelta(days=61)):
+        delete_expired_sessions()
+
+        assert post_refresh(anonymous_client, refresh_token).status_code == 200
