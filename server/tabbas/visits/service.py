@@ -4,6 +4,7 @@ from tabbas.accounts.models import Account
 from tabbas.accounts.ownership import find_owned_row
 from tabbas.errors import InvalidInputError
 from tabbas.extensions import db
+from tabbas.notifications.live import notify_reviewers
 from tabbas.providers.service import get_agent_provider
 from tabbas.targets.models import ProgressKind
 from tabbas.targets.progress import record_progress
@@ -44,6 +45,7 @@ def save_visit(agent: Account, visit_id: UUID, upsert: VisitUpsert) -> Visit:
     )
     db.session.add(visit)
     record_progress(ProgressKind.VISITED, agent.id, upsert.territory_id, provider.id)
+    notify_reviewers()
     return visit
 
 

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tabbas.errors import ForbiddenError, InvalidInputError
+from tabbas.notifications.live import REVIEWERS_ROOM
 from tabbas.territories.assignments import assign_agent
 from tabbas.visits.schemas import VisitUpsert
 from tabbas.visits.service import save_visit
@@ -91,3 +92,12 @@ def test_visit_to_a_provider_of_another_territory_is_refused(agent):
 
     with pytest.raises(ForbiddenError):
         create_visit(agent, provider)
+
+
+def test_visit_notifies_reviewers(agent, notified_rooms):
+    provider = create_provider(agent)
+    notified_rooms.clear()
+
+    create_visit(agent, provider)
+
+    assert notified_rooms == [REVIEWERS_ROOM]
