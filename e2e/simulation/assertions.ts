@@ -74,7 +74,8 @@ export async function expectLedgerOnServer(
       ),
     );
   }
-  for (const { id, mediaId } of rows.issues) {
+  // The server opens an issue without a photo when an onboarded provider is renamed.
+  for (const { id, mediaId } of rows.issues.filter((row) => row.mediaId)) {
     stored.issueDigests.set(id, await downloadDigest(mediaId ?? ''));
   }
   expect(stored).toEqual(ledger);

@@ -1,14 +1,16 @@
 from typing import Any
 from uuid import UUID
 
+from blinker import Signal
 from pydantic.alias_generators import to_camel
 
 from tabbas.accounts.models import Account
 from tabbas.categories.service import check_category_ids
 from tabbas.errors import ErasedError, InvalidInputError, NotFoundError
 from tabbas.extensions import db
+from tabbas.notifications.live import notify_reviewers
 from tabbas.providers.models import Provider, ProviderStatus
-from tabbas.providers.schemas import ProviderUpsert
+from tabbas.providers.schemas import ProviderRecord, ProviderUpsert
 from tabbas.targets.models import ProgressKind
 from tabbas.targets.progress import record_progress
 from tabbas.territories.assignments import check_assignment
@@ -18,6 +20,11 @@ from tabbas.transactions import FOR_KEY_SHARE
 REQUIRED_FIELDS = ("business_name", "lat", "lng", "pin_source")
 # Folding expands some characters, and a B-tree index entry holds at most 2,704 bytes.
 MAX_SEARCH_TEXT_LENGTH = 600
+
+# Sent with the Provider, the agent, and the ProviderRecord from before the edit as previous.
+onboarded_provider_edited = Signal()
+# Sent with the Provider after it became a prospect, because its agent discarded a draft.
+onboarding_cancelled = Signal()
 
 
 def get_provider(provider_id: UUID) -> Provider:
@@ -44,10 +51,18 @@ def get_agent_provider(agent: Account, provider_id: UUID) -> Provider:
 
 
 def save_provider(agent: Account, provider_id: UUID, upsert: ProviderUpsert) -> Provider:
+    notify_reviewers()
     if db.session.get(Provider, provider_id) is None:
         return create_provider(agent, provider_id, upsert)
+    return update_provider(agent, provider_id, upsert)
+
+
+def update_provider(agent: Account, provider_id: UUID, upsert: ProviderUpsert) -> Provider:
     provider = get_agent_provider(agent, provider_id)
+    previous = ProviderRecord.model_validate(provider)
     apply_fields(provider, agent, upsert.changes.model_dump(exclude_none=True))
+    if provider.status == ProviderStatus.ONBOARDED:
+        onboarded_provider_edited.send(provider, agent=agent, previous=previous)
     return provider
 
 
@@ -95,3 +110,4 @@ def cancel_onboarding(provider: Provider, agent: Account) -> None:
     if provider.status == ProviderStatus.IN_PROGRESS and provider.active_agent_id == agent.id:
         provider.status = ProviderStatus.PROSPECT
         provider.active_agent_id = None
+        onboarding_cancelled.send(provider)

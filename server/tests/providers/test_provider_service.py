@@ -1,19 +1,14 @@
 import pytest
 
 from tabbas.errors import ForbiddenError
+from tabbas.notifications.live import REVIEWERS_ROOM
 from tabbas.providers.models import ProviderStatus
-from tabbas.providers.schemas import ProviderUpsert
-from tabbas.providers.service import MAX_SEARCH_TEXT_LENGTH, save_provider
+from tabbas.providers.service import MAX_SEARCH_TEXT_LENGTH, get_provider
 from tabbas.territories.assignments import assign_agent
-from tests.factories import create_agent, create_provider, create_territory
+from tests.factories import create_agent, create_package, create_provider, create_territory
 from tests.payloads import build_provider_payload, build_push_item, push_items
-
-
-def edit_provider(agent, provider, **changes):
-    upsert = ProviderUpsert.model_validate(
-        {"territoryId": provider.territory_id, "changes": changes}
-    )
-    save_provider(agent, provider.id, upsert)
+from tests.providers.edits import edit_provider
+from tests.review_factories import review_package
 
 
 def test_new_provider_is_a_prospect_created_by_the_agent(agent):
@@ -78,6 +73,32 @@ def test_active_agent_can_cancel_onboarding(agent):
     assert (provider.status, provider.active_agent_id) == (ProviderStatus.PROSPECT, None)
 
 
+def test_cancelling_keeps_a_provider_with_a_submitted_package_in_progress(agent):
+    provider = get_provider(create_package(agent).provider_id)
+
+    edit_provider(agent, provider, status="prospect")
+
+    assert (provider.status, provider.active_agent_id) == (ProviderStatus.IN_PROGRESS, agent.id)
+
+
+def test_cancelling_a_second_attempt_restores_the_rejection(agent, reviewer):
+    provider = get_provider(review_package(reviewer, create_package(agent), "rejected").provider_id)
+    edit_provider(agent, provider, status="in_progress")
+
+    edit_provider(agent, provider, status="prospect")
+
+    assert provider.status == ProviderStatus.REJECTED
+
+
+def test_cancelling_ignores_a_draft_that_was_sent_for_verification(agent):
+    provider = get_provider(create_package(agent, queuedAt=None).provider_id)
+    edit_provider(agent, provider, status="in_progress")
+
+    edit_provider(agent, provider, status="prospect")
+
+    assert provider.status == ProviderStatus.PROSPECT
+
+
 def test_colleague_cannot_cancel_onboarding(agent, territory):
     provider = create_provider(agent, status="in_progress")
 
@@ -123,3 +144,18 @@ def test_search_text_that_folding_expands_is_truncated(agent):
     provider = create_provider(agent, address="\N{LATIN SMALL LIGATURE FFI}" * 250)
 
     assert len(provider.search_text) == MAX_SEARCH_TEXT_LENGTH
+
+
+def test_new_provider_notifies_reviewers(agent, notified_rooms):
+    create_provider(agent)
+
+    assert notified_rooms == [REVIEWERS_ROOM]
+
+
+def test_edit_notifies_reviewers(agent, notified_rooms):
+    provider = create_provider(agent)
+    notified_rooms.clear()
+
+    edit_provider(agent, provider, address="2 Queens Street")
+
+    assert notified_rooms == [REVIEWERS_ROOM]
