@@ -40,8 +40,9 @@ def find_quality_signals(package: Package) -> Iterator[QualitySignal]:
 def list_risk_signals(package: Package) -> list[RiskSignal]:
     provider = db.session.get_one(Provider, package.provider_id)
     signals: list[RiskSignal | None] = [*list_duplicate_signals(package, provider)]
-    for visit in list_package_visits(package):
-        signals += find_check_in_signals(visit)
-        signals += [find_pin_move(visit, provider), find_impossible_travel(visit)]
-    signals += [find_clock_skew(package), *find_quality_signals(package)]
+    visits = list_package_visits(package)
+    for visit in visits:
+        signals += [*find_check_in_signals(visit), find_impossible_travel(visit)]
+    signals += [find_pin_move(visits, provider), find_clock_skew(package)]
+    signals += find_quality_signals(package)
     return [signal for signal in signals if signal]

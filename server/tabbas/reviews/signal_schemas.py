@@ -44,6 +44,11 @@ class TimingSignal(ResponseModel):
     seconds: float
 
 
+class PinDistanceSignal(ResponseModel):
+    kind: Literal["pin_moved_after_check_in"]
+    distance_m: float
+
+
 class TravelSignal(ResponseModel):
     kind: Literal["impossible_travel"]
     distance_m: float
@@ -56,4 +61,11 @@ class QualitySignal(ResponseModel):
     defect: QualityDefect
 
 
-RiskSignal = DuplicateSignal | CheckInSignal | TimingSignal | TravelSignal | QualitySignal
+RiskSignal = (
+    DuplicateSignal
+    | CheckInSignal
+    | TimingSignal
+    | PinDistanceSignal
+    | TravelSignal
+    | QualitySignal
+)

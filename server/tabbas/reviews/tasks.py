@@ -33,7 +33,7 @@ def recount_provider_signals(provider_ids: list[str]) -> None:
 
 @shared_task
 def recount_all_signals() -> None:
-    """Cover edited phone numbers, later check-ins, erasures and lost tasks."""
+    """Cover edited phone numbers, moved pins, later check-ins, erasures and lost tasks."""
     recount_risk_signals()
 
 

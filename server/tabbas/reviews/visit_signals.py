@@ -8,7 +8,12 @@ from sqlalchemy import bindparam, select
 
 from tabbas.extensions import db
 from tabbas.providers.models import Provider
-from tabbas.reviews.signal_schemas import CheckInSignal, TimingSignal, TravelSignal
+from tabbas.reviews.signal_schemas import (
+    CheckInSignal,
+    PinDistanceSignal,
+    TimingSignal,
+    TravelSignal,
+)
 from tabbas.territories.geometry import Coordinates, compute_haversine_distance_m
 from tabbas.visits.geofence import GEOFENCE_RADIUS_M, MAX_ACCURACY_M
 from tabbas.visits.models import Visit
@@ -50,13 +55,33 @@ def find_check_in_signals(visit: Visit) -> Iterator[CheckInSignal]:
         yield build_signal(kind="flagged_check_in")
 
 
-def find_pin_move(visit: Visit, provider: Provider) -> TimingSignal | None:
+def find_pin_move(
+    visits: Sequence[Visit], provider: Provider
+) -> TimingSignal | PinDistanceSignal | None:
+    """Return one signal for the pin, relative to the latest of visits that raises any."""
+    for visit in reversed(visits):
+        if signal := find_pin_move_before(visit, provider) or find_pin_move_after(visit, provider):
+            return signal
+    return None
+
+
+def find_pin_move_before(visit: Visit, provider: Provider) -> TimingSignal | None:
     if provider.pin_moved_at is None:
         return None
     elapsed = visit.at - provider.pin_moved_at
     if not timedelta() <= elapsed <= PIN_MOVE_WINDOW:
         return None
     return TimingSignal(kind="pin_moved", seconds=elapsed.total_seconds())
+
+
+def find_pin_move_after(visit: Visit, provider: Provider) -> PinDistanceSignal | None:
+    """Compare positions, because pin_moved_at comes from a device's clock and is optional."""
+    visited_pin = Coordinates(visit.pin_lat, visit.pin_lng)
+    current_pin = Coordinates(provider.lat, provider.lng)
+    if visited_pin == current_pin:
+        return None
+    distance_m = compute_haversine_distance_m(visited_pin, current_pin)
+    return PinDistanceSignal(kind="pin_moved_after_check_in", distance_m=distance_m)
 
 
 def list_adjacent_visits(visit: Visit) -> Sequence[Visit]:

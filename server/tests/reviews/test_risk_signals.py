@@ -8,6 +8,7 @@ from tabbas.providers.service import get_provider
 from tabbas.reviews.risk_signals import list_risk_signals
 from tabbas.reviews.tasks import recount_all_signals
 from tests.factories import commit_row, create_package, create_provider, create_visit
+from tests.providers.edits import edit_provider
 
 serial_numbers = count(1000)
 
@@ -82,7 +83,6 @@ def test_reused_photo_is_a_signal(create_distinct_package, kind):
     ("visit", "expected"),
     [
         ({"lat": 6.5123, "flagReason": "Provider has moved"}, "far_from_pin"),
-        ({"lat": 6.6, "pinLat": 6.6}, "outside_territory"),
         ({"accuracyM": 180}, "low_accuracy"),
         ({"flagReason": "Border street"}, "flagged_check_in"),
         ({"isMocked": True}, "mock_location"),
@@ -92,11 +92,44 @@ def test_flagged_check_in_names_its_cause(create_distinct_package, visit, expect
     assert list_kinds(create_distinct_package(visit=visit)) == [expected]
 
 
+def test_check_in_at_a_pin_outside_the_territory_is_a_signal(create_distinct_package):
+    assert list_kinds(create_distinct_package(provider={"lat": 6.6})) == ["outside_territory"]
+
+
 @pytest.mark.parametrize(("minutes_before", "expected"), [(10, ["pin_moved"]), (45, []), (-5, [])])
 def test_pin_moved_shortly_before_check_in(create_distinct_package, minutes_before, expected):
     package = create_distinct_package(provider={"pinMovedAt": get_minutes_ago(minutes_before)})
 
     assert list_kinds(package) == expected
+
+
+def test_pin_moved_after_check_in_states_the_distance(agent, create_distinct_package):
+    package = create_distinct_package()
+
+    edit_provider(agent, get_provider(package.provider_id), lat=6.5123)
+
+    [signal] = list_risk_signals(package)
+    assert (signal.kind, round(signal.distance_m)) == ("pin_moved_after_check_in", 311)
+
+
+def test_pin_moved_at_check_in_is_one_signal(create_distinct_package):
+    check_in_time = get_minutes_ago(0)
+
+    package = create_distinct_package(
+        provider={"pinMovedAt": check_in_time}, visit={"pinLat": 6.5096, "at": check_in_time}
+    )
+
+    assert list_kinds(package) == ["pin_moved"]
+
+
+def test_pin_moved_after_two_check_ins_is_one_signal(agent, create_distinct_package):
+    package = create_distinct_package()
+    provider = get_provider(package.provider_id)
+    package.visit_id = create_visit(agent, provider).id
+
+    edit_provider(agent, provider, lat=6.5123)
+
+    assert list_kinds(package) == ["pin_moved_after_check_in"]
 
 
 @pytest.mark.parametrize(

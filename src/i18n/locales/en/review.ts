@@ -33,6 +33,7 @@ export const review = {
     mock_location: 'The phone reported a fake location at check-in',
     pin_moved: 'The pin was moved {{duration}} before the check-in',
     pinMovedAtCheckIn: 'The pin was moved at check-in',
+    pin_moved_after_check_in: 'The pin has moved {{distance}} since the check-in',
     clock_ahead: 'The phone’s clock was {{duration}} ahead',
     clock_behind: 'The phone’s clock was {{duration}} behind',
     impossible_travel: 'The agent also checked in {{distance}} away within {{duration}}',

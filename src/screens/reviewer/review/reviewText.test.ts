@@ -13,6 +13,10 @@ it.each<[string, RiskSignal]>([
   ['The check-in position could be out by 180 m', { kind: 'low_accuracy', ...CHECK_IN }],
   ['The pin was moved at check-in', { kind: 'pin_moved', seconds: 0 }],
   ['The pin was moved 4 min before the check-in', { kind: 'pin_moved', seconds: 240 }],
+  [
+    'The pin has moved 310 m since the check-in',
+    { kind: 'pin_moved_after_check_in', distanceM: 310 },
+  ],
   ['The phone’s clock was 2 h behind', { kind: 'clock_behind', seconds: 7200 }],
   [
     'The agent also checked in 42\u00a0km away within 9 min',

@@ -33,6 +33,8 @@ export function describeRiskSignal(signal: RiskSignal): string {
       return signal.seconds === 0
         ? t('signals.pinMovedAtCheckIn')
         : t('signals.pin_moved', { duration: formatSeconds(signal.seconds) });
+    case 'pin_moved_after_check_in':
+      return t('signals.pin_moved_after_check_in', { distance: formatDistance(signal.distanceM) });
     case 'clock_ahead':
     case 'clock_behind':
       return t(`signals.${signal.kind}`, { duration: formatSeconds(signal.seconds) });
