@@ -8,7 +8,6 @@ from functools import partial
 from uuid import UUID
 
 from tabbas.extensions import db
-from tabbas.media.models import Media
 from tabbas.notifications.live import notify_account, notify_reviewers
 from tabbas.packages.checks import (
     build_check,
@@ -52,8 +51,9 @@ def can_verify(package: Package, provider: Provider) -> bool:
     """No partner is called before the consent signature is stored, or for a hidden provider."""
     if provider.deletion_requested or provider.erased_at:
         return False
-    signature = db.session.get(Media, package.signature_media_id)
-    return signature is not None and signature.is_uploaded
+    return any(
+        media.id == package.signature_media_id and media.is_uploaded for media in package.media
+    )
 
 
 @contextmanager

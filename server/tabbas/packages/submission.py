@@ -59,15 +59,18 @@ def check_submission(
 def submit_package(
     package: Package, provider: Provider, visit: Visit, clock_skew: timedelta
 ) -> None:
+    now = get_current_time()
     if visit.id != package.visit_id:
         package.events.append(
             PackageEvent(kind=PackageEventKind.CHECKED_IN, at=visit.at, reason=visit.flag_reason)
         )
-    package.events.append(PackageEvent(kind=PackageEventKind.SUBMITTED, actor_id=package.agent_id))
+    package.events.append(
+        PackageEvent(kind=PackageEventKind.SUBMITTED, at=now, actor_id=package.agent_id)
+    )
     package.state = PackageState.SUBMITTED
     package.visit_id = visit.id
     package.onboarding_visit_id = package.onboarding_visit_id or visit.id
-    package.submitted_at = get_current_time()
+    package.submitted_at = now
     package.decided_at = None
     package.clock_skew_seconds = round(clock_skew.total_seconds())
     provider.status = ProviderStatus.IN_PROGRESS
