@@ -24,6 +24,7 @@ from tabbas.task_queue import configure_celery
 
 PACKAGE_DIRECTORY = Path(__file__).parent
 MAX_JSON_BODY_BYTES = 1_000_000
+DATABASE_POOL_SIZE = 8
 
 
 def import_feature_modules(module_name: str) -> list[ModuleType]:
@@ -39,6 +40,9 @@ def configure_database(app: Flask, settings: Settings) -> None:
             "connect_args": {"connect_timeout": CHECKOUT_TIMEOUT_SECONDS},
             "hide_parameters": True,
             "poolclass": FairQueuePool,
+            "pool_size": DATABASE_POOL_SIZE,
+            # An overflow connection is closed on return, with its prepared statements.
+            "max_overflow": 0,
             "pool_pre_ping": True,
             "pool_timeout": CHECKOUT_TIMEOUT_SECONDS,
         },
