@@ -1,16 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
-import { distinctUntilChanged } from 'rxjs';
 
 import type { LocationEvent } from '@device/location';
 import type { PermissionStatus } from '@device/permissions';
-import { computeHaversineDistanceM } from '@models/geometry';
 import type { LocationFix } from '@models/visit';
-import { observeLiveLocation } from '@services/location/observeLiveLocation';
+import {
+  observeLiveLocation,
+  observeSampledLocation,
+} from '@services/location/observeLiveLocation';
 import { useIsScreenActive } from './useIsScreenActive';
 import { usePermission } from './usePermission';
 import { useDevice } from './useServices';
-
-const MIN_POSITION_CHANGE_M = 5;
 
 /** Why the receiver cannot run: a permission status, or location services being off. */
 export type LocationBlocker = Exclude<PermissionStatus, 'granted' | 'unavailable'> | 'location_off';
@@ -30,15 +29,15 @@ interface LocationOptions {
   isEnabled?: boolean;
   /** Shows the system's permission dialog once, unless the permission is blocked. */
   requestsPermission?: boolean;
-  /** Skips a fix, and its render, that is closer than this to the current one. */
-  minChangeM?: number;
+  /** Stops the receiver between fixes, which saves the battery. */
+  isSampled?: boolean;
 }
 
 /** Runs the receiver while the screen is visible. */
 export function useLocation({
   isEnabled = true,
   requestsPermission = false,
-  minChangeM = 0,
+  isSampled = false,
 }: LocationOptions = {}): LiveLocation {
   const { location } = useDevice();
   const { status, request } = usePermission('location');
@@ -58,14 +57,13 @@ export function useLocation({
     if (!isActive) {
       return undefined;
     }
-    const subscription = observeLiveLocation(location)
-      .pipe(distinctUntilChanged((previous, next) => computeChangeM(previous, next) < minChangeM))
-      .subscribe(setEvent);
+    const observeLocation = isSampled ? observeSampledLocation : observeLiveLocation;
+    const subscription = observeLocation(location).subscribe(setEvent);
     return () => {
       subscription.unsubscribe();
       setEvent(null);
     };
-  }, [isActive, location, minChangeM, retryCount]);
+  }, [isActive, isSampled, location, retryCount]);
 
   return {
     fix: event && 'fix' in event ? event.fix : null,
@@ -79,25 +77,19 @@ export function useLocation({
   };
 }
 
-/** For distances in lists: keeps the last position while the receiver is paused or has no fix. */
+/** For distances in lists: samples the position, and keeps the last one while there is no fix. */
 export function usePosition({
   requestsPermission,
 }: Pick<LocationOptions, 'requestsPermission'> = {}): LocationAccess & {
   position: LocationFix | null;
 } {
-  const { fix, ...access } = useLocation({ requestsPermission, minChangeM: MIN_POSITION_CHANGE_M });
+  const { fix, ...access } = useLocation({ requestsPermission, isSampled: true });
   const [lastFix, setLastFix] = useState(fix);
   const position = access.blocker ? null : (fix ?? lastFix);
   if (position !== lastFix) {
     setLastFix(position);
   }
   return { ...access, position };
-}
-
-function computeChangeM(previous: LocationEvent, next: LocationEvent): number {
-  return 'fix' in previous && 'fix' in next
-    ? computeHaversineDistanceM(previous.fix, next.fix)
-    : Infinity;
 }
 
 function deriveBlocker(

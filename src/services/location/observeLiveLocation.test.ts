@@ -3,12 +3,17 @@ import { Subject } from 'rxjs';
 import { buildFix } from '@dev/testing/builders';
 import type { LocationEvent } from '@device/location';
 import { HOUR_MS, SECOND_MS } from '@utils/time';
-import { MAX_FIX_AGE_MS, observeLiveLocation } from './observeLiveLocation';
+import {
+  MAX_FIX_AGE_MS,
+  observeLiveLocation,
+  observeSampledLocation,
+  SAMPLE_INTERVAL_MS,
+} from './observeLiveLocation';
 
-function subscribeToReceiver() {
+function subscribeToReceiver(observeLocation = observeLiveLocation) {
   const events$ = new Subject<LocationEvent>();
   const emittedEvents: LocationEvent[] = [];
-  observeLiveLocation({ events$ }).subscribe((event) => emittedEvents.push(event));
+  observeLocation({ events$ }).subscribe((event) => emittedEvents.push(event));
   return { events$, emittedEvents };
 }
 
@@ -48,4 +53,31 @@ it('keeps the more accurate of two low-accuracy fixes', () => {
   events$.next({ fix: buildFix({ accuracyM: 900 }) });
 
   expect(emittedEvents.at(-1)).toMatchObject({ fix: { accuracyM: 120 } });
+});
+
+describe('observeSampledLocation', () => {
+  it('stops the receiver after an accurate fix', () => {
+    const { events$ } = subscribeToReceiver(observeSampledLocation);
+
+    events$.next({ fix: buildFix({ accuracyM: 50 }) });
+
+    expect(events$.observed).toBe(false);
+  });
+
+  it('keeps the receiver running after an inaccurate fix', () => {
+    const { events$ } = subscribeToReceiver(observeSampledLocation);
+
+    events$.next({ fix: buildFix({ accuracyM: 51 }) });
+
+    expect(events$.observed).toBe(true);
+  });
+
+  it('restarts the receiver after the sample interval', () => {
+    const { events$ } = subscribeToReceiver(observeSampledLocation);
+    events$.next({ fix: buildFix({ accuracyM: 50 }) });
+
+    jest.advanceTimersByTime(SAMPLE_INTERVAL_MS);
+
+    expect(events$.observed).toBe(true);
+  });
 });

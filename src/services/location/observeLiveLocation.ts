@@ -1,15 +1,43 @@
-import { defer, filter, map, type Observable, of, scan, startWith, switchMap, timer } from 'rxjs';
+import {
+  defer,
+  filter,
+  map,
+  type Observable,
+  of,
+  repeat,
+  scan,
+  startWith,
+  switchMap,
+  takeWhile,
+  timer,
+} from 'rxjs';
 
 import type { LocationEvent, LocationProvider } from '@device/location';
 import { MAX_ACCURACY_M } from '@models/visit';
 import { SECOND_MS } from '@utils/time';
 
 export const MAX_FIX_AGE_MS = 30 * SECOND_MS;
+export const SAMPLE_INTERVAL_MS = 15 * SECOND_MS;
+const SAMPLE_ACCURACY_M = 50;
 const NO_FIX: LocationEvent = { failure: 'no_fix' };
 
 /** Emits only fixes computed after subscription, and `no_fix` when the latest one expires. */
 export function observeLiveLocation({ events$ }: LocationProvider): Observable<LocationEvent> {
   return events$.pipe(dropCachedFix, switchMap(expireFix), scan(selectMoreAccurateEvent));
+}
+
+/**
+ * Like observeLiveLocation, but stops the receiver for SAMPLE_INTERVAL_MS after each fix within
+ * SAMPLE_ACCURACY_M. The systems' low-power modes are no substitute: they need a data connection.
+ */
+export function observeSampledLocation({ events$ }: LocationProvider): Observable<LocationEvent> {
+  return events$.pipe(
+    dropCachedFix,
+    takeWhile((event) => !('fix' in event) || event.fix.accuracyM > SAMPLE_ACCURACY_M, true),
+    repeat({ delay: SAMPLE_INTERVAL_MS }),
+    switchMap(expireFix),
+    scan(selectMoreAccurateEvent),
+  );
 }
 
 /**

@@ -8,7 +8,9 @@ import { failWithTimeout } from '@dev/testing/faults';
 import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { type PhoneOptions, setUpPhone } from '@dev/testing/setUpPhone';
-import { offsetCoordinates } from '@models/geometry';
+import type { TestPhone } from '@dev/testing/testPhone';
+import { SAMPLE_INTERVAL_MS } from '@services/location/observeLiveLocation';
+import { type Coordinates, offsetCoordinates } from '@models/geometry';
 import type { ProviderSummary } from '@models/provider';
 
 const NEAR_PROVIDER = buildProvider({
@@ -33,6 +35,13 @@ async function openProspects(options: PhoneOptions = {}) {
   return fixture;
 }
 
+function moveAndWaitForSample(phone: TestPhone, position: Coordinates) {
+  return act(() => {
+    phone.controls.setState({ position });
+    return jest.advanceTimersByTimeAsync(SAMPLE_INTERVAL_MS);
+  });
+}
+
 /** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
 function listRowNames() {
   return screen
@@ -45,7 +54,7 @@ describe('the list', () => {
     const { phone } = await openProspects();
     await waitFor(() => expect(listRowNames()).toEqual(['Zainab Shop', 'Ade Shop']));
 
-    act(() => phone.controls.setState({ position: FAR_PROVIDER }));
+    await moveAndWaitForSample(phone, FAR_PROVIDER);
 
     await waitFor(() => expect(listRowNames()).toEqual(['Ade Shop', 'Zainab Shop']));
   });
@@ -54,7 +63,7 @@ describe('the list', () => {
     const { phone } = await openProspects();
     fireEvent(await screen.findByText('40 m'), 'touchStart');
 
-    act(() => phone.controls.setState({ position: FAR_PROVIDER }));
+    await moveAndWaitForSample(phone, FAR_PROVIDER);
     await screen.findByText('860 m');
     await act(() => jest.advanceTimersByTimeAsync(100));
 
