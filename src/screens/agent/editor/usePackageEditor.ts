@@ -52,10 +52,11 @@ export function usePackageEditor(
   };
 
   const { captions, ...fields } = edits;
-  const media = storedDetails.media.map((item) => ({
-    ...item,
-    caption: captions?.[item.id] ?? item.caption,
-  }));
+  // An item with an unchanged caption keeps its identity, so its memoized card does not render.
+  const media = storedDetails.media.map((item) => {
+    const caption = captions?.[item.id] ?? item.caption;
+    return caption === item.caption ? item : { ...item, caption };
+  });
   const details = { ...storedDetails, ...fields, media };
   const checklist = evaluateChecklist(details, now);
   const history = useStepHistory(requestedStep ?? selectInitialStep(details, checklist));

@@ -5,25 +5,29 @@ import { Chip, ChipBar } from '@components/ui/Chip';
 import { TextField } from '@components/ui/TextField';
 import { useCategories } from '@hooks/queries/useCategories';
 import { hasCaption, MAX_CAPTION_LENGTH, type Media } from '@models/media';
-import type { StepProps } from '../usePackageEditor';
 
 const GENERAL_SUGGESTIONS = ['finished', 'inProgress', 'shop', 'tools'] as const;
 
-interface CaptionFieldProps extends StepProps {
+interface CaptionFieldProps {
   photo: Media;
   label: string;
+  categoryIds: string[];
+  onChange: (caption: string) => void;
 }
 
 /** While it is empty, it suggests the chosen services and some general captions. */
-export function CaptionField({ editor, photo, label }: CaptionFieldProps): ReactNode {
+export function CaptionField({
+  photo,
+  label,
+  categoryIds,
+  onChange,
+}: CaptionFieldProps): ReactNode {
   const { t } = useTranslation('editor');
-  const categories = useCategories().filter(({ id }) => editor.details.categoryIds.includes(id));
+  const categories = useCategories().filter(({ id }) => categoryIds.includes(id));
   const suggestions = [
     ...categories.map(({ name }) => name),
     ...GENERAL_SUGGESTIONS.map((name) => t(`portfolio.suggestions.${name}`)),
   ];
-  const changeCaption = (caption: string) =>
-    editor.applyEdits({ captions: { [photo.id]: caption } });
   return (
     <>
       <TextField
@@ -31,19 +35,14 @@ export function CaptionField({ editor, photo, label }: CaptionFieldProps): React
         isLabelHidden
         placeholder={t('portfolio.captionPlaceholder')}
         value={photo.caption ?? ''}
-        onChangeText={changeCaption}
+        onChangeText={onChange}
         maxLength={MAX_CAPTION_LENGTH}
         enterKeyHint="done"
       />
       {!hasCaption(photo) && (
         <ChipBar>
           {suggestions.map((caption) => (
-            <Chip
-              key={caption}
-              role="button"
-              label={caption}
-              onPress={() => changeCaption(caption)}
-            />
+            <Chip key={caption} role="button" label={caption} onPress={() => onChange(caption)} />
           ))}
         </ChipBar>
       )}

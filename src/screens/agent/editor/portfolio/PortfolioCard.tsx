@@ -1,50 +1,53 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LibraryPhotoBadge, QualityDefectBadge } from '@components/camera/PhotoBadges';
-import { ViewablePhoto } from '@components/domain/ViewablePhoto';
+import { Photo } from '@components/domain/Photo';
 import { Card } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
-import { useLocalMutation } from '@hooks/queries/useMutations';
-import { listPortfolioPhotos, type Media } from '@models/media';
-import { movePortfolioPhoto } from '@services/packages/portfolio';
-import type { StepProps } from '../usePackageEditor';
+import { Touchable } from '@components/ui/Touchable';
+import type { Media } from '@models/media';
 import { CaptionField } from './CaptionField';
 
-interface PortfolioCardProps extends StepProps {
+interface PortfolioCardProps {
   photo: Media;
   index: number;
-  onRemove: () => void;
+  isLast: boolean;
+  categoryIds: string[];
+  onOpen: (index: number) => void;
+  onChangeCaption: (mediaId: string, caption: string) => void;
+  onMove: (mediaId: string, offset: -1 | 1) => void;
+  onRemove: (mediaId: string) => void;
 }
 
-export function PortfolioCard({
-  editor,
+/** Memoized, because each keystroke in a caption renders the whole step. */
+export const PortfolioCard = memo(PortfolioCardContent);
+
+function PortfolioCardContent({
   photo,
   index,
-
+  isLast,
+  categoryIds,
+  onOpen,
+  onChangeCaption,
+  onMove,
   onRemove,
 }: PortfolioCardProps): ReactNode {
   const { t } = useTranslation('editor');
-  const move = useLocalMutation((context, offset: -1 | 1) =>
-    movePortfolioPhoto(context, editor.details.id, photo.id, offset),
-  );
-  const formatLabel = (photoIndex: number) => t('portfolio.photo', { number: photoIndex + 1 });
-  const label = formatLabel(index);
-  const gallery = listPortfolioPhotos(editor.details.media).map(({ id, caption }, photoIndex) => ({
-    mediaId: id,
-    label: caption || formatLabel(photoIndex),
-  }));
+  const label = t('portfolio.photo', { number: index + 1 });
   return (
     <Card>
       <Row align="stretch">
         <Column fills>
-          <ViewablePhoto mediaId={photo.id} label={label} gallery={gallery} style={styles.photo} />
+          <Touchable aria-label={label} onPress={() => onOpen(index)}>
+            <Photo mediaId={photo.id} label={label} style={styles.photo} />
+          </Touchable>
         </Column>
         <Column gap={8} justify="space-between">
           <Column gap={4} align="flex-start">
@@ -57,19 +60,28 @@ export function PortfolioCard({
               icon={ArrowUp}
               label={t('portfolio.moveUp', { label })}
               isDisabled={index === 0}
-              onPress={() => move.mutate(-1)}
+              onPress={() => onMove(photo.id, -1)}
             />
             <IconButton
               icon={ArrowDown}
               label={t('portfolio.moveDown', { label })}
-              isDisabled={index === gallery.length - 1}
-              onPress={() => move.mutate(1)}
+              isDisabled={isLast}
+              onPress={() => onMove(photo.id, 1)}
             />
-            <IconButton icon={Trash} label={t('removePhoto', { label })} onPress={onRemove} />
+            <IconButton
+              icon={Trash}
+              label={t('removePhoto', { label })}
+              onPress={() => onRemove(photo.id)}
+            />
           </Row>
         </Column>
       </Row>
-      <CaptionField editor={editor} photo={photo} label={t('portfolio.caption', { label })} />
+      <CaptionField
+        photo={photo}
+        label={t('portfolio.caption', { label })}
+        categoryIds={categoryIds}
+        onChange={(caption) => onChangeCaption(photo.id, caption)}
+      />
     </Card>
   );
 }

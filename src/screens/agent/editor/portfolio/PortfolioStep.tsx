@@ -21,8 +21,7 @@ import { StepHeading } from '../StepHeading';
 import { StepLayout } from '../StepLayout';
 import { usePackageCamera } from '../usePackageCamera';
 import type { StepProps } from '../usePackageEditor';
-import { usePhotoRemoval } from '../usePhotoRemoval';
-import { PortfolioCard } from './PortfolioCard';
+import { PortfolioCards } from './PortfolioCards';
 
 export function PortfolioStep({ editor }: StepProps): ReactNode {
   const { t } = useTranslation('editor');
@@ -30,7 +29,6 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
   const showToast = useToast();
   const packageId = editor.details.id;
   const camera = usePackageCamera(packageId);
-  const removePhoto = usePhotoRemoval(packageId);
   const photos = listPortfolioPhotos(editor.details.media);
   const counts = { count: photos.length, maxCount: MAX_PORTFOLIO_COUNT };
   const remainingCount = MAX_PORTFOLIO_COUNT - photos.length;
@@ -89,16 +87,7 @@ export function PortfolioStep({ editor }: StepProps): ReactNode {
       ) : (
         <Notice icon={Images} message={t('portfolio.limitReached')} />
       )}
-      {photos.map((photo, index) => (
-        <PortfolioCard
-          key={photo.id}
-          editor={editor}
-          photo={photo}
-          index={index}
-
-          onRemove={() => removePhoto(photo.id)}
-        />
-      ))}
+      <PortfolioCards editor={editor} />
     </StepLayout>
   );
 }
