@@ -11,6 +11,7 @@ import { RowGroup } from '@components/ui/Card';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
 import { useAgentIssue } from '@hooks/queries/useAgentIssues';
+import { useNavigateOrPop } from '@hooks/useNavigateOrPop';
 import type { StackScreenProps } from '@navigation/routes';
 
 export function IssueDetailScreen({
@@ -18,6 +19,7 @@ export function IssueDetailScreen({
   route,
 }: StackScreenProps<'IssueDetail'>): ReactNode {
   const { t } = useTranslation('issues');
+  const navigateOrPop = useNavigateOrPop();
   const issueQuery = useAgentIssue(route.params.issueId);
   const state = issueQuery.data?.displayState;
   const footer =
@@ -48,7 +50,7 @@ export function IssueDetailScreen({
                   title={provider.businessName}
                   subtitle={provider.address}
                   leading={<ProviderTile provider={provider} />}
-                  onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}
+                  onPress={() => navigateOrPop('ProviderDetail', { providerId: provider.id })}
                 />
               </RowGroup>
             )}

@@ -7,6 +7,7 @@ import { Button } from '@components/ui/Button';
 import { ButtonRow } from '@components/ui/ButtonRow';
 import { useProviderProgress } from '@hooks/queries/useProviderDetails';
 import type { LiveLocation } from '@hooks/useLocation';
+import { useNavigateOrPop } from '@hooks/useNavigateOrPop';
 import type { ProviderDetails } from '@models/providerProgress';
 import { PackageActionButton } from './PackageActionButton';
 import { RangeIndicator } from './RangeIndicator';
@@ -19,6 +20,7 @@ interface NextStepFooterProps {
 export function NextStepFooter({ details, location }: NextStepFooterProps): ReactNode {
   const { t } = useTranslation('checkIn');
   const navigation = useNavigation();
+  const navigateOrPop = useNavigateOrPop();
   const { packageAction, requiresCheckIn } = useProviderProgress(details);
   const providerId = details.provider.id;
   const packageButton = packageAction && (
@@ -26,7 +28,7 @@ export function NextStepFooter({ details, location }: NextStepFooterProps): Reac
       providerId={providerId}
       action={packageAction}
       variant={requiresCheckIn ? 'secondary' : 'primary'}
-      onOpen={(routeName, params) => navigation.navigate(routeName, params)}
+      onOpen={navigateOrPop}
     />
   );
   return (

@@ -11,6 +11,7 @@ import { RowGroup } from '@components/ui/Card';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { useNextRevisits } from '@hooks/queries/useRevisits';
+import { useNavigateOrPop } from '@hooks/useNavigateOrPop';
 import { useNow } from '@hooks/useNow';
 import { formatDayAndTime } from '@i18n/format';
 import { formatPhone } from '@models/phone';
@@ -25,7 +26,7 @@ export function ProviderRows({
   details: ProviderDetails;
 }): ReactNode {
   const { t } = useTranslation('providers');
-  const navigation = useNavigation();
+  const navigateOrPop = useNavigateOrPop();
   const revisit = useNextRevisits().data?.[provider.id];
   return (
     <RowGroup>
@@ -39,7 +40,7 @@ export function ProviderRows({
           leading={<IconTile icon={FolderCheck} />}
           keepsLeading
           trailing={<PackageStateBadge state={state} />}
-          onPress={() => navigation.navigate('PackageDetail', { packageId: id })}
+          onPress={() => navigateOrPop('PackageDetail', { packageId: id })}
         />
       ))}
     </RowGroup>
