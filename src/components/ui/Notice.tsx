@@ -36,23 +36,20 @@ export function Notice({
       style={[styles.notice, { backgroundColor: getOpaqueTint(colors[color], colors.surface) }]}
     >
       <Icon icon={icon} color={color} size={18} />
-      <Column gap={2} fills>
-        {Boolean(title || action) && (
-          <Row gap={2} justify="space-between" wraps>
-            <Text variant="labelSemiBold" style={styles.title}>
-              {title}
-            </Text>
-            {action && <TextLink {...action} />}
-          </Row>
-        )}
-        {Boolean(message) && <Text variant="bodySmall">{message}</Text>}
-        {children}
-      </Column>
+      {/* The action is beside short text, and wraps below long text. */}
+      <Row gap={6} align="flex-start" justify="space-between" fills wraps>
+        <Column gap={2} style={styles.text}>
+          {Boolean(title) && <Text variant="labelSemiBold">{title}</Text>}
+          {Boolean(message) && <Text variant="bodySmall">{message}</Text>}
+          {children}
+        </Column>
+        {action && <TextLink {...action} />}
+      </Row>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 12, paddingVertical: 10, borderRadius: radii.input },
-  title: { flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
