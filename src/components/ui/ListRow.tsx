@@ -13,6 +13,7 @@ interface ListRowProps {
   title: string;
   /** A string, or nested Text elements. */
   subtitle?: ReactNode;
+  subtitleLineCount?: number;
   /** Decorative: a narrow screen omits it when the row also has trailing or action. */
   leading?: ReactNode;
   /** Shows leading on a narrow screen too, to align with rows that have no trailing content. */
@@ -27,6 +28,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 3,
   leading,
   keepsLeading,
   trailing,
@@ -42,7 +44,7 @@ export function ListRow({
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={3}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -54,7 +54,13 @@ export function FindNearbyScreen({ navigation }: StackScreenProps<'FindNearby'>)
       isScrollable={!position}
     >
       {position ? (
-        <NearbyResults position={position} filter={filter} onChangeFilter={setFilter} />
+        // The key makes a new filter search from the current position.
+        <NearbyResults
+          key={JSON.stringify(filter)}
+          position={position}
+          filter={filter}
+          onChangeFilter={setFilter}
+        />
       ) : (
         <>
           <Notice

@@ -8,7 +8,7 @@ import type { Coordinates } from '@models/geometry';
 import type { NearbyPlace } from '@models/place';
 import { joinDetails } from '@utils/text';
 import { DistanceLabel } from './DistanceLabel';
-import { InlineStatus } from './InlineStatus';
+import { StatusSubtitle } from './StatusSubtitle';
 
 interface NearbyPlaceRowProps {
   place: NearbyPlace;
@@ -27,10 +27,7 @@ export function NearbyPlaceRow({
   const formatCategories = useCategoryFormatter();
   const categoryName = formatCategories(place.category ? [place.category] : []);
   const savedSubtitle = (
-    <>
-      {categoryName !== '' && `${categoryName} · `}
-      <InlineStatus label={t('nearby.saved')} color="success" />
-    </>
+    <StatusSubtitle label={t('nearby.saved')} color="success" categoryName={categoryName} />
   );
   return (
     <ListRow

@@ -45,7 +45,7 @@ export function NearbySummary({
         <MapView
           label={t('nearby.mapLabel')}
           fitPoints={[origin, ...items]}
-          fitPadding={{ top: 32, bottom: 12 }}
+          fitPadding={{ top: 24, bottom: 32 }}
           territory={territory?.polygon}
           rings={[{ center: origin, radiusM }]}
           pins={items.map((place) => ({ id: place.placeId, position: place, name: place.name }))}

@@ -13,7 +13,7 @@ import type { Coordinates } from '@models/geometry';
 import type { ProviderSummary } from '@models/provider';
 import { isRevisitDue, isRevisitOverdue, type Revisit } from '@models/revisit';
 import { DistanceLabel } from './DistanceLabel';
-import { InlineStatus } from './InlineStatus';
+import { StatusSubtitle } from './StatusSubtitle';
 
 interface ProspectRowProps {
   provider: ProviderSummary;
@@ -28,23 +28,20 @@ function ProspectRowContent({ provider, position }: ProspectRowProps): ReactNode
   const formatCategories = useCategoryFormatter();
   const revisit = useNextRevisits().data?.[provider.id];
   const categoryName = formatCategories(provider.categoryIds.slice(0, 1));
-  const subtitle = (
-    <>
-      {categoryName !== '' && `${categoryName} · `}
-      {revisit ? (
-        <RevisitLabel revisit={revisit} />
-      ) : (
-        <InlineStatus
-          label={t(`providerStatus.${provider.status}`)}
-          color={PROVIDER_STATUS_APPEARANCES[provider.status].color}
-        />
-      )}
-    </>
+  const subtitle = revisit ? (
+    <RevisitSubtitle revisit={revisit} categoryName={categoryName} />
+  ) : (
+    <StatusSubtitle
+      label={t(`providerStatus.${provider.status}`)}
+      color={PROVIDER_STATUS_APPEARANCES[provider.status].color}
+      categoryName={categoryName}
+    />
   );
   return (
     <ListRow
       title={provider.businessName}
       subtitle={subtitle}
+      subtitleLineCount={1}
       leading={<ProviderTile provider={provider} />}
       trailing={position && <DistanceLabel start={position} end={provider} />}
       onPress={() => navigation.navigate('ProviderDetail', { providerId: provider.id })}
@@ -52,7 +49,13 @@ function ProspectRowContent({ provider, position }: ProspectRowProps): ReactNode
   );
 }
 
-function RevisitLabel({ revisit }: { revisit: Revisit }): ReactNode {
+function RevisitSubtitle({
+  revisit,
+  categoryName,
+}: {
+  revisit: Revisit;
+  categoryName: string;
+}): ReactNode {
   const { t } = useTranslation('prospects');
   const now = useNow();
   const isOverdue = isRevisitOverdue(revisit, now);
@@ -60,8 +63,12 @@ function RevisitLabel({ revisit }: { revisit: Revisit }): ReactNode {
     ? formatTime(revisit.dueAt)
     : formatDay(revisit.dueAt, now);
   return isOverdue ? (
-    <InlineStatus label={t('revisitOverdue')} color="warning" />
+    <StatusSubtitle label={t('revisitOverdue')} color="warning" categoryName={categoryName} />
   ) : (
-    <InlineStatus label={t('revisit', { when })} color="primaryForeground" />
+    <StatusSubtitle
+      label={t('revisit', { when })}
+      color="primaryForeground"
+      categoryName={categoryName}
+    />
   );
 }
