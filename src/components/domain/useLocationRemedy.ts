@@ -1,13 +1,14 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import type { ButtonProps } from '@components/ui/Button';
 import { useAction } from '@hooks/queries/useMutations';
 import type { LocationAccess } from '@hooks/useLocation';
 import { useDevice } from '@hooks/useServices';
 
-export interface LocationRemedy {
+interface LocationRemedy {
   title: string;
   /** One sentence that names the cause. */
   summary: string;
@@ -28,7 +29,7 @@ export function useLocationRemedy({ blocker, retry }: LocationAccess): LocationR
   return {
     title: t(`blockers.${blocker}.title`),
     summary: t(`blockers.${blocker}.summary`),
-    message: t(`blockers.${blocker}.message`),
+    message: t(`blockers.${blocker}.${Platform.OS === 'ios' ? 'iosMessage' : 'androidMessage'}`),
     action: {
       label: t(`blockers.${blocker}.action`),
       icon: requiresSettings ? Settings : LocateFixed,

@@ -47,29 +47,35 @@ export const checkIn = {
     denied: {
       title: 'Allow location',
       summary: 'Tabbas is not allowed to use your location.',
-      message:
+      androidMessage:
         'Tabbas uses your location to find businesses near you and to confirm your visits. Tap Allow location, then choose “While using the app”.',
+      iosMessage:
+        'Tabbas uses your location to find businesses near you and to confirm your visits. Tap Allow location, then choose “Allow While Using App”.',
       action: 'Allow location',
     },
     blocked: {
       title: 'Location access is off',
       summary: 'Location access is off for Tabbas.',
-      message:
-        'Check-in and nearby search need your location. Open settings, tap Location (under Permissions on Android) and choose “While using the app”.',
+      androidMessage:
+        'Check-in and nearby search need your location. Open settings, tap Permissions, then Location, and choose “Allow only while using the app”.',
+      iosMessage:
+        'Check-in and nearby search need your location. Open settings, tap Location and choose “While Using the App”.',
       action: 'Open settings',
     },
     approximate: {
       title: 'Precise location is off',
       summary: 'Tabbas has only your approximate location.',
-      message:
-        'An approximate location can be kilometres out. Open settings, tap Location (under Permissions on Android) and turn on precise location.',
+      androidMessage:
+        'An approximate location can be kilometres out. Open settings, tap Permissions, then Location, and turn on precise location.',
+      iosMessage:
+        'An approximate location can be kilometres out. Open settings, tap Location and turn on Precise Location.',
       action: 'Open settings',
     },
     location_off: {
       title: 'Location is turned off',
       summary: 'Location is turned off on this phone.',
-      message:
-        'Turn on Location in your phone’s settings. On an iPhone it is under Privacy & Security.',
+      androidMessage: 'Swipe down from the top of the screen and turn on Location.',
+      iosMessage: 'In Settings, tap Privacy & Security and turn on Location Services.',
       action: 'Try again',
     },
   },
