@@ -1,15 +1,20 @@
 import { useWindowDimensions } from 'react-native';
 
+import type { Size } from '@models/dimensions';
 import { NARROW_TEXT_WIDTH, SHORT_TEXT_HEIGHT } from '@theme/layout';
-import { useTextWidth } from './useTextWidth';
+
+/** Returns the window size divided by the font scale, which is how much text fits in it. */
+export function useTextArea(): Size {
+  const { width, height, fontScale } = useWindowDimensions();
+  return { width: width / fontScale, height: height / fontScale };
+}
 
 /** True on a small phone, and on any phone whose font scale leaves as little room for text. */
 export function useIsNarrowWindow(): boolean {
-  return useTextWidth() < NARROW_TEXT_WIDTH;
+  return useTextArea().width < NARROW_TEXT_WIDTH;
 }
 
 /** The vertical counterpart of useIsNarrowWindow. */
 export function useIsShortWindow(): boolean {
-  const { height, fontScale } = useWindowDimensions();
-  return height / fontScale < SHORT_TEXT_HEIGHT;
+  return useTextArea().height < SHORT_TEXT_HEIGHT;
 }

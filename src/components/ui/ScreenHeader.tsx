@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useTextWidth } from '@hooks/useTextWidth';
+import { useTextArea } from '@hooks/useBreakpoints';
 import { NARROW_TEXT_WIDTH, spacing, WIDE_TEXT_WIDTH } from '@theme/layout';
 import type { TextVariant } from '@theme/typography';
 import { IconButton } from './IconButton';
@@ -35,7 +35,7 @@ export function TabHeader({
   leading,
   trailing,
 }: HeaderProps & { leading?: ReactNode }): ReactNode {
-  const textWidth = useTextWidth();
+  const textWidth = useTextArea().width;
   return (
     <Row style={styles.header}>
       {leading}

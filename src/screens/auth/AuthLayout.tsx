@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Svg, { Circle, G } from 'react-native-svg';
 
@@ -7,6 +7,7 @@ import { Logo } from '@components/domain/Logo';
 import { Screen } from '@components/ui/Screen';
 import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useTextArea } from '@hooks/useBreakpoints';
 import { useTheme } from '@theme/theme';
 
 const MIN_EXPANDED_WINDOW_HEIGHT = 760;
@@ -30,8 +31,7 @@ interface AuthLayoutProps {
 export function AuthLayout({ title, subtitle, bottom, children }: AuthLayoutProps): ReactNode {
   // The heading shrinks for the keyboard, which would otherwise cover the primary action.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const { height, fontScale } = useWindowDimensions();
-  const isExpanded = height / fontScale >= MIN_EXPANDED_WINDOW_HEIGHT && !isKeyboardVisible;
+  const isExpanded = useTextArea().height >= MIN_EXPANDED_WINDOW_HEIGHT && !isKeyboardVisible;
   return (
     <Screen header={<RingBackdrop scale={isExpanded ? 1 : 0.55} />}>
       <Column gap={16} style={[styles.content, isExpanded && styles.expandedContent]}>
