@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
@@ -25,4 +27,14 @@ it('goes back to the package that opened a provider', async () => {
   await pressText('View package');
 
   expect(listRouteNames()).toEqual(['AgentTabs', 'PackageDetail']);
+});
+
+it('goes back to the day route after a submission that started there', async () => {
+  const { phone } = await setUpPhone({ serverRows: buildPackageRows({ Bisi: {} }) });
+  await renderApp(phone, 'DayRoute');
+  act(() => navigationRef.navigate('SubmissionConfirmation', { packageId: 'Bisi' }));
+
+  await pressText('Done');
+
+  expect(listRouteNames()).toEqual(['AgentTabs', 'DayRoute']);
 });

@@ -126,6 +126,7 @@ export const editor = {
     open: 'Scan NIN card',
     add: 'Add {{label}}',
     retake: 'Retake {{label}}',
+    retakeReturned: 'Retake photo',
     added: 'Added',
   },
   profile: {
@@ -225,7 +226,6 @@ export const editor = {
     remainingMessage_other: 'Finish the marked steps, then you can submit.',
     visit: 'Check-in',
     phone: 'Phone number',
-    distance: '{{distance}} from the pin',
     flagged: 'flagged',
     numbers: 'BVN\u00a0••{{bvn}} · NIN\u00a0••{{nin}}',
     defects: { blurry: '{{label}} (blurry)', dark: '{{label}} (dark)' },

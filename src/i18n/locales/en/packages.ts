@@ -60,9 +60,6 @@ export const packages = {
   },
   discard: 'Discard',
   detail: {
-    title: 'Package',
-    missingTitle: 'This package is no longer here',
-    missing: 'It was discarded, or the provider asked for their data to be deleted.',
     reviewReason: 'Reason from operations',
     reviewStep: 'Fix in {{step}}',
     approved: 'This provider is onboarded',
@@ -98,6 +95,5 @@ export const packages = {
     returned: 'Returned',
     approved: 'Approved',
     rejected: 'Rejected',
-    distance: '{{distance}} from the pin',
   },
 } as const;

@@ -22,7 +22,7 @@ export const performance = {
     approved: '{{count}} approved',
     submitted: '{{count}} submitted',
     empty: 'Submissions and approvals appear here, with or without a target.',
-    proratedTarget: '{{count}} to be on pace',
+    proratedTarget: '{{count}} expected',
     description:
       'Chart for {{month}}. By {{day}}: {{submittedCount}} submitted, {{approvedCount}} approved.',
     targetDescription:

@@ -18,6 +18,7 @@ export const providers = {
     addPhone: 'Add a phone number',
     addPhoneHint: 'Needed before you submit',
     noPhone: 'This provider has no phone number yet.',
+    noPhoneAction: 'Add',
     colleagueTitle: 'A colleague has this provider in progress',
     colleagueMessage: 'Only the first package submitted for a provider is accepted.',
     package: 'Package',

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { StatusAppearance } from '@components/ui/Badge';
 import { Icon } from '@components/ui/Icon';
@@ -17,24 +17,14 @@ const SAVE_APPEARANCES = {
   failed: { icon: CircleAlert, color: 'error' },
 } satisfies Record<string, StatusAppearance>;
 
-/** isCompact omits the word unless the save failed, which keeps the step's title on one line. */
-export function SaveStatus({ editor, isCompact }: StepProps & { isCompact: boolean }): ReactNode {
+export function SaveStatus({ editor: { saveStatus } }: StepProps): ReactNode {
   const { t } = useTranslation('editor');
-  const progress = editor.isSaving ? 'saving' : 'saved';
-  const status = editor.saveError ? 'failed' : progress;
-  const label = t(`saveStatus.${status}`);
-  if (isCompact && status !== 'failed') {
-    return (
-      <View accessible role="img" aria-label={label}>
-        <Icon {...SAVE_APPEARANCES[status]} />
-      </View>
-    );
-  }
+  const appearance = SAVE_APPEARANCES[saveStatus];
   return (
     <Row gap={4} style={styles.status}>
-      <Icon {...SAVE_APPEARANCES[status]} size={15} />
-      <Text variant="caption" color={SAVE_APPEARANCES[status].color}>
-        {label}
+      <Icon {...appearance} size={15} />
+      <Text variant="caption" color={appearance.color}>
+        {t(`saveStatus.${saveStatus}`)}
       </Text>
     </Row>
   );

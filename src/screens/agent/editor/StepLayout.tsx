@@ -24,12 +24,16 @@ export function StepLayout({ editor, footer, children }: StepLayoutProps): React
     number: EDITOR_STEPS.indexOf(editor.step) + 1,
     count: EDITOR_STEPS.length,
   });
+  // A narrow header has no room beside the title, so the save status replaces the business name.
+  const detail = isNarrow
+    ? t(`saveStatus.${editor.saveStatus}`)
+    : editor.details.provider.businessName;
   const header = (
     <>
       <ScreenHeader
         title={t(`common:packageStep.${editor.step}`)}
-        subtitle={joinDetails(position, !isNarrow && editor.details.provider.businessName)}
-        trailing={<SaveStatus editor={editor} isCompact={isNarrow} />}
+        subtitle={joinDetails(position, detail)}
+        trailing={!isNarrow && <SaveStatus editor={editor} />}
       />
       <StepBar editor={editor} />
     </>

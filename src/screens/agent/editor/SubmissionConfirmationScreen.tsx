@@ -58,6 +58,14 @@ export function SubmissionConfirmationScreen({
   const { packageId } = route.params;
   const query = usePackageDetails(packageId);
   const isRefused = query.data && getOutcome(query.data) === 'refused';
+  const closeScreen = () => {
+    const isOnDayRoute = navigation.getState().routes.some(({ name }) => name === 'DayRoute');
+    if (isOnDayRoute) {
+      navigation.popTo('DayRoute');
+    } else {
+      navigation.popTo('AgentTabs', { screen: 'AgentHome' });
+    }
+  };
   const footer = (
     <ButtonRow>
       {query.data && !isRefused && (
@@ -71,7 +79,7 @@ export function SubmissionConfirmationScreen({
       <Button
         variant={isRefused ? 'secondary' : 'primary'}
         label={t('common:actions.done')}
-        onPress={() => navigation.popTo('AgentTabs', { screen: 'AgentHome' })}
+        onPress={closeScreen}
         fills
       />
       {isRefused && (

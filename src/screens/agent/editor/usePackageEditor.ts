@@ -13,7 +13,7 @@ export interface PackageEditor extends StepHistory {
   /** The stored package with everything that was typed, saved yet or not. */
   details: PackageDetails;
   checklist: Checklist;
-  isSaving: boolean;
+  saveStatus: 'saved' | 'saving' | 'failed';
   saveError: Error | null;
   /** Shows changes at once and saves them. Without changes, it retries a failed save. */
   applyEdits: (changes?: PackageEdits) => void;
@@ -62,12 +62,13 @@ export function usePackageEditor(
   const history = useStepHistory(requestedStep ?? selectInitialStep(details, checklist));
   const followingStep = EDITOR_STEPS[EDITOR_STEPS.indexOf(history.step) + 1] ?? 'review';
   const openNextStep = () => history.openStep(checklist.isComplete ? 'review' : followingStep);
+  const saveProgress = save.isPending ? 'saving' : 'saved';
   return {
     ...history,
     openNextStep,
     details,
     checklist,
-    isSaving: save.isPending,
+    saveStatus: saveError ? 'failed' : saveProgress,
     saveError,
     applyEdits,
   };

@@ -17,16 +17,26 @@ function setUpOfflinePhone(serverRows: Schemas['ChangeSet'] = {}) {
   return setUpPhone({ serverRows, deviceState: { connectionType: 'none' } });
 }
 
-it('shows the approvals against the target, the pace and the packages awaiting review', async () => {
+it.each([
+  ['the approvals against the target', '21/40 approved'],
+  ['the variance from the prorated target', '3 behind pace'],
+])('shows %s', async (_description, expectedText) => {
   const { phone } = await setUpOfflinePhone({
     progress: [buildMonthProgress({ targetCount: 40, approvedCount: 21 })],
-    ...buildPackageRows({ Ade: {}, Bisi: { state: 'in_review' } }),
   });
 
   await renderApp(phone);
 
-  expect(await screen.findByText('21/40 approved')).toBeOnTheScreen();
-  expect(screen.getByText('3 behind pace')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('counts submitted and in-review packages as awaiting review', async () => {
+  const { phone } = await setUpOfflinePhone(
+    buildPackageRows({ Ade: {}, Bisi: { state: 'in_review' } }),
+  );
+
+  await renderApp(phone);
+
   expect(await screen.findByText('2 awaiting review')).toBeOnTheScreen();
 });
 
@@ -159,7 +169,11 @@ describe('the chart', () => {
   });
 });
 
-it("shows an earlier month's result, first-time rate and return reasons offline", async () => {
+it.each([
+  ['result', '5 short'],
+  ['first-time approval rate', '75%'],
+  ['return reasons', 'Face is not clear'],
+])("shows an earlier month's %s offline", async (_description, expectedText) => {
   const august = buildMonthProgress({
     month: '2026-08',
     targetCount: 25,
@@ -173,7 +187,5 @@ it("shows an earlier month's result, first-time rate and return reasons offline"
   await userEvent.press(await screen.findByRole('button', { name: 'Performance' }));
   await userEvent.press(await screen.findByRole('radio', { name: 'August' }));
 
-  expect(await screen.findByText('5 short')).toBeOnTheScreen();
-  expect(screen.getByText('75%')).toBeOnTheScreen();
-  expect(screen.getByText('Face is not clear')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -25,16 +25,16 @@ import { ProviderLink } from './detail/ProviderLink';
 import { buildTimelineEntries } from './detail/timelineEntries';
 
 export function PackageDetailScreen({ route }: StackScreenProps<'PackageDetail'>): ReactNode {
-  const { t } = useTranslation('packages');
+  const { t } = useTranslation('editor');
   const detailsQuery = usePackageDetails(route.params.packageId);
   if (detailsQuery.data) {
     return <LoadedPackage details={detailsQuery.data} />;
   }
   return (
     <QueryFallbackScreen
-      title={t('detail.title')}
+      title={t('title')}
       query={detailsQuery}
-      notFound={{ icon: FolderX, title: t('detail.missingTitle'), message: t('detail.missing') }}
+      notFound={{ icon: FolderX, title: t('missing.title'), message: t('missing.message') }}
     />
   );
 }

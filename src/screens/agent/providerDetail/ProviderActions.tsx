@@ -25,16 +25,21 @@ export function ProviderActions({ provider }: { provider: Provider }): ReactNode
   const isNarrow = useIsNarrowWindow();
   const openUrl = useOpenUrl();
   const { id: providerId, phone } = provider;
+  const offerToAddPhone = () =>
+    showToast({
+      kind: 'info',
+      message: t('detail.noPhone'),
+      action: {
+        label: t('detail.noPhoneAction'),
+        onPress: () => navigation.navigate('ProviderForm', { providerId }),
+      },
+    });
   return (
     <Row gap={isNarrow ? 4 : 8} align="stretch">
       <ActionTile
         icon={Phone}
         label={t('detail.call')}
-        onPress={() =>
-          phone
-            ? openUrl(`tel:${phone}`)
-            : showToast({ kind: 'info', message: t('detail.noPhone') })
-        }
+        onPress={phone ? () => openUrl(`tel:${phone}`) : offerToAddPhone}
       />
       <ActionTile
         icon={Navigation}

@@ -27,22 +27,28 @@ export function TodaysRevisits(): ReactNode {
   const { t } = useTranslation('revisits');
   const { navigate } = useNavigation();
   const now = useNow();
-  const hasSynced = useFirstSyncState() === 'complete';
+  const firstSyncState = useFirstSyncState();
   const todayIndex = getDayIndex(now);
   const revisitsQuery = useAgendaRevisits(todayIndex, todayIndex);
-  const renderRevisits = (revisits: RevisitDetails[]) =>
-    revisits.some(({ dueAt }) => getDayIndex(dueAt) <= todayIndex) ? (
-      <DueRevisits revisits={revisits} now={now} />
+  const skeleton = <ListSkeleton rowCount={1} />;
+
+  const renderRevisits = (revisits: RevisitDetails[]) => {
+    if (revisits.some(({ dueAt }) => getDayIndex(dueAt) <= todayIndex)) {
+      return <DueRevisits revisits={revisits} now={now} />;
+    }
+    return firstSyncState === 'running' ? (
+      skeleton
     ) : (
       <RowGroup>
         <ListRow
-          title={t(hasSynced ? 'home.none' : 'home.notDownloaded')}
+          title={t(firstSyncState === 'complete' ? 'home.none' : 'home.notDownloaded')}
           subtitle={t('schedule')}
           leading={<IconTile icon={CalendarPlus} />}
           onPress={() => navigate('RevisitForm')}
         />
       </RowGroup>
     );
+  };
   return (
     <>
       <SectionHeader
@@ -50,7 +56,7 @@ export function TodaysRevisits(): ReactNode {
         detail={t('planRoute')}
         onDetailPress={() => navigate('DayRoute')}
       />
-      <QueryView query={revisitsQuery} skeleton={<ListSkeleton rowCount={1} />}>
+      <QueryView query={revisitsQuery} skeleton={skeleton}>
         {renderRevisits}
       </QueryView>
     </>

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CheckBadge } from '@components/domain/CheckBadge';
 import { Notice } from '@components/ui/Notice';
 import { TextField } from '@components/ui/TextField';
 import {
@@ -13,7 +14,7 @@ import {
 import type { CheckKind, CheckResult } from '@models/identityChecks';
 import type { StepProps } from '../usePackageEditor';
 import { CacNumberField } from './CacNumberField';
-import { CheckBadge, CheckNotice } from './CheckResultViews';
+import { CheckNotice } from './CheckNotice';
 import { DobField } from './DobField';
 import { IdentityNumberField } from './IdentityNumberField';
 import { useFieldBinder } from './useFieldBinder';

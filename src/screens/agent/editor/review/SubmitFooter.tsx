@@ -12,7 +12,7 @@ import { formatBytes } from '@i18n/format';
 import type { CheckResult } from '@models/identityChecks';
 import { submitPackage } from '@services/packages/packageLifecycle';
 import { sumBy } from '@utils/collections';
-import { CheckNotice } from '../identity/CheckResultViews';
+import { CheckNotice } from '../identity/CheckNotice';
 import type { StepProps } from '../usePackageEditor';
 
 /** Submit never waits for a check, but a known mismatch needs a confirmation. */

@@ -28,7 +28,8 @@ export function describeCompleteStep(
     case 'visit':
       return joinDetails(
         latestVisit && formatDayAndTime(latestVisit.at),
-        latestVisit && t('review.distance', { distance: formatDistance(latestVisit.distanceM) }),
+        latestVisit &&
+          i18n.t('providers:visits.fromPin', { distance: formatDistance(latestVisit.distanceM) }),
         latestVisit?.flagged && t('review.flagged'),
       );
     case 'identity':

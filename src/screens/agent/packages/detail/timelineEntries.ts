@@ -49,6 +49,6 @@ function describeUploads(details: PackageDetails): string | null {
 
 function describeDistance(event: PackageEvent, { latestVisit }: PackageDetails): string | null {
   return event.kind === 'checked_in' && latestVisit?.at === event.at
-    ? t('events.distance', { distance: formatDistance(latestVisit.distanceM) })
+    ? i18n.t('providers:visits.fromPin', { distance: formatDistance(latestVisit.distanceM) })
     : null;
 }
