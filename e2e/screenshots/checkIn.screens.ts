@@ -1,11 +1,7 @@
+import { createDeviceControls } from '@dev/fakes/deviceControls';
 import { addProvider } from '@dev/testing/workflows';
 import { expect } from '../support/fixtures';
-import {
-  checkInAtProvider,
-  moveToProvider,
-  openProvider,
-  setLocationPermission,
-} from '../support/providerSteps';
+import { moveToProvider, openProvider, setLocationPermission } from '../support/providerSteps';
 import { test } from '../support/screenshotFixtures';
 
 const BUSINESS_NAME = 'Ọláyínká & Ɗanjuma Generator and Inverter Works';
@@ -29,7 +25,12 @@ test('check-in', async ({ openHeadlessAgent, openPhone, captureScreen, team }) =
   await openProvider(phone, BUSINESS_NAME);
   await moveToProvider(phone, 40);
   await captureState('In range');
-  await checkInAtProvider(phone);
+  const { freeBytes } = createDeviceControls().getState();
+  await phone.setDeviceState({ freeBytes: 0 });
+  await phone.tapButton('Check in');
+  await captureState('The check-in was not saved');
+  await phone.setDeviceState({ freeBytes });
+  await phone.tapButton('Try again');
   await captureState('Checked in');
   await phone.tapButton('Done');
 

@@ -107,6 +107,9 @@ test('editor photos', async ({ openPhone, team, captureScreen }) => {
   await phone.page.getByRole('radio', { name: 'Paper slip' }).click();
   await captureScreen(phone, 'Strip overlay');
   await phone.tapButton('Close');
+  await phone.tapButton('Add BVN slip');
+  await captureScreen(phone, 'BVN slip overlay');
+  await phone.tapButton('Close');
   await captureScreen(phone, 'Documents');
 
   await phone.tapButton('Next');

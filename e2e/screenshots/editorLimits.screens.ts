@@ -78,6 +78,9 @@ test('full portfolio', async ({ openPhone, team, captureScreen }) => {
   }
   await expect(phone.getText(/^The portfolio is full/)).toBeVisible();
   await captureScreen(phone, '20 photos');
+  await openStep(phone, 'Review');
+  await captureScreen(phone, 'One thing left');
+  await openStep(phone, 'Portfolio');
   for (let number = 2; number <= MAX_PORTFOLIO_COUNT; number += 1) {
     await phone.getField(`Caption for Photo ${number}`).fill(`Gown ${number}`);
   }

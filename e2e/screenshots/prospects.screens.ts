@@ -38,6 +38,11 @@ test('prospects', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Provider with a package');
   await phone.tapButton('More actions');
   await captureScreen(phone, 'Menu');
+  await phone.tapButton(/^Edit details/);
+  await phone.getField('Address (optional)').fill('Opposite Ọjà Tẹ́júoṣó, second gate');
+  await captureScreen(phone, 'Edit provider');
+  await phone.tapButton('Back');
+  await captureScreen(phone, 'Unsaved changes');
 });
 
 test('prospects before and after a pull', async ({ openPhone, captureScreen, team }) => {
@@ -75,6 +80,7 @@ test('prospects before and after a pull', async ({ openPhone, captureScreen, tea
   const changes = { territories: [TERRITORY], providers: [provider] };
   await relaunchWithChanges(changes);
   await openProvider(phone, provider.businessName);
+  await phone.tapButton('Call');
   await captureScreen(phone, 'With a colleague, no phone');
   provider.deletionRequested = true;
   await page.evaluate(() => window.phone.services.session?.agent?.syncEngine.sync());
@@ -87,7 +93,10 @@ test('find nearby', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.agent);
   const { page } = phone;
   await phone.openTab('Prospects');
+  await phone.setDeviceState({ receiver: 'no_fix' });
   await phone.tapButton('Find nearby');
+  await captureScreen(phone, 'Locating');
+  await phone.setDeviceState({ receiver: 'on' });
   await waitForText(phone, /within 1\skm$/);
   await phone.setDeviceState({ position: { lat: 6.511, lng: 3.3792 } });
   await waitForText(phone, 'Search from here');

@@ -20,6 +20,10 @@ test('revisits', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Month, one marked done');
   await phone.tapButton(/Shop was closed/);
   await captureScreen(phone, 'Actions');
+  await phone.tapButton('Edit or reschedule');
+  await captureScreen(phone, 'Edit');
+  await phone.tapButton('Back');
+  await phone.tapButton(/Shop was closed/);
   await phone.tapButton('Delete');
   await captureScreen(phone, 'Delete');
   await phone.tapButton('Cancel');
@@ -52,7 +56,9 @@ test('day route', async ({ openHeadlessAgent, openPhone, captureScreen, team }) 
   await captureScreen(phone, 'Add stops');
   await phone.tapButton('Done');
   await captureScreen(phone, 'Route');
+  await phone.tapButton('Back');
   await phone.setDeviceState({ receiver: 'location_off' });
+  await phone.tapButton('Plan route');
   await scrollToText(phone, 'Not starting from your position');
   await captureScreen(phone, 'Location off');
 

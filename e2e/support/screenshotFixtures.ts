@@ -7,7 +7,7 @@ import type { Phone } from './phone';
 import { scaleFonts } from './scaleFonts';
 
 const STANDARD_SIZE = { width: 390, height: 844 };
-const MAX_SETTLE_ATTEMPTS = 8;
+const MAX_SETTLE_ATTEMPTS = 20;
 // JPEG is faster to encode than PNG.
 const SCREENSHOT_OPTIONS = { animations: 'disabled', type: 'jpeg', quality: 95 } as const;
 
