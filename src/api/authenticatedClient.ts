@@ -1,7 +1,5 @@
-import type { AxiosRequestConfig } from 'axios';
-
 import type { TokenPair } from '@models/account';
-import type { ApiClient } from './client';
+import type { ApiClient, ApiRequest } from './client';
 import { hasStatus } from './errors';
 
 export interface AuthenticatedClient extends ApiClient {
@@ -14,7 +12,7 @@ interface SessionCallbacks {
   onSessionExpired(): void;
 }
 
-export function addBearerToken(config: AxiosRequestConfig, token: string): AxiosRequestConfig {
+export function addBearerToken(config: ApiRequest, token: string): ApiRequest {
   return { ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } };
 }
 
@@ -27,10 +25,10 @@ export function createAuthenticatedClient(
   let tokens = initialTokens;
   let pendingRefresh: Promise<void> | null = null;
 
-  async function refreshTokens(): Promise<void> {
+  async function refreshTokens(deadline?: number): Promise<void> {
     try {
-      const config = addBearerToken({ method: 'POST', url: '/auth/refresh' }, tokens.refreshToken);
-      tokens = await client.request<TokenPair>(config);
+      const config = { method: 'POST', url: '/auth/refresh', deadline };
+      tokens = await client.request<TokenPair>(addBearerToken(config, tokens.refreshToken));
       await callbacks.onTokensRefreshed(tokens);
     } catch (error) {
       if (hasStatus(error, 401)) {
@@ -44,7 +42,7 @@ export function createAuthenticatedClient(
 
   return {
     getTokens: () => tokens,
-    async request<Body>(config: AxiosRequestConfig) {
+    async request<Body>(config: ApiRequest) {
       const { accessToken } = tokens;
       try {
         return await client.request<Body>(addBearerToken(config, accessToken));
@@ -53,7 +51,7 @@ export function createAuthenticatedClient(
           throw error;
         }
         if (tokens.accessToken === accessToken) {
-          pendingRefresh ??= refreshTokens();
+          pendingRefresh ??= refreshTokens(config.deadline);
           await pendingRefresh;
         }
         return client.request<Body>(addBearerToken(config, tokens.accessToken));

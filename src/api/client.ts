@@ -4,31 +4,40 @@ import type { Schemas } from '@models/apiTypes';
 import { SECOND_MS } from '@utils/time';
 import { ApiError, NetworkError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 20 * SECOND_MS;
 const API_MARKER_HEADER = 'tabbas-api';
+
+export interface ApiRequest extends AxiosRequestConfig {
+  /** Epoch milliseconds by which the request must end, including a token refresh and its retry. */
+  deadline?: number;
+}
 
 export interface ApiClient {
   /** Resolves the response body, or rejects with ApiError or NetworkError. */
-  request<Body>(config: AxiosRequestConfig): Promise<Body>;
+  request<Body>(config: ApiRequest): Promise<Body>;
 }
 
 export function createApiClient(apiUrl: string, adapter: AxiosAdapter): ApiClient {
   const instance = axios.create({
     baseURL: apiUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     adapter,
     validateStatus: null,
   });
   return {
-    async request<Body>(config: AxiosRequestConfig) {
+    async request<Body>({ deadline = Infinity, ...config }: ApiRequest) {
       const startedAt = Date.now();
-      const response = await instance.request(config).catch((error: unknown) => {
+      // The native HTTP client enforces timeout, so it applies while JavaScript timers are paused.
+      const timeout = Math.min(config.timeout ?? REQUEST_TIMEOUT_MS, deadline - startedAt);
+      if (timeout <= 0) {
+        throw new NetworkError(true);
+      }
+      const response = await instance.request({ ...config, timeout }).catch((error: unknown) => {
         if (!axios.isAxiosError(error)) {
           throw error;
         }
         // Android can report a timeout as ERR_NETWORK, so the elapsed time counts too.
         const hasTimeoutCode = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
-        throw new NetworkError(hasTimeoutCode || Date.now() - startedAt >= REQUEST_TIMEOUT_MS);
+        throw new NetworkError(hasTimeoutCode || Date.now() - startedAt >= timeout);
       });
       return parseResponse(response) as Body;
     },

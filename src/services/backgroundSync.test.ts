@@ -1,3 +1,4 @@
+import { buildErrorResponse } from '@dev/fakes/fakeBackend';
 import { buildPhoto } from '@dev/testing/builders';
 import { failWithTimeout } from '@dev/testing/faults';
 import { readQueue } from '@dev/testing/inspection';
@@ -36,13 +37,32 @@ it('opens the stored session in a headless process', async () => {
   expect(backend.store.listRows('packages')).toMatchObject([{ state: 'submitted' }]);
 });
 
+/** Advances the clock during each request, and honours its timeout as the native client does. */
+function delayRequests(backend, durationMs) {
+  backend.stub('', ({ config }, respond) => {
+    jest.setSystemTime(Date.now() + Math.min(durationMs, config.timeout));
+    return config.timeout < durationMs ? failWithTimeout() : respond();
+  });
+}
+
 it('ends at its 25 s budget on a slow link', async () => {
   const { phone, backend } = await setUpBackgroundWork();
-  const requestDurationMs = 10 * SECOND_MS;
-  backend.stub('', ({ config }, respond) => {
-    jest.setSystemTime(Date.now() + Math.min(requestDurationMs, config.timeout));
-    return config.timeout < requestDurationMs ? failWithTimeout() : respond();
-  });
+  delayRequests(backend, 10 * SECOND_MS);
+  const startedAt = Date.now();
+
+  await runBackgroundSync(phone.services);
+
+  expect(Date.now() - startedAt).toBe(25 * SECOND_MS);
+});
+
+it.each([
+  ['the token refresh', 15],
+  ['the retry that follows a token refresh', 10],
+])('ends at its 25 s budget during %s', async (_name, requestSeconds) => {
+  const { phone, backend } = await setUpBackgroundWork();
+  backend.stub('POST /sync/push', () => buildErrorResponse(401, 'unauthorized'));
+  backend.stub('POST /auth/refresh', () => ({ data: { accessToken: 'a', refreshToken: 'r' } }));
+  delayRequests(backend, requestSeconds * SECOND_MS);
   const startedAt = Date.now();
 
   await runBackgroundSync(phone.services);

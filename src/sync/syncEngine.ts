@@ -1,8 +1,7 @@
 import { Subject } from 'rxjs';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { type ApiClient, REQUEST_TIMEOUT_MS } from '@api/client';
-import { NetworkError } from '@api/errors';
+import type { ApiClient } from '@api/client';
 import { clearBackoff } from '@db/repositories/queueRepository';
 import type { NetworkMonitor } from '@device/network';
 import type { SettingsState } from '@store/settingsStore';
@@ -43,7 +42,10 @@ export class SyncEngine {
   private isStopped = false;
 
   constructor(context: SyncContext, environment: SyncEnvironment) {
-    this.context = { ...context, api: this.applyDeadline(context.api) };
+    const api: ApiClient = {
+      request: (config) => context.api.request({ ...config, deadline: this.options.deadline }),
+    };
+    this.context = { ...context, api };
     this.environment = environment;
   }
 
@@ -120,23 +122,7 @@ export class SyncEngine {
   private async canPull(): Promise<boolean> {
     const connectionType = await this.environment.network.getConnectionType();
     const isOnline = connectionType !== 'none' || Boolean(this.options.ignoreOffline);
-    return isOnline && !this.isStopped && this.getRemainingMs() > 0;
-  }
-
-  /** The native HTTP client enforces a timeout, so it applies while JavaScript timers are paused. */
-  private applyDeadline(api: ApiClient): ApiClient {
-    return {
-      request: (config) => {
-        const timeout = Math.min(REQUEST_TIMEOUT_MS, this.getRemainingMs());
-        return timeout > 0
-          ? api.request({ ...config, timeout })
-          : Promise.reject(new NetworkError(true));
-      },
-    };
-  }
-
-  private getRemainingMs(): number {
-    return (this.options.deadline ?? Infinity) - Date.now();
+    return isOnline && !this.isStopped && Date.now() < (this.options.deadline ?? Infinity);
   }
 
   private async canSend(): Promise<boolean> {
