@@ -32,6 +32,15 @@ export interface QueueGroup {
   failedItem: QueueItem | null;
 }
 
+/** A refused group does not wait for the network: it needs the agent to fix or discard an item. */
+export function isGroupRefused(group: QueueGroup): boolean {
+  return group.failedItem?.isRefused ?? false;
+}
+
+export function listWaitingGroups(groups: QueueGroup[]): QueueGroup[] {
+  return groups.filter((group) => !isGroupRefused(group));
+}
+
 export function groupQueue(entries: QueueEntry[], uploadedPhotos: UploadedPhotos[]): QueueGroup[] {
   // A read position is not the agent's work.
   const work = entries.filter((entry) => entry.entity !== 'thread');

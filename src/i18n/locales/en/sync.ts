@@ -14,6 +14,9 @@ export const sync = {
   summary: {
     waiting: '{{count}} waiting',
     waitingMessage: 'Saved on this phone until sent',
+    refused: '{{count}} not sent',
+    refusedMessage_one: 'It needs your attention below',
+    refusedMessage_other: 'They need your attention below',
     progress: 'Sent so far',
     bytes: '{{sent}} of {{total}}',
     allSent: 'All sent',

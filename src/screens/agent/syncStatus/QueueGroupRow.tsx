@@ -16,7 +16,7 @@ import { Column } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { formatBytes, formatDuration } from '@i18n/format';
 import type { QueueItem } from '@models/queue';
-import type { QueueGroup } from '@models/queueSummary';
+import { isGroupRefused, type QueueGroup } from '@models/queueSummary';
 import { describeSyncFailure } from '@services/describeSyncFailure';
 import { spacing } from '@theme/layout';
 import { RefusedItemActions } from './RefusedItemActions';
@@ -58,7 +58,7 @@ interface QueueGroupRowProps {
 export function QueueGroupRow({ group, onDiscard }: QueueGroupRowProps): ReactNode {
   const { t } = useTranslation('sync');
   const { failedItem, sentBytes, totalBytes } = group;
-  const isRefused = failedItem?.isRefused ?? false;
+  const isRefused = isGroupRefused(group);
   const title = formatTitle(group, t);
   return (
     <>

@@ -17,6 +17,7 @@ import { useQueueGroups } from '@hooks/queries/useSyncStatus';
 import { useNow } from '@hooks/useNow';
 import { useServices } from '@hooks/useServices';
 import { formatTimeAgo } from '@i18n/format';
+import { isGroupRefused } from '@models/queueSummary';
 import { radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 
@@ -42,7 +43,7 @@ export function SyncBadge(): ReactNode {
 
   const onlineState = groups.length > 0 || !lastSyncAt ? 'syncing' : 'synced';
   const state = isOffline ? 'offline' : onlineState;
-  const refusedCount = groups.filter((group) => group.failedItem?.isRefused).length;
+  const refusedCount = groups.filter(isGroupRefused).length;
   const queuedCount = groups.length - refusedCount;
   const idleStatus =
     refusedCount > 0 ? t('badge.refused', { count: refusedCount }) : t(`badge.${state}`);

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { disconnectPhone } from '@dev/testing/connectivity';
 import { failWithTimeout, refuseEntity } from '@dev/testing/faults';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
@@ -17,6 +18,53 @@ it("counts a provider's details, check-in, package and photos as one item", asyn
 
   expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
   expect(screen.getByText('Provider details, check-in, package, 4 photos')).toBeOnTheScreen();
+});
+
+it('counts a refused item apart from the waiting ones', async () => {
+  const { phone, backend } = await setUpPhone();
+  refuseEntity(backend, 'provider', 'outside_territory');
+  await addProvider(phone.agent);
+  await disconnectPhone(phone);
+  await addProvider(phone.agent);
+
+  await renderApp(phone, 'SyncStatus');
+
+  expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
+  expect(screen.getByText('1 not sent')).toBeOnTheScreen();
+});
+
+it('shows the time until the next attempt', async () => {
+  const { phone, backend } = await setUpPhone();
+  backend.stub('POST /sync/push', failWithTimeout);
+  await addProvider(phone.agent);
+
+  await renderApp(phone, 'SyncStatus');
+
+  expect(await screen.findByText(/^Next try in \d+\s/)).toBeOnTheScreen();
+});
+
+it('sends a failed item on Retry', async () => {
+  const { phone, backend } = await setUpPhone();
+  const removeFault = backend.stub('POST /sync/push', failWithTimeout);
+  await addProvider(phone.agent);
+  await renderApp(phone, 'SyncStatus');
+  const retryButton = await screen.findByRole('button', { name: 'Retry now' });
+  removeFault();
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('All sent')).toBeOnTheScreen();
+});
+
+it('opens a refused provider in its form', async () => {
+  const { phone, backend } = await setUpPhone();
+  refuseEntity(backend, 'provider', 'invalid_input');
+  await addProvider(phone.agent, { businessName: 'Bisi Couture' });
+  await renderApp(phone, 'SyncStatus');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Open to fix' }));
+
+  expect(await screen.findByDisplayValue('Bisi Couture')).toBeOnTheScreen();
 });
 
 it('shows the last error in plain words', async () => {

@@ -21,6 +21,7 @@ import { useNow } from '@hooks/useNow';
 import { useAgentContext, useServices } from '@hooks/useServices';
 import { formatTimeAgo } from '@i18n/format';
 import type { QueueItem } from '@models/queue';
+import { listWaitingGroups } from '@models/queueSummary';
 import { spacing } from '@theme/layout';
 import { DiscardItemSheet } from './DiscardItemSheet';
 import { QueueGroupRow } from './QueueGroupRow';
@@ -37,11 +38,12 @@ export function SyncStatusScreen(): ReactNode {
   const [itemToDiscard, setItemToDiscard] = useState<QueueItem | null>(null);
 
   const groups = groupsQuery.data ?? [];
-  const hasQueuedItems = groups.length > 0;
-  const allowMobileData = hasQueuedItems && blocker === 'wifi_only';
+  const hasWaitingWork = listWaitingGroups(groups).length > 0;
+  // A refused group can still hold other items that "Wi-Fi only" delays.
+  const allowMobileData = groups.length > 0 && blocker === 'wifi_only';
   const syncButton = (
     <Button
-      label={allowMobileData ? t('sendOnMobileData') : t(hasQueuedItems ? 'retryNow' : 'syncNow')}
+      label={allowMobileData ? t('sendOnMobileData') : t(hasWaitingWork ? 'retryNow' : 'syncNow')}
       icon={allowMobileData ? Signal : RefreshCw}
       isLoading={isSyncing}
       onPress={() => syncEngine.sync({ ignoreBackoff: true, ignoreOffline: true, allowMobileData })}

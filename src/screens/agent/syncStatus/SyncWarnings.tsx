@@ -10,6 +10,7 @@ import { useFreeBytes } from '@hooks/queries/useFreeBytes';
 import { useQueueGroups } from '@hooks/queries/useSyncStatus';
 import { useNow } from '@hooks/useNow';
 import { formatBytes, formatDuration } from '@i18n/format';
+import { listWaitingGroups } from '@models/queueSummary';
 import { DAY_MS, toEpochMs } from '@utils/time';
 
 const MAX_WAIT_MS = DAY_MS;
@@ -21,9 +22,8 @@ export function SyncWarnings(): ReactNode {
   const navigation = useNavigation();
   const now = useNow();
   const freeBytes = useFreeBytes() ?? Infinity;
-  const oldestItem = useQueueGroups().data?.flatMap((group) =>
-    group.failedItem?.isRefused ? [] : group.items,
-  )[0];
+  const { data: groups = [] } = useQueueGroups();
+  const oldestItem = listWaitingGroups(groups)[0]?.items[0];
   const waitMs = oldestItem ? now - toEpochMs(oldestItem.createdAt) : 0;
   return (
     <>
