@@ -89,6 +89,14 @@ async function checkContract(api: ApiClient, territoryId: string): Promise<void>
     await pushItem(packageItem);
     expect(await pushItem(packageItem)).toMatchObject({ status: 'applied' });
   });
+  await test.step('returns the first outcome for a replay without a payload', async () => {
+    expect(await pushItem({ ...packageItem, payload: null })).toMatchObject({ status: 'applied' });
+  });
+  await test.step('refuses an item that arrives after its replay without a payload', async () => {
+    const lateItem = buildItem('provider', providerId, providerItem.payload);
+    await pushItem({ ...lateItem, payload: null });
+    expect(await pushItem(lateItem)).toMatchObject({ status: 'refused' });
+  });
   await test.step('answers a stale version with the stored package', async () => {
     const result = await pushItem(
       buildItem('package', packageId, buildDraftPayload(providerId, 'Second Device')),

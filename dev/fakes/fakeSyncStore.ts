@@ -11,7 +11,7 @@ interface Entry {
   changeSeq: number;
 }
 
-/** Stores rows in change order and compares package versions. It applies no other rule. */
+/** Stores rows in change order and compares package versions. It validates no payload field. */
 export class FakeSyncStore {
   private readonly account: Schemas['AccountRecord'];
   private entries = new Map<string, Entry>();
@@ -89,6 +89,9 @@ export class FakeSyncStore {
   }
 
   private applyItem(item: PushItem): Schemas['PushStatus'] {
+    if (item.op === 'upsert' && !item.payload) {
+      return 'refused';
+    }
     const table = RECORD_TABLES[item.entity];
     const key = `${table}/${item.entityId}`;
     const storedRow = this.entries.get(key)?.row;

@@ -72,6 +72,10 @@ export function isDraftState(state: PackageState): boolean {
   return state === 'draft' || state === 'ready';
 }
 
+export function isEditableState(state: PackageState): boolean {
+  return isDraftState(state) || state === 'returned';
+}
+
 export function isFinalState(state: PackageState): boolean {
   return ALLOWED_TRANSITIONS[state].length === 0;
 }

@@ -49,3 +49,13 @@ export function isDue(item: QueueItem, now: number): boolean {
   const remainingMs = item.nextTryAt - now;
   return !item.isRefused && (remainingMs <= 0 || remainingMs > MAX_BACKOFF_MS);
 }
+
+/** The server cannot have applied an item that was never attempted or was refused. */
+export function isReplaceable(item: QueueItem): boolean {
+  return item.attempts === 0 || item.isRefused;
+}
+
+/** A cancelled upsert is replayed without its payload, only to settle its outcome. */
+export function isCancelled(item: QueueItem): boolean {
+  return item.op === 'upsert' && item.payload === null;
+}

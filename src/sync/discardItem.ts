@@ -4,7 +4,7 @@ import type { Executor } from '@db/database';
 import { deleteMedia } from '@db/repositories/mediaRepository';
 import { updatePackage } from '@db/repositories/packageRepository';
 import { isProviderOnServer } from '@db/repositories/providerRepository';
-import { deleteQueueItems, listQueueItems } from '@db/repositories/queueRepository';
+import { deleteQueueItems, listDependentItems } from '@db/repositories/queueRepository';
 import { issues } from '@db/schema/issues';
 import { messages } from '@db/schema/messages';
 import { revisits } from '@db/schema/revisits';
@@ -17,9 +17,7 @@ const TABLES = { visit: visits, revisit: revisits, issue: issues, message: messa
 
 /** Removes a refused item and the local write behind it. The next pull restores the server's row. */
 export async function discardItem(transaction: Executor, item: QueueItem): Promise<void> {
-  const dependants = (await listQueueItems(transaction)).filter((other) =>
-    other.dependencyIds.includes(item.entityId),
-  );
+  const dependants = await listDependentItems(transaction, item.entityId);
   await deleteQueueItems(transaction, [item]);
   switch (item.entity) {
     case 'package':

@@ -4,11 +4,12 @@ import {
   deleteQueueItems,
   insertQueueItem,
   listEntityItems,
+  updateQueueItem,
 } from '@db/repositories/queueRepository';
 import type { Schemas } from '@models/apiTypes';
 import type { Media } from '@models/media';
 import type { ProviderUpsert } from '@models/provider';
-import type { QueueItem, QueuePayload } from '@models/queue';
+import { isReplaceable, type QueueItem, type QueuePayload } from '@models/queue';
 import { getCurrentTimestamp } from '@utils/time';
 import type { QueueWriter } from './syncContext';
 
@@ -22,11 +23,6 @@ interface RecordChange {
   visitId?: string | null;
 }
 
-/** The server cannot have applied an item that was never attempted or was refused. */
-function isReplaceable(item: QueueItem): boolean {
-  return item.attempts === 0 || item.isRefused;
-}
-
 export async function removeReplaceableItems(
   transaction: Executor,
   entityId: string,
@@ -34,6 +30,19 @@ export async function removeReplaceableItems(
   const items = (await listEntityItems(transaction, entityId)).filter(isReplaceable);
   await deleteQueueItems(transaction, items);
   return items;
+}
+
+/** Makes a refused item due again. The server would replay the refusal under the old id. */
+export function renewItem({ transaction, crypto }: QueueWriter, item: QueueItem): Promise<void> {
+  return updateQueueItem(transaction, item.id, {
+    id: crypto.generateUuid(),
+    version: null,
+    attempts: 0,
+    hashMismatchCount: 0,
+    isRefused: false,
+    lastError: null,
+    nextTryAt: 0,
+  });
 }
 
 function insertRecordItem(

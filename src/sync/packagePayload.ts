@@ -1,9 +1,8 @@
-import type { Executor } from '@db/database';
-import { deleteEntityItems } from '@db/repositories/queueRepository';
+import { deleteDependentItems, listEntityItems } from '@db/repositories/queueRepository';
 import type { Schemas } from '@models/apiTypes';
 import { findPhoto } from '@models/media';
 import type { PackageDetails } from '@models/package';
-import { enqueueRecord, enqueueUploads, removeReplaceableItems } from './enqueue';
+import { enqueueRecord, enqueueUploads } from './enqueue';
 import type { QueueWriter } from './syncContext';
 
 interface Submission {
@@ -50,6 +49,10 @@ export async function enqueuePackage(
       qualityDefect: photo.qualityDefect,
     })),
   };
+  if ((await listEntityItems(writer.transaction, id)).some((item) => item.isRefused)) {
+    // The photos of a refused submission must not follow a Verify now that replaces it.
+    await deleteDependentItems(writer.transaction, id);
+  }
   await enqueueRecord(writer, {
     entity: 'package',
     entityId: id,
@@ -58,16 +61,4 @@ export async function enqueuePackage(
     payload,
   });
   await enqueueUploads(writer, id, photos);
-}
-
-/** An attempted item is still replayed, but the server calls no partner without the signature. */
-export async function cancelVerificationRequest(
-  transaction: Executor,
-  { id, media }: PackageDetails,
-): Promise<void> {
-  await removeReplaceableItems(transaction, id);
-  const signature = findPhoto(media, 'signature');
-  if (signature) {
-    await deleteEntityItems(transaction, signature.id);
-  }
 }

@@ -1,6 +1,7 @@
 import type { Executor } from '@db/database';
 import { updatePackage } from '@db/repositories/packageRepository';
 import {
+  deleteDependentItems,
   deleteEntityItems,
   deleteQueueItems,
   listEntityItems,
@@ -9,9 +10,9 @@ import {
 } from '@db/repositories/queueRepository';
 import type { Schemas } from '@models/apiTypes';
 import type { ProviderUpsert } from '@models/provider';
-import type { QueueItem } from '@models/queue';
+import { isCancelled, type QueueItem } from '@models/queue';
 import { applyChanges } from './applyChanges';
-import { enqueueProvider } from './enqueue';
+import { enqueueProvider, renewItem } from './enqueue';
 import { convertErrorResponse } from './failures';
 import { eraseProvider } from './removals';
 import type { QueueWriter } from './syncContext';
@@ -19,7 +20,7 @@ import type { QueueWriter } from './syncContext';
 type PushResult = Schemas['PushResult'];
 
 export async function applyPushResults(writer: QueueWriter, results: PushResult[]): Promise<void> {
-  const { transaction, crypto } = writer;
+  const { transaction } = writer;
   const itemsById = new Map((await listQueueItems(transaction)).map((item) => [item.id, item]));
   const refusedIds = new Set<string>();
   for (const result of results) {
@@ -28,30 +29,18 @@ export async function applyPushResults(writer: QueueWriter, results: PushResult[
     if (!item) {
       continue;
     }
-    switch (result.status) {
-      case 'applied':
-        await completeItem(transaction, item);
-        break;
-      case 'stale':
-        await deleteEntityItems(transaction, item.entityId);
-        await markConflict(transaction, item.entityId);
-        break;
-      case 'erased':
-        await eraseProvider(transaction, item.providerId ?? item.entityId);
-        break;
-      case 'refused':
-        if (item.dependencyIds.some((id) => refusedIds.has(id))) {
-          // The parent's refusal caused this one. The server stored it under the old id.
-          await updateQueueItem(transaction, item.id, {
-            id: crypto.generateUuid(),
-            attempts: 0,
-            version: null,
-          });
-        } else {
-          await refuseItem(writer, item, result);
-        }
-        refusedIds.add(item.entityId);
-        break;
+    if (result.status === 'applied') {
+      await completeItem(transaction, item);
+    } else if (result.status === 'erased') {
+      await eraseProvider(transaction, item.providerId ?? item.entityId);
+    } else if (isCancelled(item)) {
+      await deleteQueueItems(transaction, [item]);
+    } else if (result.status === 'stale') {
+      await markConflict(transaction, item.entityId);
+    } else {
+      const isParentRefused = item.dependencyIds.some((id) => refusedIds.has(id));
+      await (isParentRefused ? renewItem(writer, item) : refuseItem(writer, item, result));
+      refusedIds.add(item.entityId);
     }
     await applyChanges(transaction, result.current);
   }
@@ -66,11 +55,8 @@ async function completeItem(transaction: Executor, item: QueueItem): Promise<voi
 
 /** Keeps the local copy and its photos, unsent, until the agent dismisses the conflict. */
 async function markConflict(transaction: Executor, packageId: string): Promise<void> {
-  const queue = await listQueueItems(transaction);
-  await deleteQueueItems(
-    transaction,
-    queue.filter((item) => item.dependencyIds.includes(packageId)),
-  );
+  await deleteEntityItems(transaction, packageId);
+  await deleteDependentItems(transaction, packageId);
   await updatePackage(transaction, packageId, {
     state: 'draft',
     hasConflict: true,

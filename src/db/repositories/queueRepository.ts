@@ -17,6 +17,14 @@ export function listEntityItems(executor: Executor, entityId: string): Promise<Q
     .orderBy(queueItems.sequence);
 }
 
+/** Lists the items that the server accepts only after the row entityId. */
+export async function listDependentItems(
+  executor: Executor,
+  entityId: string,
+): Promise<QueueItem[]> {
+  return (await listQueueItems(executor)).filter((item) => item.dependencyIds.includes(entityId));
+}
+
 export async function insertQueueItem(
   transaction: Executor,
   item: typeof queueItems.$inferInsert,
@@ -39,6 +47,10 @@ export async function deleteQueueItems(transaction: Executor, items: QueueItem[]
 
 export async function deleteEntityItems(transaction: Executor, entityId: string): Promise<void> {
   await transaction.delete(queueItems).where(eq(queueItems.entityId, entityId));
+}
+
+export async function deleteDependentItems(transaction: Executor, entityId: string): Promise<void> {
+  await deleteQueueItems(transaction, await listDependentItems(transaction, entityId));
 }
 
 export async function clearBackoff(transaction: Executor): Promise<void> {

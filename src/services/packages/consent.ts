@@ -1,9 +1,10 @@
+import { deleteMedia } from '@db/repositories/mediaRepository';
 import { updatePackage } from '@db/repositories/packageRepository';
 import { PROVIDER_NOTICE_VERSION } from '@i18n/locales/en/editor';
-import type { EncodedPhoto, NewPhoto } from '@models/media';
+import { type EncodedPhoto, findPhoto, type NewPhoto } from '@models/media';
 import type { AgentContext } from '@services/agentContext';
 import { buildMediaRow } from '@services/media/photos';
-import { cancelVerificationRequest } from '@sync/packagePayload';
+import { withdrawPackage } from '@sync/withdrawPackage';
 import { getCurrentTimestamp } from '@utils/time';
 import { commitPackageEdit, updatePackageFields, writePackagePhoto } from './editPackage';
 
@@ -15,19 +16,26 @@ export function recordNoticeRead(context: AgentContext, packageId: string): Prom
   return updatePackageFields(context, packageId, { noticeReadAt: getCurrentTimestamp() });
 }
 
-/** Stores the state of the consent box. Clearing it cancels a queued Verify now. */
+/** Stores the state of the consent box. */
 export function setConsent(
   context: AgentContext,
   packageId: string,
   isGiven: boolean,
 ): Promise<void> {
-  if (isGiven) {
-    return updatePackageFields(context, packageId, buildConsentFields());
-  }
-  return commitPackageEdit(context, packageId, async (transaction, details) => {
+  return isGiven
+    ? updatePackageFields(context, packageId, buildConsentFields())
+    : withdrawConsent(context, packageId);
+}
+
+/** Keeps the draft on the device, without its signature. */
+async function withdrawConsent(context: AgentContext, packageId: string): Promise<void> {
+  await commitPackageEdit(context, packageId, async (transaction, details) => {
+    const signature = findPhoto(details.media, 'signature');
+    await deleteMedia(transaction, signature ? [signature.id] : []);
     await updatePackage(transaction, packageId, { consentAt: null, consentNoticeVersion: null });
-    await cancelVerificationRequest(transaction, details);
+    await withdrawPackage({ transaction, crypto: context.device.crypto }, details);
   });
+  void context.syncEngine.sync();
 }
 
 /** Stores the signature, and dates the consent to it. */

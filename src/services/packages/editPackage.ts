@@ -10,7 +10,7 @@ import {
 import { findPackageDetails, updatePackage } from '@db/repositories/packageRepository';
 import { MAX_PORTFOLIO_COUNT } from '@models/checklist';
 import type { EncodedPhoto, Media, NewPhoto } from '@models/media';
-import { isDraftState, type PackageDetails, type PackageFields } from '@models/package';
+import { isEditableState, type PackageDetails, type PackageFields } from '@models/package';
 import type { AgentContext } from '@services/agentContext';
 import { buildMediaRow } from '@services/media/photos';
 import { getCurrentTimestamp } from '@utils/time';
@@ -21,11 +21,7 @@ export async function getEditablePackage(
   packageId: string,
 ): Promise<PackageDetails> {
   const details = await findPackageDetails(transaction, agentId, packageId);
-  if (
-    !details ||
-    details.hasConflict ||
-    !(isDraftState(details.state) || details.state === 'returned')
-  ) {
+  if (!details || details.hasConflict || !isEditableState(details.state)) {
     throw new Error(
       `package ${packageId} is not editable: state=${details?.state}, hasConflict=${details?.hasConflict}`,
     );

@@ -6,14 +6,14 @@ import {
   updatePackage,
 } from '@db/repositories/packageRepository';
 import { getProvider } from '@db/repositories/providerRepository';
-import { deleteEntityItems, listEntityItems } from '@db/repositories/queueRepository';
 import { isIdentityComplete } from '@models/identity';
 import { canTransition } from '@models/package';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
 import { writeProviderChanges } from '@services/providers/saveProvider';
 import { replaceWithServerCopy } from '@sync/applyPackage';
-import { enqueueRecord, removeReplaceableItems } from '@sync/enqueue';
+import { removeReplaceableItems } from '@sync/enqueue';
 import { enqueuePackage } from '@sync/packagePayload';
+import { withdrawPackage } from '@sync/withdrawPackage';
 import { getCurrentTimestamp } from '@utils/time';
 import { commitPackageEdit, getEditablePackage } from './editPackage';
 
@@ -99,25 +99,12 @@ export function restoreServerCopy({ database }: AgentContext, packageId: string)
 /** Deletes a draft that was never submitted, with its photos, here and on the server. */
 export function discardDraft(context: AgentContext, packageId: string): Promise<void> {
   return commitAndSync(context, async (writer) => {
-    const { provider, serverCopy } = await getEditablePackage(
-      writer.transaction,
-      context.account.id,
-      packageId,
-    );
+    const details = await getEditablePackage(writer.transaction, context.account.id, packageId);
+    const { provider, serverCopy } = details;
     if (serverCopy?.submittedAt) {
       throw new Error(`package ${packageId} was submitted and cannot be deleted`);
     }
-    const items = await listEntityItems(writer.transaction, packageId);
-    if (serverCopy || items.some((item) => item.attempts > 0)) {
-      await enqueueRecord(writer, {
-        entity: 'package',
-        entityId: packageId,
-        providerId: provider.id,
-        payload: null,
-      });
-    } else {
-      await deleteEntityItems(writer.transaction, packageId);
-    }
+    await withdrawPackage(writer, details);
     await deletePackage(writer.transaction, packageId);
     if (
       provider.status === 'in_progress' &&

@@ -4,6 +4,7 @@ import { getProvider, saveProviders } from '@db/repositories/providerRepository'
 import type { Schemas } from '@models/apiTypes';
 import { type AgentContext, commitAndSync } from '@services/agentContext';
 import { enqueueDeletionRequest } from '@sync/recordPayloads';
+import { cancelVerificationRequests } from '@sync/withdrawPackage';
 
 /** An agent's request is queued, and hides the provider on this phone at once. */
 export function requestDeletion(
@@ -14,6 +15,7 @@ export function requestDeletion(
     return postDeletionRequest(api, request);
   }
   return commitAndSync(agent, async (writer) => {
+    await cancelVerificationRequests(writer.transaction, agent.account.id, request.providerId);
     const provider = await getProvider(writer.transaction, request.providerId);
     await saveProviders(writer.transaction, [{ ...provider, deletionRequested: true }]);
     await enqueueDeletionRequest(writer, request);
