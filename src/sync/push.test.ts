@@ -16,6 +16,7 @@ import { commitAndSync } from '@services/agentContext';
 import { describeError } from '@services/describeError';
 import { saveProviderFields, updateProvider } from '@services/providers/saveProvider';
 import { discardRefusedItem } from '@services/queue/refusedItems';
+import { DAY_MS, getCurrentTimestamp } from '@utils/time';
 import { enqueueMessage } from './recordPayloads';
 
 const OFFLINE = { deviceState: { connectionType: 'none' } };
@@ -60,6 +61,17 @@ describe('delivery', () => {
 
     const [firstAttempt, secondAttempt] = listPushedItems(backend);
     expect(secondAttempt).toMatchObject(firstAttempt);
+  });
+
+  it('dates a submission to the Submit tap when the phone reconnects 10 days later', async () => {
+    const { phone, backend } = await setUpPhone(OFFLINE);
+    const submittedAt = getCurrentTimestamp();
+    await createSubmission(phone.agent);
+    jest.setSystemTime(Date.now() + 10 * DAY_MS);
+
+    await reconnectAndSync(phone);
+
+    expect(listPushedItems(backend).at(-1).payload.queuedAt).toBe(submittedAt);
   });
 
   it('sends an edit made while the push of the row is in flight', async () => {

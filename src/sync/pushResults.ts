@@ -15,6 +15,7 @@ import { applyChanges } from './applyChanges';
 import { enqueueProvider, renewItem } from './enqueue';
 import { convertErrorResponse } from './failures';
 import { eraseProvider } from './removals';
+import { recordDeletion } from './restoreDeletions';
 import type { QueueWriter } from './syncContext';
 
 type PushResult = Schemas['PushResult'];
@@ -48,7 +49,9 @@ export async function applyPushResults(writer: QueueWriter, results: PushResult[
 
 async function completeItem(transaction: Executor, item: QueueItem): Promise<void> {
   await deleteQueueItems(transaction, [item]);
-  if (item.op === 'upsert' && item.version !== null) {
+  if (item.op === 'delete') {
+    await recordDeletion(transaction, item.entityId);
+  } else if (item.version !== null) {
     await updatePackage(transaction, item.entityId, { baseVersion: item.version });
   }
 }

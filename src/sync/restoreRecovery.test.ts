@@ -1,3 +1,4 @@
+import { revisits } from '@db/schema/revisits';
 import { buildProvider } from '@dev/testing/builders';
 import { disconnectPhone, reconnectAndSync } from '@dev/testing/connectivity';
 import { failWithTimeout } from '@dev/testing/faults';
@@ -7,10 +8,12 @@ import {
   readProviderNames,
   readQueue,
 } from '@dev/testing/inspection';
+import { buildRevisit } from '@dev/testing/operationsBuilders';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft, createSubmission } from '@dev/testing/workflows';
-import { requestVerification, submitPackage } from '@services/packages/packageLifecycle';
+import { discardDraft, requestVerification, submitPackage } from '@services/packages/packageLifecycle';
 import { updateProvider } from '@services/providers/saveProvider';
+import { deleteRevisit, saveRevisit } from '@services/revisits/editRevisit';
 
 describe('a restore from a backup older than a submission', () => {
   async function setUpRestore() {
@@ -64,6 +67,62 @@ it('submits again a package that the backup holds as a draft', async () => {
   await phone.agent.syncEngine.sync();
 
   expect(backend.store.listRows('packages')).toMatchObject([{ state: 'submitted' }]);
+});
+
+describe('a revisit that was deleted since the backup', () => {
+  async function setUpDeletion() {
+    const record = buildRevisit();
+    const { phone, backend } = await setUpPhone({ serverRows: { revisits: [record] } });
+    const restoreBackup = backend.store.createBackup();
+    const revisit = { ...record, isInCalendar: false };
+    await deleteRevisit(phone.agent, revisit);
+    await phone.agent.syncEngine.sync();
+    return { phone, backend, restoreBackup, revisit };
+  }
+
+  it('does not return to the phone', async () => {
+    const { phone, restoreBackup } = await setUpDeletion();
+
+    restoreBackup();
+    await phone.agent.syncEngine.sync();
+
+    expect(await phone.agent.database.reader.$count(revisits)).toBe(0);
+  });
+
+  it('is deleted on the server again', async () => {
+    const { phone, backend, restoreBackup } = await setUpDeletion();
+
+    restoreBackup();
+    await phone.agent.syncEngine.sync();
+
+    expect(backend.store.listRows('revisits')).toEqual([]);
+  });
+
+  it('stays when the deletion was undone', async () => {
+    const { phone, backend, restoreBackup, revisit } = await setUpDeletion();
+    await saveRevisit(phone.agent, revisit);
+    await phone.agent.syncEngine.sync();
+
+    restoreBackup();
+    await phone.agent.syncEngine.sync();
+
+    expect(backend.store.listRows('revisits')).toMatchObject([{ id: revisit.id }]);
+  });
+});
+
+it('deletes again a draft that was discarded since the backup', async () => {
+  const { phone, backend } = await setUpPhone();
+  const { packageId } = await createDraft(phone.agent);
+  await requestVerification(phone.agent, packageId);
+  await phone.agent.syncEngine.sync();
+  const restoreBackup = backend.store.createBackup();
+  await discardDraft(phone.agent, packageId);
+  await phone.agent.syncEngine.sync();
+
+  restoreBackup();
+  await phone.agent.syncEngine.sync();
+
+  expect(backend.store.listRows('packages')).toEqual([]);
 });
 
 it('sends a provider edit that the backup lacks', async () => {

@@ -20,6 +20,7 @@ import { revisits } from '@db/schema/revisits';
 import { visits } from '@db/schema/visits';
 import type { Schemas } from '@models/apiTypes';
 import { enqueueIssue, enqueueMessage, enqueueRevisit, enqueueVisit } from './recordPayloads';
+import { requeueDeletion } from './restoreDeletions';
 import { requeuePackage, requeueStoredPhotos } from './restorePackages';
 import {
   requeueDeletionRequest,
@@ -29,7 +30,7 @@ import {
 import type { QueueWriter } from './syncContext';
 import { isUnconfirmed } from './unconfirmedRows';
 
-/** Queues the local rows that are newer than their copies in changes, before those are applied. */
+/** Queues the local edits and deletions that the rows in changes lack, before those are applied. */
 export async function requeueOutdatedRows(
   writer: QueueWriter,
   changes: Schemas['ChangeSet'],
@@ -44,18 +45,21 @@ export async function requeueOutdatedRows(
   }
   for (const record of changes.revisits ?? []) {
     const [revisit] = await transaction.select().from(revisits).where(eq(revisits.id, record.id));
-    if (
-      revisit &&
-      (revisit.dueAt !== record.dueAt ||
+    if (!revisit) {
+      await requeueDeletion(writer, 'revisit', record);
+    } else if (
+      revisit.dueAt !== record.dueAt ||
         revisit.reason !== record.reason ||
-        revisit.done !== record.done)
+        revisit.done !== record.done
     ) {
       await enqueueRevisit(writer, revisit);
     }
   }
   for (const record of changes.packages ?? []) {
     const localCopy = await findPackage(transaction, record.id);
-    if (localCopy && localCopy.baseVersion > record.version) {
+    if (!localCopy) {
+      await requeueDeletion(writer, 'package', record);
+    } else if (localCopy.baseVersion > record.version) {
       const isQueued = (await listEntityItems(transaction, record.id)).length > 0;
       await requeuePackage(writer, localCopy, record, isQueued);
     }
