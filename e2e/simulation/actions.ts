@@ -47,6 +47,7 @@ async function addDraft({ phone, ledger }: Actor): Promise<void> {
   );
   const { providerId } = await createDraft(phone.agent, { provider: { businessName }, photos });
   ledger.businessNames.set(providerId, businessName);
+  ledger.visitCounts.set(providerId, 1);
 }
 
 async function renameProvider({ phone, ledger, random }: Actor): Promise<void> {
@@ -76,14 +77,16 @@ async function verifyDraft(actor: Actor): Promise<void> {
   const draft = await choosePackage(actor, 'ready');
   if (draft) {
     await requestVerification(actor.phone.agent, draft.id);
+    actor.ledger.packageIds.add(draft.id);
   }
 }
 
 async function submitDraft(actor: Actor): Promise<void> {
   const draft = await choosePackage(actor, 'ready');
   if (draft) {
-    const { photoDigests, submissionCounts } = actor.ledger;
+    const { packageIds, photoDigests, submissionCounts } = actor.ledger;
     await submitPackage(actor.phone.agent, draft.id);
+    packageIds.add(draft.id);
     submissionCounts.set(draft.id, (submissionCounts.get(draft.id) ?? 0) + 1);
     photoDigests.set(
       draft.id,
@@ -96,6 +99,7 @@ async function discardUnsubmittedDraft(actor: Actor): Promise<void> {
   const draft = await choosePackage(actor, 'ready');
   if (draft && !actor.ledger.submissionCounts.has(draft.id)) {
     await discardDraft(actor.phone.agent, draft.id);
+    actor.ledger.packageIds.delete(draft.id);
   }
 }
 

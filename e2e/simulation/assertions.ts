@@ -10,6 +10,7 @@ import { providers } from '@db/schema/providers';
 import { revisits } from '@db/schema/revisits';
 import { visits } from '@db/schema/visits';
 import type { TestPhone } from '@dev/testing/testPhone';
+import { groupBy } from '@utils/collections';
 import type { AgentLedger } from './ledger';
 
 async function pullSyncedRows({ agent }: TestPhone) {
@@ -44,16 +45,20 @@ export async function expectLedgerOnServer(
   newPhone: TestPhone,
   reviewerApi: ApiClient,
 ): Promise<void> {
-  const { crypto } = newPhone.agent.device;
+  const { account, device } = newPhone.agent;
   // Only a reviewer can download the identity documents of a decided package.
   const downloadDigest = async (mediaId: string) =>
-    crypto.computeSha256(await fetchMediaContent(reviewerApi, mediaId, false));
+    device.crypto.computeSha256(await fetchMediaContent(reviewerApi, mediaId, false));
   const rows = await pullSyncedRows(newPhone);
   const ownProviders = rows.providers.filter(
-    (row) => row.createdBy === newPhone.agent.account.id && !row.externalPlaceId,
+    (row) => row.createdBy === account.id && !row.externalPlaceId,
   );
+  const ownVisits = rows.visits.filter((row) => row.agentId === account.id);
+  const visitsByProvider = groupBy(ownVisits, (row) => row.providerId);
   const stored: AgentLedger = {
     businessNames: new Map(ownProviders.map((row) => [row.id, row.businessName])),
+    visitCounts: new Map([...visitsByProvider].map(([id, group]) => [id, group.length])),
+    packageIds: new Set(rows.packages.map((row) => row.id)),
     revisitIds: new Set(rows.revisits.map((row) => row.id)),
     messageBodies: rows.messages.map((row) => row.body),
     retakenMediaIds: ledger.retakenMediaIds,

@@ -2,6 +2,10 @@
 export interface AgentLedger {
   /** The latest business name of each provider that the agent added, by provider id. */
   businessNames: Map<string, string>;
+  /** The number of check-ins, by provider id. */
+  visitCounts: Map<string, number>;
+  /** The packages that were sent by Verify now or Submit, and not discarded. */
+  packageIds: Set<string>;
   /** The number of Submit taps, by package id. */
   submissionCounts: Map<string, number>;
   /** The SHA-256 digests of the latest submission's photos, by package id. */
@@ -17,6 +21,8 @@ export interface AgentLedger {
 export function createLedger(): AgentLedger {
   return {
     businessNames: new Map(),
+    visitCounts: new Map(),
+    packageIds: new Set(),
     submissionCounts: new Map(),
     photoDigests: new Map(),
     retakenMediaIds: new Set(),
