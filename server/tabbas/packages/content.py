@@ -30,7 +30,7 @@ def attach_media(agent: Account, package: Package, items: list[PackageMedia]) ->
     # One query finds the registered items, so that the others are inserted in one statement.
     registered = select(Media).where(Media.id.in_([item.id for item in items]))
     registered_by_id = {media.id: media for media in db.session.scalars(registered)}
-    for index, item in enumerate(items):
+    for item in items:
         if item.id in registered_by_id:
             media = register_media(agent, item, package.provider_id)
         else:
@@ -40,13 +40,16 @@ def attach_media(agent: Account, package: Package, items: list[PackageMedia]) ->
         media.caption = item.caption
         media.source = item.source
         media.quality_defect = item.quality_defect
-        media.sort_order = index
         if media not in package.media:
+            media.sort_order = len(package.media)
             package.media.append(media)
 
 
-def delete_unlisted_media(package: Package, items: list[PackageMedia]) -> None:
+def replace_media_list(package: Package, items: list[PackageMedia]) -> None:
+    """Order the attached media as items does, and delete those that it omits."""
     media_by_id = {media.id: media for media in package.media}
     package.media = [media_by_id.pop(item.id) for item in items]
+    for index, media in enumerate(package.media):
+        media.sort_order = index
     for media in media_by_id.values():
         delete_media(media)

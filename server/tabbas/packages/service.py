@@ -11,7 +11,7 @@ from tabbas.extensions import db
 from tabbas.media.service import delete_media
 from tabbas.packages.checklist import has_signature
 from tabbas.packages.checks import reset_checks
-from tabbas.packages.content import apply_fields, attach_media, delete_unlisted_media
+from tabbas.packages.content import apply_fields, attach_media, replace_media_list
 from tabbas.packages.models import Package, PackageState
 from tabbas.packages.schemas import PackageUpsert
 from tabbas.packages.states import EDITABLE_STATES
@@ -48,7 +48,7 @@ def save_package(
         if upsert.queued_at:
             visit = get_submission_visit(agent, provider, upsert.visit_id)
             check_submission(package, provider, visit, upsert, upsert.queued_at)
-            delete_unlisted_media(package, upsert.media)
+            replace_media_list(package, upsert.media)
             submit_package(package, provider, visit, clock_skew)
     enqueue_verification(package, provider)
     return package

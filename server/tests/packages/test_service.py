@@ -91,6 +91,16 @@ def test_resubmission_deletes_the_media_that_it_no_longer_lists(agent, reviewer)
     assert set(map(str, stored_ids)) == {item["id"] for item in media}
 
 
+def test_verify_now_keeps_the_media_order_of_a_returned_package(agent, reviewer):
+    media = list(map(build_package_media, ["nin_card", "profile", "portfolio", "signature"]))
+    package = create_package(agent, media=media, signatureMediaId=media[-1]["id"])
+    review_package(reviewer, package, "returned")
+
+    update_package(package, media=media[-1:])
+
+    assert [item.sort_order for item in package.media] == [0, 1, 2, 3]
+
+
 def test_resubmission_keeps_the_onboarding_visit(agent, reviewer):
     first_visit = create_visit(agent)
     package = review_package(reviewer, create_package(agent, first_visit), "returned")
