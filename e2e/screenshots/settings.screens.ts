@@ -33,8 +33,8 @@ test('settings', async ({ openPhone, captureScreen }) => {
 test('fatal error', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
   // A response without its lists makes the screen throw a TypeError, which React logs.
-  await phone.page.route('**/api/territories', (route) =>
-    route.fulfill({ headers: { 'Tabbas-Api': '1' }, json: {} }),
+  await phone.page.route(/\/api\/territories\?/, (route) =>
+    route.fulfill({ headers: { 'Tabbas-Api': '1' }, json: { items: [{}] } }),
   );
   await phone.page.evaluate(() => {
     const logError = console.error;

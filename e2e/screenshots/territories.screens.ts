@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 
-import type { TerritoryDirectory } from '@models/territory';
+import type { Schemas } from '@models/apiTypes';
 import { expect, seededLogins } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
 import {
@@ -14,6 +14,8 @@ import { scrollToText } from '../support/trackingSteps';
 
 const LONG_NAME = 'Ọ̀yọ́ Aláàfin àti Ƙofar Ɗan Agundi Market';
 const API_HEADERS = { 'Tabbas-Api': '1' };
+const TERRITORY_LIST_URL = /\/api\/territories\?/;
+const TERRITORY_DETAIL_URL = /\/api\/territories\/[0-9a-f-]{36}$/;
 
 async function overrideFields(route: Route, getFields: (body: Record<string, object>) => object) {
   // Always reads, so that a save leaves the seeded data as it is.
@@ -25,12 +27,9 @@ async function overrideFields(route: Route, getFields: (body: Record<string, obj
 /** Removes the territories of other tests, which all have the same outline over Yaba. */
 async function omitTestTerritories(route: Route) {
   const response = await route.fetch();
-  if (route.request().method() !== 'GET') {
-    return route.fulfill({ response });
-  }
-  const directory: TerritoryDirectory = await response.json();
-  const territories = directory.territories.filter(({ name }) => !name.startsWith('Zone '));
-  return route.fulfill({ headers: API_HEADERS, json: { ...directory, territories } });
+  const outlines: Schemas['TerritoryOutlines'] = await response.json();
+  const items = outlines.items.filter(({ name }) => !name.startsWith('Zone '));
+  return route.fulfill({ headers: API_HEADERS, json: { items } });
 }
 
 test('territories', async ({ openPhone, captureScreen }) => {
@@ -60,6 +59,7 @@ test('territories', async ({ openPhone, captureScreen }) => {
   await phone.tapButton('Show the list');
   await captureScreen(phone, 'Providers');
   await phone.getField('Business name').fill('zzz');
+  await expect(phone.getText('No providers match')).toBeVisible();
   await captureScreen(phone, 'No provider matches');
   await phone.getField('Business name').fill('Bisi Couture');
   await phone.tapButton(/^Bisi Couture/);
@@ -71,7 +71,7 @@ test('territories', async ({ openPhone, captureScreen }) => {
 
 test('territory editor', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
-  await phone.page.route('**/api/territories', omitTestTerritories);
+  await phone.page.route('**/api/territories/outlines', omitTestTerritories);
   await phone.openTab('Territories');
   await phone.tapButton('New territory');
   await expect(phone.getButton(/^Lagos$/)).toBeVisible();
@@ -117,7 +117,7 @@ test('territory editor', async ({ openPhone, captureScreen }) => {
   await phone.tapButton('Point 2');
   await captureScreen(phone, 'Edit');
   const proposedMoves = [{ sourceName: LONG_NAME, destinationName: 'Surulere', providerCount: 12 }];
-  await phone.page.route('**/api/territories/*', (route) =>
+  await phone.page.route(TERRITORY_DETAIL_URL, (route) =>
     overrideFields(route, () => ({ name: LONG_NAME, proposedMoves })),
   );
   await saveOutline(phone, LONG_NAME);
@@ -131,14 +131,14 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
   const { page } = phone;
   const pendingRoutes: Route[] = [];
-  await page.route('**/api/territories', (route) => pendingRoutes.push(route));
+  await page.route(TERRITORY_LIST_URL, (route) => pendingRoutes.push(route));
   await phone.openTab('Territories');
   await captureScreen(phone, 'Loading');
   await pendingRoutes.pop()?.abort();
   await expect(phone.getText('No signal')).toBeVisible();
   await captureScreen(phone, 'Offline');
-  await page.route('**/api/territories', (route) =>
-    route.fulfill({ headers: API_HEADERS, json: { territories: [], agents: [] } }),
+  await page.route(TERRITORY_LIST_URL, (route) =>
+    route.fulfill({ headers: API_HEADERS, json: { items: [], nextOffset: null } }),
   );
   await phone.tapButton('Retry');
   await expect(phone.getText('No territories yet')).toBeVisible();
@@ -147,6 +147,7 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   await page.unrouteAll();
   await phone.setDeviceState({ connectionType: 'cellular' });
   await phone.getField('Territory or agent').fill('zzz');
+  await expect(phone.getText('No territories match')).toBeVisible();
   await captureScreen(phone, 'No results');
   await page.route('**/api/providers/*', (route) =>
     overrideFields(route, ({ provider }) => ({
@@ -171,8 +172,14 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Assignment history');
   await phone.tapButton('Back');
 
-  await page.route('**/api/territories/*', (route) =>
-    overrideFields(route, () => ({ agents: [], providers: [], recentVisits: [], assignments: [] })),
+  await page.route(TERRITORY_DETAIL_URL, (route) =>
+    overrideFields(route, () => ({
+      agents: [],
+      providerCounts: { prospect: 0, inProgress: 0, onboarded: 0, rejected: 0 },
+      providerPins: { items: [], hasMore: false },
+      recentVisits: [],
+      assignments: [],
+    })),
   );
   await openTerritory(phone, 'Ikeja');
   await captureScreen(phone, 'New territory');

@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from typing import Any, TypeVar
 
 from pydantic import Field
-from sqlalchemy import GenerativeSelect
+from sqlalchemy import GenerativeSelect, Select
 
-from tabbas.schemas import RequestModel, ResponseModel
+from tabbas.extensions import db
+from tabbas.schemas import OptionalName, RequestModel, ResponseModel
 
 Statement = TypeVar("Statement", bound=GenerativeSelect)
 
@@ -23,6 +24,14 @@ class PageQuery(RequestModel):
         """Return the fields of a Page, given the rows of limit_statement."""
         next_offset = self.offset + self.limit if len(rows) > self.limit else None
         return {"items": rows[: self.limit], "next_offset": next_offset}
+
+    def load_page(self, statement: Select[*tuple[Any, ...]]) -> dict[str, Any]:
+        """Return the fields of a Page of statement's rows."""
+        return self.build_page(db.session.execute(self.limit_statement(statement)).all())
+
+
+class SearchQuery(PageQuery):
+    text: OptionalName = ""
 
 
 class Page(ResponseModel):

@@ -41,8 +41,7 @@ def load_issue_page(query: IssueListQuery) -> IssuePage:
     if query.state:
         statement = statement.where(Issue.state == query.state)
     statement = statement.order_by(STATE_RANK, Issue.created_at.desc(), Issue.id)
-    rows = db.session.execute(query.limit_statement(statement)).all()
-    return IssuePage.model_validate(query.build_page(rows))
+    return IssuePage(**query.load_page(statement))
 
 
 def load_issue_details(issue_id: UUID) -> IssueDetails:

@@ -5,61 +5,60 @@ from uuid import UUID
 from sqlalchemy import Select, func, select, true
 from sqlalchemy.orm import aliased
 
-from tabbas.accounts.models import Account, AgentActivity, Role
+from tabbas.accounts.agents import IS_ACTIVE_AGENT
+from tabbas.accounts.models import Account, AgentActivity
 from tabbas.extensions import db
 from tabbas.messages.models import Message, Thread
 from tabbas.messages.schemas import (
     MessagePage,
     MessagePageQuery,
-    ThreadAgentList,
+    ThreadAgentPage,
     ThreadDetails,
     ThreadPage,
 )
-from tabbas.pagination import PageQuery
+from tabbas.name_search import build_name_filter
+from tabbas.pagination import PageQuery, SearchQuery
 from tabbas.territories.models import Territory
-
-# An agent has no Thread row until either side has read a message.
-READ_SEQUENCE = func.coalesce(Thread.reviewer_read_sequence, 0)
 
 UNREAD_COUNT = (
     select(func.count())
     .where(
-        Message.agent_id == Account.id,
-        Message.sender_id == Account.id,
-        Message.sequence > READ_SEQUENCE,
+        Message.agent_id == Thread.id,
+        Message.sender_id == Thread.id,
+        Message.sequence > Thread.reviewer_read_sequence,
     )
-    .correlate(Account, Thread)
+    .correlate(Thread)
     .scalar_subquery()
-    .label("unread_count")
 )
 
 
 def select_thread_agents() -> Select[UUID, str, str, str, bool]:
-    return (
-        select(
-            Account.id,
-            Account.agent_code,
-            Account.display_name.label("agent_name"),
-            Territory.name.label("territory_name"),
-            Account.is_active,
-        )
-        .select_from(Account)
-        .outerjoin(Territory, Territory.id == Account.territory_id)
-        .outerjoin(Thread, Thread.id == Account.id)
-        .where(Account.role == Role.AGENT)
+    return select(
+        Account.id,
+        Account.agent_code,
+        Account.display_name.label("agent_name"),
+        Territory.name.label("territory_name"),
+        Account.is_active,
+    ).outerjoin_from(Account, Territory, Territory.id == Account.territory_id)
+
+
+def load_active_agent_page(query: SearchQuery) -> ThreadAgentPage:
+    is_match = build_name_filter(
+        query.text, Account.display_name, Account.agent_code, Territory.name
     )
-
-
-def load_active_agents() -> ThreadAgentList:
-    statement = select_thread_agents().where(Account.is_active).order_by(Account.display_name)
-    return ThreadAgentList.model_validate({"items": db.session.execute(statement).all()})
+    statement = (
+        select_thread_agents()
+        .where(IS_ACTIVE_AGENT, is_match)
+        .order_by(Account.display_name, Account.id)
+    )
+    return ThreadAgentPage(**query.load_page(statement))
 
 
 def load_thread_page(query: PageQuery) -> ThreadPage:
     """List the threads that have a message: unread first, and then most recent first."""
     latest_row = (
         select(Message)
-        .where(Message.agent_id == Account.id)
+        .where(Message.agent_id == Thread.id)
         .order_by(Message.sequence.desc())
         .limit(1)
         .lateral()
@@ -67,23 +66,24 @@ def load_thread_page(query: PageQuery) -> ThreadPage:
     latest_message = aliased(Message, latest_row, name="latest_message")
     statement = (
         select_thread_agents()
-        .add_columns(latest_message, UNREAD_COUNT)
+        .add_columns(latest_message, UNREAD_COUNT.label("unread_count"))
+        .join(Thread, Thread.id == Account.id)
         .join(latest_message, true())
         .order_by((UNREAD_COUNT > 0).desc(), latest_message.sent_at.desc(), Account.id)
     )
-    rows = db.session.execute(query.limit_statement(statement)).all()
-    return ThreadPage.model_validate(query.build_page(rows))
+    return ThreadPage(**query.load_page(statement))
 
 
 def count_unread_messages() -> int:
-    threads = select_thread_agents().add_columns(UNREAD_COUNT).subquery()
-    return int(db.session.scalar(select(func.sum(threads.c.unread_count))) or 0)
+    return int(db.session.scalar(select(func.sum(UNREAD_COUNT)).select_from(Thread)) or 0)
 
 
 def load_thread_details(agent: Account) -> ThreadDetails:
+    read_sequence = func.coalesce(Thread.reviewer_read_sequence, 0)
     statement = (
         select_thread_agents()
-        .add_columns(AgentActivity.last_sync_at, READ_SEQUENCE.label("read_sequence"))
+        .add_columns(AgentActivity.last_sync_at, read_sequence.label("read_sequence"))
+        .outerjoin(Thread, Thread.id == Account.id)
         .outerjoin(AgentActivity, AgentActivity.agent_id == Account.id)
         .where(Account.id == agent.id)
     )

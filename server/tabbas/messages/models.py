@@ -22,7 +22,7 @@ class Message(UuidKeyed, AgentOwned, Synced, Base):
 
 
 class Thread(Synced, Base):
-    """The read positions in one agent's thread. Its id is the agent's id."""
+    """The read positions of one agent's thread, from its first message. id is the agent's id."""
 
     __tablename__ = "thread"
 

@@ -5,7 +5,7 @@ from tabbas.accounts.authorization import allow_reviewers, get_current_account
 from tabbas.api import create_blueprint
 from tabbas.messages.inbox import (
     count_unread_messages,
-    load_active_agents,
+    load_active_agent_page,
     load_message_page,
     load_thread_details,
     load_thread_page,
@@ -15,17 +15,14 @@ from tabbas.messages.schemas import (
     MessagePageQuery,
     MessageRecord,
     ReviewerMessageUpsert,
-    ThreadAgentList,
+    ThreadAgentPage,
     ThreadDetails,
     ThreadPage,
     ThreadUpsert,
     UnreadMessageCount,
 )
-from tabbas.messages.service import (
-    save_reviewer_message,
-    save_reviewer_read_position,
-)
-from tabbas.pagination import PageQuery
+from tabbas.messages.service import save_reviewer_message, save_reviewer_read_position
+from tabbas.pagination import PageQuery, SearchQuery
 from tabbas.schemas import IdPath
 from tabbas.transactions import commit_transaction
 
@@ -44,11 +41,11 @@ def get_unread_message_count() -> UnreadMessageCount:
     return UnreadMessageCount(count=count_unread_messages())
 
 
-@blueprint.get("/threads/agents", responses={200: ThreadAgentList})
+@blueprint.get("/threads/agents", responses={200: ThreadAgentPage})
 @allow_reviewers
-def list_thread_agents() -> ThreadAgentList:
+def list_thread_agents(query: SearchQuery) -> ThreadAgentPage:
     """List the agents with whom a thread can be started."""
-    return load_active_agents()
+    return load_active_agent_page(query)
 
 
 @blueprint.get("/threads/<id>", responses={200: ThreadDetails})

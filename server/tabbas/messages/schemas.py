@@ -56,7 +56,7 @@ class ThreadAgent(ResponseModel):
     is_active: bool
 
 
-class ThreadAgentList(ResponseModel):
+class ThreadAgentPage(Page):
     items: list[ThreadAgent]
 
 

@@ -27,6 +27,7 @@ def save_message(agent: Account, sender: Account, message_id: UUID, body: str) -
         body=body,
     )
     db.session.add(message)
+    db.session.execute(insert(Thread).values(id=agent.id).on_conflict_do_nothing())
     notify_account(agent.id)
     notify_reviewers()
     return message

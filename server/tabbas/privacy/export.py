@@ -25,7 +25,7 @@ from tabbas.verification.models import RegistryLookup
 from tabbas.visits.models import Visit
 from tabbas.visits.schemas import VisitRecord
 
-Row = TypeVar("Row", bound=Base)
+Model = TypeVar("Model", bound=Base)
 
 
 class ExportedDeletionRequest(ResponseModel):
@@ -45,7 +45,7 @@ class ProviderExport(ResponseModel):
     deletion_requests: list[ExportedDeletionRequest]
 
 
-def list_provider_rows(model: type[Row], provider: Provider) -> Sequence[Row]:
+def list_provider_rows(model: type[Model], provider: Provider) -> Sequence[Model]:
     return db.session.scalars(select(model).filter_by(provider_id=provider.id)).all()
 
 

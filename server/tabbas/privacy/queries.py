@@ -50,19 +50,18 @@ def count_rows(model: type[Base], **column_values: object) -> int:
     return db.session.execute(statement).scalar_one()
 
 
-def list_requests(query: PageQuery) -> DeletionRequestPage:
+def load_request_page(query: PageQuery) -> DeletionRequestPage:
     """List the pending requests oldest first, then the decided ones newest first."""
     statement = SELECT_REQUESTS.order_by(
         DeletionRequest.decided_at.desc().nulls_first(),
         DeletionRequest.requested_at,
         DeletionRequest.id,
     )
-    rows = db.session.execute(query.limit_statement(statement)).all()
     pending_count = count_rows(DeletionRequest, state=DeletionState.PENDING)
-    return DeletionRequestPage(**query.build_page(rows), pending_count=pending_count)
+    return DeletionRequestPage(**query.load_page(statement), pending_count=pending_count)
 
 
-def get_request_details(request_id: UUID) -> DeletionRequestDetails:
+def load_request_details(request_id: UUID) -> DeletionRequestDetails:
     row = db.session.execute(SELECT_REQUESTS.where(DeletionRequest.id == request_id)).first()
     if row is None:
         raise NotFoundError(f"deletion request {request_id} does not exist")

@@ -4,7 +4,7 @@ from tabbas.accounts.authorization import allow_all_roles, allow_reviewers, get_
 from tabbas.api import create_blueprint
 from tabbas.pagination import PageQuery
 from tabbas.privacy.operator import get_configured_operator
-from tabbas.privacy.queries import get_request_details, list_requests
+from tabbas.privacy.queries import load_request_details, load_request_page
 from tabbas.privacy.schemas import (
     DeletionDecline,
     DeletionRequestDetails,
@@ -37,13 +37,13 @@ def create_deletion_request(body: DeletionRequestUpsert) -> tuple[str, int]:
 @blueprint.get("/deletion-requests", responses={200: DeletionRequestPage})
 @allow_reviewers
 def get_deletion_requests(query: PageQuery) -> DeletionRequestPage:
-    return list_requests(query)
+    return load_request_page(query)
 
 
 @blueprint.get("/deletion-requests/<id>", responses={200: DeletionRequestDetails})
 @allow_reviewers
 def get_deletion_request(path: IdPath) -> DeletionRequestDetails:
-    return get_request_details(path.id)
+    return load_request_details(path.id)
 
 
 @blueprint.post("/deletion-requests/<id>/confirm", responses={204: None})

@@ -19,4 +19,4 @@ def delete_erased_media_files() -> None:
     commit_transaction()
 
 
-schedule_periodic_task("tabbas.privacy.tasks.delete_erased_media_files", timedelta(hours=1))
+schedule_periodic_task(f"{__name__}.delete_erased_media_files", timedelta(hours=1))

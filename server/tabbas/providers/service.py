@@ -18,7 +18,7 @@ from tabbas.text import fold_text
 from tabbas.transactions import FOR_KEY_SHARE
 
 REQUIRED_FIELDS = ("business_name", "lat", "lng", "pin_source")
-# Folding expands some characters, and a B-tree index entry holds at most 2,704 bytes.
+# Folding expands some characters, and every trigram of the result is an index entry.
 MAX_SEARCH_TEXT_LENGTH = 600
 
 # Sent with the Provider, the agent, and the ProviderRecord from before the edit as previous.

@@ -6,9 +6,8 @@ from tabbas.accounts.agents import get_agent
 from tabbas.accounts.models import AgentActivity
 from tabbas.extensions import db
 from tabbas.packages.models import Package
-from tabbas.packages.states import IS_AWAITING_REVIEW
+from tabbas.packages.review_queue import IS_IN_REVIEW_QUEUE
 from tabbas.providers.models import IS_PROVIDER_VISIBLE
-from tabbas.reports.package_list import select_visible_package_ids
 from tabbas.reports.schemas import AgentPerformance
 from tabbas.targets.progress import list_agent_progress
 from tabbas.territories.models import Territory
@@ -19,10 +18,8 @@ RECENT_VISIT_COUNT = 10
 
 
 def count_awaiting_review(agent_id: UUID) -> int:
-    package_ids = select_visible_package_ids().where(
-        Package.agent_id == agent_id, IS_AWAITING_REVIEW
-    )
-    return db.session.scalars(select(func.count()).select_from(package_ids.subquery())).one()
+    statement = select(func.count()).where(Package.agent_id == agent_id, IS_IN_REVIEW_QUEUE)
+    return db.session.scalars(statement).one()
 
 
 def build_agent_performance(agent_id: UUID) -> AgentPerformance:

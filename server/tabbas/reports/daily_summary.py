@@ -8,12 +8,8 @@ from tabbas.clock import get_current_time, get_lagos_date
 from tabbas.extensions import db
 from tabbas.issues.queries import count_issues_by_state
 from tabbas.messages.inbox import count_unread_messages
-from tabbas.packages.models import Package
-from tabbas.packages.states import IS_AWAITING_REVIEW
-from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
-from tabbas.reports.review_queue import HAS_RISK_SIGNALS
+from tabbas.reports.review_queue import select_queue_by_territory
 from tabbas.targets.models import ProgressEvent, ProgressKind
-from tabbas.territories.models import Territory
 
 ACTIVITY_LABELS = {
     ProgressKind.SUBMITTED: "New submissions",
@@ -21,21 +17,6 @@ ACTIVITY_LABELS = {
     ProgressKind.RETURNED: "Returned",
     ProgressKind.REJECTED: "Rejected",
 }
-
-QUEUE_BY_TERRITORY = (
-    select(
-        Territory.name,
-        func.count().label("package_count"),
-        func.count().filter(HAS_RISK_SIGNALS).label("flagged_count"),
-        func.min(Package.submitted_at).label("oldest_submitted_at"),
-    )
-    .select_from(Package)
-    .join(Provider, Provider.id == Package.provider_id)
-    .join(Territory, Territory.id == Provider.territory_id)
-    .where(IS_AWAITING_REVIEW, IS_PROVIDER_VISIBLE)
-    .group_by(Territory.id)
-    .order_by("oldest_submitted_at")
-)
 
 
 def format_age(age: timedelta) -> str:
@@ -72,10 +53,10 @@ def build_daily_summary() -> tuple[str, str]:
     """Return the subject and the body. The subject holds no text that a user entered."""
     now = get_current_time()
     today = get_lagos_date(now)
-    rows = db.session.execute(QUEUE_BY_TERRITORY).all()
+    rows = db.session.execute(select_queue_by_territory().order_by("oldest_submitted_at")).all()
     package_count = sum(row.package_count for row in rows)
     territory_lines = [
-        f"{row.name}: {row.package_count} waiting, {row.flagged_count} needing a look, "
+        f"{row.name}: {row.package_count} waiting, {row.risk_package_count} needing a look, "
         f"oldest {format_age(now - row.oldest_submitted_at)}"
         for row in rows
     ]

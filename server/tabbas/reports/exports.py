@@ -14,7 +14,7 @@ from tabbas.media.models import Media, MediaKind
 from tabbas.media.storage import read_media_file
 from tabbas.packages.models import Package, PackageState
 from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
-from tabbas.targets.team_progress import list_progress_by_agent
+from tabbas.targets.team_progress import select_progress_by_agent
 from tabbas.territories.models import Territory
 
 BATCH_SIZE = 200
@@ -49,7 +49,7 @@ class ProviderRow(NamedTuple):
 
 
 def generate_target_rows(month: str) -> Iterator[TargetRow]:
-    for agent in list_progress_by_agent(month):
+    for agent in db.session.execute(select_progress_by_agent(month)):
         yield TargetRow(
             month=month,
             territory=agent.territory_name,

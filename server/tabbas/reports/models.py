@@ -1,4 +1,4 @@
-"""Indexes on other features' tables that only the reviewers' queue and search need."""
+"""Indexes on other features' tables that only the reviewers' lists need."""
 
 from sqlalchemy import Index, text
 
@@ -16,6 +16,10 @@ SEARCH_INDEXES = (
     Index(None, Package.submitted_at),
     Index(None, Provider.updated_at),
     Index(None, Provider.created_by),
-    # A term under 3 characters has no trigram, so it scans this index instead of the table.
-    Index("ix_provider_short_search_term", Provider.search_text, postgresql_include=["id"]),
+)
+
+HIDDEN_PROVIDER_INDEX = Index(
+    "ix_provider_hidden",
+    Provider.id,
+    postgresql_where=text("deletion_requested OR erased_at IS NOT NULL"),
 )

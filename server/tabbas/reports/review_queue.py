@@ -1,15 +1,15 @@
 """The packages that wait for a decision."""
 
-from sqlalchemy import func, select
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
 
 from tabbas.extensions import db
 from tabbas.packages.models import Package
 from tabbas.packages.states import IS_AWAITING_REVIEW
 from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
-from tabbas.reports.package_list import (
-    select_package_items,
-    select_visible_package_ids,
-)
+from tabbas.reports.package_list import select_package_items, select_visible_package_ids
 from tabbas.reports.planner import configure_planner
 from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
 from tabbas.territories.models import Territory
@@ -35,19 +35,30 @@ def list_review_queue(query: ReviewQueueQuery) -> PackageListPage:
     return PackageListPage(**query.build_page(db.session.execute(items).all()))
 
 
-def count_review_queue() -> ReviewQueueCounts:
-    configure_planner()
-    statement = (
+def select_queue_by_territory() -> Select[UUID, str, int, int, datetime | None]:
+    """Select the territories that have a package in the queue."""
+    counts = (
         select(
-            Territory.id,
-            Territory.name,
+            Provider.territory_id,
             func.count().label("package_count"),
             func.count().filter(HAS_RISK_SIGNALS).label("risk_package_count"),
+            func.min(Package.submitted_at).label("oldest_submitted_at"),
         )
-        .join(Provider, Provider.territory_id == Territory.id)
         .join(Package, Package.provider_id == Provider.id)
         .where(IS_AWAITING_REVIEW, IS_PROVIDER_VISIBLE)
-        .group_by(Territory.id)
-        .order_by(Territory.name)
+        .group_by(Provider.territory_id)
+        .subquery()
     )
-    return ReviewQueueCounts.model_validate({"territories": db.session.execute(statement).all()})
+    return select(
+        Territory.id,
+        Territory.name,
+        counts.c.package_count,
+        counts.c.risk_package_count,
+        counts.c.oldest_submitted_at,
+    ).join(counts, counts.c.territory_id == Territory.id)
+
+
+def count_review_queue() -> ReviewQueueCounts:
+    configure_planner()
+    rows = db.session.execute(select_queue_by_territory().order_by(Territory.name)).all()
+    return ReviewQueueCounts.model_validate({"territories": rows})

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from tabbas.accounts.schemas import AccountRecord
 from tabbas.packages.models import PackageState
-from tabbas.pagination import Page, PageQuery
+from tabbas.pagination import Page, PageQuery, SearchQuery
 from tabbas.providers.models import ProviderStatus
-from tabbas.schemas import OptionalName, ResponseModel, Timestamp
+from tabbas.schemas import ResponseModel, Timestamp
 from tabbas.targets.schemas import MonthProgress, TerritoryFilter
 from tabbas.territories.schemas import TerritoryRecord
 from tabbas.verification.schemas import VerificationStatus
@@ -15,13 +15,11 @@ class ReviewQueueQuery(PageQuery, TerritoryFilter):
     has_risk_signals: bool | None = None
 
 
-class PackageSearchQuery(PageQuery):
-    text: OptionalName = ""
+class PackageSearchQuery(SearchQuery):
     state: PackageState | None = None
 
 
-class ProviderSearchQuery(PageQuery):
-    text: OptionalName = ""
+class ProviderSearchQuery(SearchQuery):
     status: ProviderStatus | None = None
 
 

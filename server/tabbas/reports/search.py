@@ -1,20 +1,31 @@
 """Search of all packages and providers, newest first."""
 
 import re
-from functools import lru_cache
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, and_, any_, literal, select, union
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    and_,
+    any_,
+    cast,
+    func,
+    select,
+    union,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tabbas.accounts.models import Account, Role
 from tabbas.extensions import db
+from tabbas.name_search import build_name_filter
 from tabbas.packages.models import Package
+from tabbas.pagination import SearchQuery
 from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
-from tabbas.reports.package_list import (
-    select_package_items,
-    select_visible_package_ids,
-)
+from tabbas.reports.package_list import select_package_items, select_visible_package_ids
 from tabbas.reports.planner import configure_planner
 from tabbas.reports.schemas import (
     PackageListPage,
@@ -27,7 +38,7 @@ from tabbas.text import fold_text
 
 PHONE_PATTERN = re.compile(r"[+(]*[0-9][0-9 ()-]{3,}")
 MAX_RESOLVED_ID_COUNT = 1000
-MAX_CACHED_AGENT_COUNT = 10_000
+TRIGRAM_LENGTH = 3
 
 
 def split_search_terms(text: str) -> list[str]:
@@ -37,42 +48,38 @@ def split_search_terms(text: str) -> list[str]:
     return fold_text(text).split()
 
 
+def build_term_filter(term: str) -> ColumnElement[bool]:
+    """A word under TRIGRAM_LENGTH is matched as a prefix, the only form that the index serves."""
+    if len(term) < TRIGRAM_LENGTH and term.isalnum():
+        return Provider.search_text.startswith(term) | Provider.search_text.contains(f" {term}")
+    return Provider.search_text.contains(term, autoescape=True)
+
+
 def build_provider_filter(
     terms: list[str], provider_column: InstrumentedAttribute[UUID]
 ) -> ColumnElement[bool]:
     """Resolve rare terms to ids. The planner could scan all rows by date and never fill a page."""
-    has_terms = and_(*(Provider.search_text.contains(term, autoescape=True) for term in terms))
-    provider_ids = db.session.scalars(
-        select(Provider.id).where(has_terms).limit(MAX_RESOLVED_ID_COUNT + 1)
-    ).all()
-    if len(provider_ids) > MAX_RESOLVED_ID_COUNT:
+    has_terms = and_(*map(build_term_filter, terms))
+    matches = select(Provider.id).where(has_terms).limit(MAX_RESOLVED_ID_COUNT + 1).subquery()
+    # The ids stay one string, because converting each in Python takes longer than the query.
+    match_count, joined_ids = db.session.execute(
+        select(func.count(), func.string_agg(cast(matches.c.id, Text), ","))
+    ).one()
+    if match_count > MAX_RESOLVED_ID_COUNT:
         return has_terms
-    return provider_column == any_(literal(provider_ids, ARRAY(Uuid)))
+    return provider_column == any_(cast(func.string_to_array(joined_ids or "", ","), ARRAY(Uuid)))
 
 
-@lru_cache(maxsize=MAX_CACHED_AGENT_COUNT)
-def build_agent_search_text(display_name: str, agent_code: str) -> str:
-    return fold_text(f"{display_name} {agent_code}")
-
-
-def find_agent_ids(terms: list[str]) -> list[UUID]:
-    """Match in Python, because accounts store no folded name."""
-    agents = db.session.execute(
-        select(Account.id, Account.display_name, Account.agent_code).filter_by(role=Role.AGENT)
-    )
-    search_texts = {
-        agent_id: build_agent_search_text(name, code) for agent_id, name, code in agents
-    }
-    return [
-        agent_id for agent_id, text in search_texts.items() if all(term in text for term in terms)
-    ]
+def find_agent_ids(text: str) -> Sequence[UUID]:
+    is_match = build_name_filter(text, Account.display_name, Account.agent_code)
+    return db.session.scalars(select(Account.id).where(Account.role == Role.AGENT, is_match)).all()
 
 
 def select_page_ids(
     sorted_ids: Select[UUID],
     provider_column: InstrumentedAttribute[UUID],
     agent_column: InstrumentedAttribute[UUID],
-    query: PackageSearchQuery | ProviderSearchQuery,
+    query: SearchQuery,
 ) -> Select[UUID]:
     """Select one page of sorted_ids whose provider or agent matches every term of query.text."""
     terms = split_search_terms(query.text)
@@ -80,7 +87,7 @@ def select_page_ids(
         return query.limit_statement(sorted_ids)
     configure_planner()
     provider_matches = sorted_ids.where(build_provider_filter(terms, provider_column))
-    agent_ids = find_agent_ids(terms)
+    agent_ids = find_agent_ids(query.text)
     if not agent_ids:
         return query.limit_statement(provider_matches)
     agent_matches = sorted_ids.where(agent_column.in_(agent_ids))

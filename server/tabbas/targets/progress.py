@@ -6,11 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from tabbas.clock import (
-    format_month,
-    get_current_date,
-    get_month_start,
-)
+from tabbas.clock import format_month, get_current_date, get_month_start
 from tabbas.extensions import db
 from tabbas.targets.models import ProgressEvent, ProgressKind, Target
 from tabbas.targets.schemas import DayProgress, MonthProgress, ReasonCount

@@ -15,8 +15,8 @@ from tabbas.targets.schemas import (
 from tabbas.targets.service import copy_previous_targets, set_agent_target, set_territory_targets
 from tabbas.targets.team_progress import (
     compute_progress_totals,
-    list_progress_by_agent,
-    list_progress_by_territory,
+    select_progress_by_agent,
+    select_progress_by_territory,
 )
 from tabbas.transactions import commit_transaction
 
@@ -33,16 +33,16 @@ def get_progress_totals(path: MonthPath, query: TerritoryFilter) -> ProgressTota
 @allow_reviewers
 def get_progress_by_agent(path: MonthPath, query: AgentProgressQuery) -> AgentProgressPage:
     """List agents, the lowest target variance first."""
-    rows = list_progress_by_agent(path.month, query.territory_id)
-    return AgentProgressPage(**query.build_page(rows[query.offset :]))
+    statement = select_progress_by_agent(path.month, query.territory_id)
+    return AgentProgressPage(**query.load_page(statement))
 
 
 @blueprint.get("/progress/<month>/territories", responses={200: TerritoryProgressPage})
 @allow_reviewers
 def get_progress_by_territory(path: MonthPath, query: PageQuery) -> TerritoryProgressPage:
     """List territories, the lowest target variance first."""
-    rows = list_progress_by_territory(path.month)
-    return TerritoryProgressPage(**query.build_page(rows[query.offset :]))
+    statement = select_progress_by_territory(path.month)
+    return TerritoryProgressPage(**query.load_page(statement))
 
 
 @blueprint.put("/targets/<month>/agents/<id>", responses={200: SavedTargets})

@@ -10,12 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from tabbas.accounts.agents import IS_ACTIVE_AGENT, get_agent
 from tabbas.accounts.models import Account
 from tabbas.audit.service import record_audit_event
-from tabbas.clock import (
-    format_month,
-    get_current_month,
-    get_month_start,
-    parse_month,
-)
+from tabbas.clock import format_month, get_current_month, get_month_start, parse_month
 from tabbas.errors import InvalidInputError
 from tabbas.extensions import db
 from tabbas.notifications.live import notify_account, notify_reviewers

@@ -1,97 +1,99 @@
 """One month's figures by agent and by territory, from the events that devices also receive."""
 
-from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Subquery, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Subquery,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tabbas.accounts.models import Account
-from tabbas.clock import (
-    get_current_date,
-    get_month_start,
-    parse_month,
-)
+from tabbas.clock import get_current_date, get_month_start, parse_month
 from tabbas.extensions import db
 from tabbas.targets.models import ProgressEvent, ProgressKind, Target
-from tabbas.targets.schemas import AgentProgress, NamedProgress, ProgressTotals, TerritoryProgress
+from tabbas.targets.schemas import ProgressTotals
 from tabbas.targets.service import CAN_HAVE_TARGET, select_copyable_targets
-from tabbas.targets.variance import compute_target_variance
+from tabbas.targets.variance import build_target_variance
 from tabbas.territories.models import Territory
 from tabbas.territories.service import get_territory
 
+ProgressSelect = Select[*tuple[Any, ...]]
 
-def select_event_counts(month: str, group_column: InstrumentedAttribute[UUID]) -> Subquery:
+
+def select_event_count(month: str, kind: ProgressKind) -> Select[int]:
     month_start = parse_month(month)
-    return (
-        select(
-            group_column.label("id"),
-            func.count().filter(ProgressEvent.kind == ProgressKind.SUBMITTED).label("submitted"),
-            func.count().filter(ProgressEvent.kind == ProgressKind.APPROVED).label("approved"),
-        )
-        .where(
-            ProgressEvent.kind.in_([ProgressKind.SUBMITTED, ProgressKind.APPROVED]),
-            ProgressEvent.day >= month_start,
-            ProgressEvent.day < get_month_start(month_start, 1),
-        )
-        .group_by(group_column)
-        .subquery()
+    return select(func.count().label("total")).where(
+        ProgressEvent.kind == kind,
+        ProgressEvent.day >= month_start,
+        ProgressEvent.day < get_month_start(month_start, 1),
     )
 
 
-def build_count_columns(event_counts: Subquery) -> list[ColumnElement[int]]:
-    return [
-        func.coalesce(event_counts.c.submitted, 0).label("submitted_count"),
-        func.coalesce(event_counts.c.approved, 0).label("approved_count"),
-    ]
+def select_event_counts(
+    month: str, kind: ProgressKind, group_column: InstrumentedAttribute[UUID]
+) -> Subquery:
+    statement = select_event_count(month, kind).add_columns(group_column.label("id"))
+    return statement.group_by(group_column).subquery()
 
 
-def add_target_variance(row: Row[*tuple[Any, ...]], month: str, today: date) -> dict[str, Any]:
-    variance = compute_target_variance(row.approved_count, row.target_count, month, today)
-    return {**row._asdict(), "target_variance": variance}
+def add_progress_columns(
+    statement: ProgressSelect,
+    month: str,
+    group_column: InstrumentedAttribute[UUID],
+    target_total: SQLColumnExpression[int],
+) -> ProgressSelect:
+    """Add the counts to a statement that selects id and name, and sort by target variance."""
+    id_column, name_column = statement.selected_columns.id, statement.selected_columns.name
+    submitted = select_event_counts(month, ProgressKind.SUBMITTED, group_column)
+    approved = select_event_counts(month, ProgressKind.APPROVED, group_column)
+    approved_count = func.coalesce(approved.c.total, 0)
+    target_count = func.nullif(target_total, 0, type_=Integer)
+    variance = build_target_variance(approved_count, target_count, month, get_current_date())
+    return (
+        statement.add_columns(
+            target_count.label("target_count"),
+            func.coalesce(submitted.c.total, 0).label("submitted_count"),
+            approved_count.label("approved_count"),
+            variance.label("target_variance"),
+        )
+        .outerjoin(submitted, submitted.c.id == id_column)
+        .outerjoin(approved, approved.c.id == id_column)
+        .order_by(variance.nulls_last(), name_column, id_column)
+    )
 
 
-def get_sort_key(progress: NamedProgress) -> tuple[bool, int, str, UUID]:
-    """Sort the lowest variance first, and rows without a target last."""
-    variance = progress.target_variance
-    return variance is None, variance or 0, progress.name, progress.id
-
-
-def list_progress_by_agent(month: str, territory_id: UUID | None = None) -> list[AgentProgress]:
+def select_progress_by_agent(month: str, territory_id: UUID | None = None) -> ProgressSelect:
     """An agent's counts cover every territory in which the agent worked during month."""
-    counts = select_event_counts(month, ProgressEvent.agent_id)
     # The target of a past month names the territory in which the agent ended that month.
     agent_territory_id = func.coalesce(Target.territory_id, Account.territory_id)
-    statement = (
+    agents = (
         select(
             Account.id,
             Account.display_name.label("name"),
             Account.agent_code,
             Territory.name.label("territory_name"),
-            func.nullif(Target.target_count, 0).label("target_count"),
-            *build_count_columns(counts),
         )
         .select_from(Account)
         .outerjoin(Target, (Target.agent_id == Account.id) & (Target.month == month))
         .outerjoin(Territory, Territory.id == agent_territory_id)
-        .outerjoin(counts, counts.c.id == Account.id)
-        .where(CAN_HAVE_TARGET | (Target.target_count > 0) | counts.c.id.is_not(None))
+        .where(filter_by_territory(agent_territory_id, territory_id))
     )
-    if territory_id:
-        statement = statement.where(agent_territory_id == territory_id)
-    today = get_current_date()
-    rows = db.session.execute(statement)
-    return sorted(
-        (AgentProgress(**add_target_variance(row, month, today)) for row in rows), key=get_sort_key
-    )
+    statement = add_progress_columns(agents, month, ProgressEvent.agent_id, Target.target_count)
+    columns = statement.selected_columns
+    has_work = (columns.submitted_count > 0) | (columns.approved_count > 0)
+    return statement.where(CAN_HAVE_TARGET | (Target.target_count > 0) | has_work)
 
 
-def list_progress_by_territory(
-    month: str, territory_id: UUID | None = None
-) -> list[TerritoryProgress]:
+def select_progress_by_territory(month: str) -> ProgressSelect:
     """A territory keeps the counts of the work done in it, also after the agent has left."""
-    counts = select_event_counts(month, ProgressEvent.territory_id)
     targets = (
         select(Target.territory_id, func.sum(Target.target_count).label("total"))
         .filter_by(month=month)
@@ -99,56 +101,50 @@ def list_progress_by_territory(
         .subquery()
     )
     agent_count = select(func.count()).where(CAN_HAVE_TARGET, Account.territory_id == Territory.id)
-    statement = (
-        select(
-            Territory.id,
-            Territory.name,
-            agent_count.scalar_subquery().label("agent_count"),
-            func.nullif(targets.c.total, 0).label("target_count"),
-            *build_count_columns(counts),
-        )
-        .select_from(Territory)
-        .outerjoin(targets, targets.c.territory_id == Territory.id)
-        .outerjoin(counts, counts.c.id == Territory.id)
-    )
-    if territory_id:
-        statement = statement.where(Territory.id == territory_id)
-    today = get_current_date()
-    rows = db.session.execute(statement)
-    return sorted(
-        (TerritoryProgress(**add_target_variance(row, month, today)) for row in rows),
-        key=get_sort_key,
-    )
+    territories = select(
+        Territory.id, Territory.name, agent_count.scalar_subquery().label("agent_count")
+    ).outerjoin_from(Territory, targets, targets.c.territory_id == Territory.id)
+    return add_progress_columns(territories, month, ProgressEvent.territory_id, targets.c.total)
 
 
-def count_negative_variances(month: str, territory_id: UUID | None) -> int:
-    counts = select_event_counts(month, ProgressEvent.agent_id)
-    statement = (
-        select(func.coalesce(counts.c.approved, 0), Target.target_count)
-        .outerjoin_from(Target, counts, counts.c.id == Target.agent_id)
-        .where(Target.month == month)
+def filter_by_territory(
+    column: SQLColumnExpression[UUID | None], territory_id: UUID | None
+) -> ColumnElement[bool]:
+    """Match every row if territory_id is None."""
+    return column == territory_id if territory_id else true()
+
+
+def select_negative_variance_count(month: str, territory_id: UUID | None) -> Select[int]:
+    approved = select_event_counts(month, ProgressKind.APPROVED, ProgressEvent.agent_id)
+    variance = build_target_variance(
+        func.coalesce(approved.c.total, 0), Target.target_count, month, get_current_date()
     )
-    if territory_id:
-        statement = statement.where(Target.territory_id == territory_id)
-    today = get_current_date()
-    return sum(
-        (compute_target_variance(approved_count, target_count, month, today) or 0) < 0
-        for approved_count, target_count in db.session.execute(statement).all()
+    return (
+        select(func.count())
+        .outerjoin_from(Target, approved, approved.c.id == Target.agent_id)
+        .where(Target.month == month, variance < 0)
+        .where(filter_by_territory(Target.territory_id, territory_id))
     )
 
 
 def compute_progress_totals(month: str, territory_id: UUID | None) -> ProgressTotals:
     territory_name = get_territory(territory_id).name if territory_id else None
-    territories = list_progress_by_territory(month, territory_id)
-    copyable_targets = select_copyable_targets(month, territory_id).subquery()
-    return ProgressTotals(
-        territory_name=territory_name,
-        target_count=sum(territory.target_count or 0 for territory in territories) or None,
-        submitted_count=sum(territory.submitted_count for territory in territories),
-        approved_count=sum(territory.approved_count for territory in territories),
-        agent_count=sum(territory.agent_count for territory in territories),
-        negative_variance_count=count_negative_variances(month, territory_id),
-        copyable_target_count=db.session.scalars(
-            select(func.count()).select_from(copyable_targets)
-        ).one(),
-    )
+    is_event_included = filter_by_territory(ProgressEvent.territory_id, territory_id)
+    statements = {
+        "target_count": select(func.nullif(func.sum(Target.target_count), 0)).where(
+            Target.month == month, filter_by_territory(Target.territory_id, territory_id)
+        ),
+        "submitted_count": select_event_count(month, ProgressKind.SUBMITTED).where(
+            is_event_included
+        ),
+        "approved_count": select_event_count(month, ProgressKind.APPROVED).where(is_event_included),
+        "agent_count": select(func.count()).where(
+            CAN_HAVE_TARGET, filter_by_territory(Account.territory_id, territory_id)
+        ),
+        "negative_variance_count": select_negative_variance_count(month, territory_id),
+        "copyable_target_count": select(func.count()).select_from(
+            select_copyable_targets(month, territory_id).subquery()
+        ),
+    }
+    totals = {name: db.session.scalar(statement) for name, statement in statements.items()}
+    return ProgressTotals(territory_name=territory_name, **totals)

@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
-from shapely import Point, Polygon
+from shapely import Point, Polygon, intersects_xy
 from sqlalchemy import delete, func, select, update
 
 from tabbas.accounts.models import Account
@@ -15,6 +16,7 @@ from tabbas.notifications.live import notify_reviewers
 from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
 from tabbas.territories.assignments import notify_territory_agents
 from tabbas.territories.models import Territory
+from tabbas.territories.service import get_territory
 from tabbas.tombstones.models import Tombstone, TombstoneKind
 from tabbas.tombstones.service import record_tombstone
 from tabbas.visits.models import Visit
@@ -30,28 +32,45 @@ class ProviderMove:
     provider_ids: Sequence[UUID]
 
 
-def list_proposed_moves(territory: Territory) -> list[ProviderMove]:
-    """Return the moves into and out of territory. Where outlines overlap, the smallest wins."""
-    outlines = {other: Polygon(other.polygon) for other in db.session.scalars(select(Territory))}
-    territories_by_id = {other.id: other for other in outlines}
-    candidates = sorted(outlines, key=lambda other: (outlines[other].area, other.name))
-    south, west, north, east = outlines[territory].bounds
+class MisplacedProvider(NamedTuple):
+    id: UUID
+    territory_id: UUID
+    pin: Point
+
+
+def list_misplaced_providers(territory: Territory) -> list[MisplacedProvider]:
+    """List the providers of, or around, territory whose pin is outside their own outline."""
+    south, west, north, east = Polygon(territory.polygon).bounds
     is_in_bounds = Provider.lat.between(south, north) & Provider.lng.between(west, east)
     providers = db.session.execute(
         select(Provider.id, Provider.territory_id, Provider.lat, Provider.lng)
         .where(IS_PROVIDER_VISIBLE, (Provider.territory_id == territory.id) | is_in_bounds)
         .order_by(Provider.id)
-    )
+    ).all()
+    outlines = {
+        territory_id: Polygon(get_territory(territory_id).polygon)
+        for territory_id in {provider.territory_id for provider in providers}
+    }
+    return [
+        MisplacedProvider(provider_id, territory_id, Point(lat, lng))
+        for provider_id, territory_id, lat, lng in providers
+        if not intersects_xy(outlines[territory_id], lat, lng)
+    ]
 
+
+def list_proposed_moves(territory: Territory) -> list[ProviderMove]:
+    """Return the moves into and out of territory. Where outlines overlap, the smallest wins."""
+    providers = list_misplaced_providers(territory)
+    if not providers:
+        return []
+    outlines = {other: Polygon(other.polygon) for other in db.session.scalars(select(Territory))}
+    candidates = sorted(outlines, key=lambda other: (outlines[other].area, other.name))
     provider_ids: dict[tuple[Territory, Territory], list[UUID]] = defaultdict(list)
-    for provider in providers:
-        source = territories_by_id.get(provider.territory_id)
-        pin = Point(provider.lat, provider.lng)
-        if source is None or outlines[source].covers(pin):
-            continue
+    for provider_id, source_id, pin in providers:
+        source = get_territory(source_id)
         destination = next((other for other in candidates if outlines[other].covers(pin)), None)
         if destination and territory in (source, destination):
-            provider_ids[source, destination].append(provider.id)
+            provider_ids[source, destination].append(provider_id)
     return [ProviderMove(*territories, ids) for territories, ids in provider_ids.items()]
 
 

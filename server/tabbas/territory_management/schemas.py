@@ -1,22 +1,55 @@
 from uuid import UUID
 
 from tabbas.packages.models import PackageState
+from tabbas.pagination import Page, PageQuery
 from tabbas.providers.models import ProviderStatus
 from tabbas.providers.schemas import ProviderRecord
-from tabbas.schemas import ResponseModel, Timestamp
+from tabbas.schemas import OptionalName, RequestModel, ResponseModel, Timestamp
 from tabbas.territories.schemas import AssignableAgent, AssignmentPeriod, TerritoryRecord
 from tabbas.visits.schemas import VisitListItem
 
 
 class TerritorySummary(TerritoryRecord):
     provider_count: int
+    agent_names: list[str]
 
 
-class TerritoryDirectory(ResponseModel):
-    """Not paged: the editor draws every neighbouring outline."""
+class TerritoryPage(Page):
+    items: list[TerritorySummary]
 
-    territories: list[TerritorySummary]
-    agents: list[AssignableAgent]
+
+class TerritoryCounts(ResponseModel):
+    territory_count: int
+    agent_count: int
+    unassigned_agent_count: int
+    # At most MAX_UNASSIGNED_NAME_COUNT.
+    unassigned_agent_names: list[str]
+
+
+class TerritoryOutlines(ResponseModel):
+    """Not paged: the editor draws every outline."""
+
+    items: list[TerritoryRecord]
+
+
+class CandidateAgent(AssignableAgent):
+    territory_name: str | None
+
+
+class CandidateAgentPage(Page):
+    items: list[CandidateAgent]
+
+
+class TerritoryProviderSearch(RequestModel):
+    text: OptionalName = ""
+
+
+class TerritoryProviderFilter(TerritoryProviderSearch):
+    status: ProviderStatus | None = None
+
+
+class TerritoryProviderQuery(TerritoryProviderFilter, PageQuery):
+    pass
 
 
 class TerritoryProvider(ResponseModel):
@@ -26,6 +59,23 @@ class TerritoryProvider(ResponseModel):
     lng: float
     status: ProviderStatus
     category_ids: list[str]
+
+
+class TerritoryProviderPage(Page):
+    items: list[TerritoryProvider]
+
+
+class ProviderPins(ResponseModel):
+    items: list[TerritoryProvider]
+    # True if more than MAX_PIN_COUNT providers match.
+    has_more: bool
+
+
+class ProviderCounts(ResponseModel):
+    prospect: int
+    in_progress: int
+    onboarded: int
+    rejected: int
 
 
 class ProviderMoveSummary(ResponseModel):
@@ -41,7 +91,8 @@ class ProviderMoveResult(ResponseModel):
 class TerritoryDetail(TerritoryRecord):
     agents: list[AssignableAgent]
     assignments: list[AssignmentPeriod]
-    providers: list[TerritoryProvider]
+    provider_counts: ProviderCounts
+    provider_pins: ProviderPins
     recent_visits: list[VisitListItem]
     proposed_moves: list[ProviderMoveSummary]
 

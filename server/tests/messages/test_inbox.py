@@ -1,4 +1,6 @@
-from tests.factories import commit_row, create_agent
+import pytest
+
+from tests.factories import commit_row, create_agent, create_territory
 from tests.operations_factories import create_message, pull_rows
 from tests.payloads import build_push_item, push_items
 
@@ -53,6 +55,21 @@ def test_thread_can_be_started_with_any_active_agent(reviewer_client):
     commit_row(deactivated_agent)
 
     assert list_agent_names(reviewer_client, "/threads/agents") == ["Unassigned"]
+
+
+@pytest.mark.parametrize("text", ["DANLADI hauwa", "ag-77", "ikeja"])
+def test_recipient_is_found_by_name_code_or_territory(reviewer_client, text):
+    create_agent(create_territory("Ìkẹjà"), "Hauwa Ɗanladi").agent_code = "AG-77"
+    create_agent(display_name="Other")
+
+    assert list_agent_names(reviewer_client, f"/threads/agents?text={text}") == ["Hauwa Ɗanladi"]
+
+
+def test_recipients_are_paged_by_name(reviewer_client):
+    for name in ("Chidi", "Ada", "Bola"):
+        create_agent(display_name=name)
+
+    assert list_agent_names(reviewer_client, "/threads/agents?offset=1&limit=1") == ["Bola"]
 
 
 def test_unread_count_sums_agents_messages_only(agent, reviewer, reviewer_client):

@@ -69,6 +69,15 @@ def test_search_treats_special_characters_as_text(reviewer_client, agent, text):
     ]
 
 
+def test_two_letters_match_the_start_of_a_word(reviewer_client, agent):
+    for name in ("Zi Cakes", "Mama Zino", "Ngozi Stores"):
+        create_provider(agent, businessName=name)
+
+    names = list_business_names(reviewer_client, "/search/providers", text="zi")
+
+    assert names == ["Mama Zino", "Zi Cakes"]
+
+
 def test_package_search_filters_decided_packages_by_state(reviewer_client, reviewer, agent):
     review_package(reviewer, create_named_package(agent, "Approved"), "approved")
     review_package(reviewer, create_named_package(agent, "Rejected"), "rejected")

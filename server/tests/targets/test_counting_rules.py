@@ -2,9 +2,10 @@ from datetime import UTC, datetime
 
 import pytest
 
+from tabbas.extensions import db
 from tabbas.targets.progress import list_agent_progress
 from tabbas.targets.service import set_agent_target
-from tabbas.targets.team_progress import list_progress_by_agent, list_progress_by_territory
+from tabbas.targets.team_progress import select_progress_by_agent, select_progress_by_territory
 from tabbas.territories.assignments import assign_agent
 from tests.factories import create_package, create_provider, create_territory, create_visit
 from tests.review_factories import review_package
@@ -13,6 +14,14 @@ from tests.tracking_factories import erase_provider_of, hide_provider_of, resubm
 
 def get_device_month(agent, month="2027-01"):
     return next(progress for progress in list_agent_progress(agent.id) if progress.month == month)
+
+
+def list_progress_by_agent(month):
+    return db.session.execute(select_progress_by_agent(month)).all()
+
+
+def list_progress_by_territory(month):
+    return db.session.execute(select_progress_by_territory(month)).all()
 
 
 def assert_counts(agent, month, *, submitted, approved):

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from tabbas.audit.models import AuditEvent
 from tabbas.extensions import db
+from tabbas.notifications.live import REVIEWERS_ROOM, get_account_room
 from tabbas.territories.assignments import assign_agent
 from tests.factories import create_agent, create_package, create_territory
 from tests.review_factories import review_package
@@ -39,7 +40,7 @@ def test_changed_or_removed_target_reaches_the_device(
 def test_target_change_notifies_the_agent_and_reviewers(reviewer_client, agent, notified_rooms):
     put_target(reviewer_client, agent, 10)
 
-    assert set(notified_rooms) == {f"account:{agent.id}", "reviewers"}
+    assert set(notified_rooms) == {get_account_room(agent.id), REVIEWERS_ROOM}
 
 
 def test_target_change_is_audited(reviewer_client, reviewer, agent):

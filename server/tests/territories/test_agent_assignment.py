@@ -3,6 +3,7 @@ from uuid import uuid4
 from sqlalchemy import select
 
 from tabbas.extensions import db
+from tabbas.notifications.live import get_account_room
 from tabbas.territories.models import TerritoryAssignment
 from tests.factories import create_territory
 
@@ -43,7 +44,7 @@ def test_null_territory_unassigns_the_agent(reviewer_client, agent, territory):
 def test_moving_an_agent_notifies_their_phone(reviewer_client, agent, notified_rooms):
     assign_territory(reviewer_client, agent, create_territory("Surulere").id)
 
-    assert f"account:{agent.id}" in notified_rooms
+    assert get_account_room(agent.id) in notified_rooms
 
 
 def test_unknown_territory_is_not_found(reviewer_client, agent):

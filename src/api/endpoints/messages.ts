@@ -10,8 +10,11 @@ export function fetchUnreadMessageCount(api: ApiClient): Promise<Schemas['Unread
   return api.request({ url: '/threads/unread-count' });
 }
 
-export function fetchThreadAgents(api: ApiClient): Promise<Schemas['ThreadAgentList']> {
-  return api.request({ url: '/threads/agents' });
+export function fetchThreadAgents(
+  api: ApiClient,
+  text: string,
+): Promise<Schemas['ThreadAgentPage']> {
+  return api.request({ url: '/threads/agents', params: { text } });
 }
 
 export function fetchThread(api: ApiClient, agentId: string): Promise<Schemas['ThreadDetails']> {

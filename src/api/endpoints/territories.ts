@@ -1,9 +1,25 @@
 import type { ApiClient } from '@api/client';
 import type { Schemas } from '@models/apiTypes';
-import type { AssignableAgent, TerritoryDetail, TerritoryDirectory } from '@models/territory';
+import type {
+  AssignableAgent,
+  ProviderCounts,
+  TerritoryDetail,
+  TerritoryProviderFilter,
+} from '@models/territory';
 
-export function fetchTerritoryDirectory(api: ApiClient): Promise<TerritoryDirectory> {
-  return api.request({ url: '/territories' });
+export function fetchTerritoryPage(
+  api: ApiClient,
+  params: { text: string; offset: number },
+): Promise<Schemas['TerritoryPage']> {
+  return api.request({ url: '/territories', params });
+}
+
+export function fetchTerritoryCounts(api: ApiClient): Promise<Schemas['TerritoryCounts']> {
+  return api.request({ url: '/territories/counts' });
+}
+
+export function fetchTerritoryOutlines(api: ApiClient): Promise<Schemas['TerritoryOutlines']> {
+  return api.request({ url: '/territories/outlines' });
 }
 
 export function fetchTerritoryDetail(
@@ -11,6 +27,38 @@ export function fetchTerritoryDetail(
   territoryId: string,
 ): Promise<TerritoryDetail> {
   return api.request({ url: `/territories/${territoryId}` });
+}
+
+export function fetchTerritoryProviders(
+  api: ApiClient,
+  territoryId: string,
+  params: TerritoryProviderFilter & { offset: number },
+): Promise<Schemas['TerritoryProviderPage']> {
+  return api.request({ url: `/territories/${territoryId}/providers`, params });
+}
+
+export function fetchProviderPins(
+  api: ApiClient,
+  territoryId: string,
+  params: TerritoryProviderFilter,
+): Promise<Schemas['ProviderPins']> {
+  return api.request({ url: `/territories/${territoryId}/provider-pins`, params });
+}
+
+export function fetchProviderCounts(
+  api: ApiClient,
+  territoryId: string,
+  text: string,
+): Promise<ProviderCounts> {
+  return api.request({ url: `/territories/${territoryId}/provider-counts`, params: { text } });
+}
+
+export function fetchCandidateAgents(
+  api: ApiClient,
+  territoryId: string,
+  text: string,
+): Promise<Schemas['CandidateAgentPage']> {
+  return api.request({ url: `/territories/${territoryId}/candidate-agents`, params: { text } });
 }
 
 /** Creates a territory when territoryId is undefined. */

@@ -20,8 +20,12 @@ export function useThreads(): UseInfiniteQueryResult<Schemas['ThreadSummary'][]>
   return usePagedQuery({ key: ['threads'], loadPage: fetchThreadPage });
 }
 
-export function useThreadAgents(): UseQueryResult<Schemas['ThreadAgentList']> {
-  return useRemoteQuery({ key: ['threadAgents'], load: fetchThreadAgents });
+export function useThreadAgents(text: string): UseQueryResult<Schemas['ThreadAgentPage']> {
+  return useRemoteQuery({
+    key: ['threadAgents', text],
+    load: (api) => fetchThreadAgents(api, text),
+    keepsPreviousData: true,
+  });
 }
 
 export function useThread(agentId: string): UseQueryResult<Schemas['ThreadDetails']> {

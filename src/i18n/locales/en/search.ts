@@ -11,5 +11,6 @@ export const search = {
   hint: 'Try part of a name, a phone number or an agent ID.',
   emptyMessage: 'They appear here as agents send their work.',
   showAll: 'Show all',
+  moreRows: 'Search to find the others.',
   omittedRows: 'Search to find the other {{count, number}}.',
 } as const;

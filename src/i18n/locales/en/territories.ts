@@ -13,6 +13,7 @@ export const territories = {
     noAgent: 'No agent yet',
     unassigned_one: '{{count}} agent has no territory',
     unassigned_other: '{{count}} agents have no territory',
+    namesAndMore: '{{names}} and {{count, number}} more',
     emptyTitle: 'No territories yet',
     emptyMessage: 'Draw the first one on the map, then assign an agent to it.',
     noMatchTitle: 'No territories match',
@@ -39,6 +40,7 @@ export const territories = {
   providers: {
     search: 'Business name',
     all: 'All',
+    pinLimit: 'The map shows {{count, number}} of the providers. Search or filter to see the rest.',
     showMap: 'Show the map',
     showList: 'Show the list',
     noMatchTitle: 'No providers match',

@@ -8,13 +8,12 @@ import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SearchField } from '@components/ui/SearchField';
 import { SegmentedControl } from '@components/ui/SegmentedControl';
-import { useDebounce } from '@hooks/useDebounce';
+import { useSearchText } from '@hooks/useSearchText';
 import type { PackageState } from '@models/package';
 import { PROVIDER_STATUSES, type ProviderStatus } from '@models/provider';
 import type { StackScreenProps } from '@navigation/routes';
 import { PackageResults, ProviderResults } from './SearchResults';
 
-const TYPING_DELAY_MS = 250;
 const COLLECTIONS = ['packages', 'providers'] as const;
 const PACKAGE_STATES: PackageState[] = [
   'submitted',
@@ -31,7 +30,7 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
   const [collection, setCollection] = useState<(typeof COLLECTIONS)[number]>('packages');
   const [state, setState] = useState<PackageState>();
   const [status, setStatus] = useState<ProviderStatus>();
-  const searchText = useDebounce(text.trim(), TYPING_DELAY_MS);
+  const searchText = useSearchText(text);
 
   const anyChoice = { value: undefined, label: t('anyState') };
   const stateChoices = PACKAGE_STATES.map((value) => ({

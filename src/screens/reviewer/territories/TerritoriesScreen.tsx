@@ -4,37 +4,38 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/ui/Button';
-import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
 import { SearchField } from '@components/ui/SearchField';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
-import { useTerritoryDirectory } from '@hooks/queries/useTerritories';
+import { useTerritories, useTerritoryCounts } from '@hooks/queries/useTerritories';
+import { useSearchText } from '@hooks/useSearchText';
 import { joinDetails } from '@utils/text';
 import { TerritoryList } from './TerritoryList';
 
 export function TerritoriesScreen(): ReactNode {
   const { t } = useTranslation('territories');
   const navigation = useNavigation();
-  const query = useTerritoryDirectory();
-  const [searchText, setSearchText] = useState('');
+  const [text, setText] = useState('');
+  const searchText = useSearchText(text);
+  const query = useTerritories(searchText);
+  const counts = useTerritoryCounts().data;
   const subtitle =
-    query.data &&
+    counts &&
     joinDetails(
-      t('territoryCount', { count: query.data.territories.length }),
-      t('agentCount', { count: query.data.agents.length }),
+      t('territoryCount', { count: counts.territoryCount }),
+      t('agentCount', { count: counts.agentCount }),
     );
+  const isSearchShown = Boolean(
+    text || searchText || query.data?.length || query.isPlaceholderData,
+  );
   return (
     <Screen
       header={<TabHeader title={t('title')} subtitle={subtitle} />}
       toolbar={
-        Boolean(query.data?.territories.length) && (
+        isSearchShown && (
           <>
-            <SearchField
-              placeholder={t('list.search')}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            <SearchField placeholder={t('list.search')} value={text} onChangeText={setText} />
             <StaleDataNotice query={query} />
           </>
         )
@@ -48,17 +49,14 @@ export function TerritoriesScreen(): ReactNode {
           />
         )
       }
-      isScrollable={!query.data?.territories.length}
+      isScrollable={false}
     >
-      <QueryView query={query}>
-        {(directory) => (
-          <TerritoryList
-            directory={directory}
-            searchText={searchText}
-            onClearSearch={() => setSearchText('')}
-          />
-        )}
-      </QueryView>
+      <TerritoryList
+        query={query}
+        counts={counts}
+        searchText={searchText}
+        onClearSearch={() => setText('')}
+      />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
 import { useTerritoryDetail } from '@hooks/queries/useTerritories';
+import { countProviders } from '@models/territory';
 import type { StackScreenProps } from '@navigation/routes';
 import { VisitSection } from '@screens/reviewer/provider/VisitSection';
 import { joinDetails } from '@utils/text';
@@ -19,7 +20,7 @@ import { AssignmentHistory } from './agents/AssignmentHistory';
 import { formatArea } from './formatArea';
 import { MapScreenSkeleton } from './MapScreenSkeleton';
 import { TerritoryMapCard } from './TerritoryMap';
-import { ProposedMovesRow, ProviderCounts, TerritoryTargets } from './TerritorySections';
+import { ProposedMovesRow, ProviderSection, TerritoryTargets } from './TerritorySections';
 
 export function TerritoryDetailScreen({
   route,
@@ -34,7 +35,7 @@ export function TerritoryDetailScreen({
       title={query.data.name}
       isUserText
       subtitle={joinDetails(
-        t('providerCount', { count: query.data.providers.length }),
+        t('providerCount', { count: countProviders(query.data.providerCounts) }),
         formatArea(query.data.polygon),
       )}
       trailing={
@@ -60,7 +61,7 @@ export function TerritoryDetailScreen({
             <ProposedMovesRow territory={territory} />
             <TerritoryMapCard territory={territory} />
             <AgentSection agents={territory.agents} />
-            <ProviderCounts territory={territory} />
+            <ProviderSection territory={territory} />
             <TerritoryTargets territory={territory} />
             <VisitSection
               title={t('detail.recentCheckIns')}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +9,12 @@ import { MapView, type MapViewProps } from '@components/map/MapView';
 import { CheckInGlyph } from '@components/map/MarkerGlyphs';
 import { RowGroup } from '@components/ui/Card';
 import { IconButton } from '@components/ui/IconButton';
+import { Notice } from '@components/ui/Notice';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { toCoordinates } from '@models/geometry';
 import type { ProviderSummary } from '@models/provider';
-import type { TerritoryDetail } from '@models/territory';
+import { countProviders, type TerritoryDetail } from '@models/territory';
 import { spacing } from '@theme/layout';
 import { MAP_CARD_HEIGHT } from './MapScreenSkeleton';
 
@@ -31,7 +33,8 @@ export function TerritoryMap({ territory, providers, ...mapProps }: TerritoryMap
   const { t } = useTranslation('territories');
   const navigation = useNavigation();
   const providerIds = new Set(providers.map((provider) => provider.id));
-  const isSubset = providers.length > 0 && providers.length < territory.providers.length;
+  const isSubset =
+    providers.length > 0 && providers.length < countProviders(territory.providerCounts);
   return (
     <MapView
       label={t('detail.map', { name: territory.name })}
@@ -52,42 +55,54 @@ export function TerritoryMap({ territory, providers, ...mapProps }: TerritoryMap
   );
 }
 
+export function PinLimitNotice({ pinCount }: { pinCount: number }): ReactNode {
+  const { t } = useTranslation('territories');
+  return <Notice icon={MapPin} message={t('providers.pinLimit', { count: pinCount })} />;
+}
+
 export function TerritoryMapCard({ territory }: { territory: TerritoryDetail }): ReactNode {
   const { t } = useTranslation('territories');
   const navigation = useNavigation();
+  const pins = territory.providerPins;
   return (
-    <RowGroup>
-      <View>
-        <TerritoryMap
-          territory={territory}
-          providers={territory.providers}
-          fitPadding={CARD_FIT_PADDING}
-          isInteractive={false}
-          style={styles.map}
-        />
-        <View style={styles.expandButton}>
-          <IconButton
-            icon={Maximize2}
-            label={t('detail.expand')}
-            onPress={() =>
-              navigation.navigate('TerritoryProviders', { territoryId: territory.id, view: 'map' })
-            }
+    <>
+      <RowGroup>
+        <View>
+          <TerritoryMap
+            territory={territory}
+            providers={pins.items}
+            fitPadding={CARD_FIT_PADDING}
+            isInteractive={false}
+            style={styles.map}
           />
+          <View style={styles.expandButton}>
+            <IconButton
+              icon={Maximize2}
+              label={t('detail.expand')}
+              onPress={() =>
+                navigation.navigate('TerritoryProviders', {
+                  territoryId: territory.id,
+                  view: 'map',
+                })
+              }
+            />
+          </View>
         </View>
-      </View>
-      {territory.recentVisits.length > 0 && (
-        <Row aria-hidden gap={16} style={styles.legend}>
-          {[false, true].map((isFlagged) => (
-            <Row key={String(isFlagged)} gap={6}>
-              <CheckInGlyph isFlagged={isFlagged} />
-              <Text variant="caption" color="textSecondary">
-                {t(isFlagged ? 'detail.flagged' : 'detail.checkIn')}
-              </Text>
-            </Row>
-          ))}
-        </Row>
-      )}
-    </RowGroup>
+        {territory.recentVisits.length > 0 && (
+          <Row aria-hidden gap={16} style={styles.legend}>
+            {[false, true].map((isFlagged) => (
+              <Row key={String(isFlagged)} gap={6}>
+                <CheckInGlyph isFlagged={isFlagged} />
+                <Text variant="caption" color="textSecondary">
+                  {t(isFlagged ? 'detail.flagged' : 'detail.checkIn')}
+                </Text>
+              </Row>
+            ))}
+          </Row>
+        )}
+      </RowGroup>
+      {pins.hasMore && <PinLimitNotice pinCount={pins.items.length} />}
+    </>
   );
 }
 

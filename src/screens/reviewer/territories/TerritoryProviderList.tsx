@@ -1,20 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { CategoryTile } from '@components/domain/ProviderTile';
 import { ProviderStatusBadge } from '@components/domain/StatusBadges';
-import { CardList } from '@components/ui/CardList';
 import { ListRow } from '@components/ui/ListRow';
+import { PagedCardList } from '@components/ui/PagedCardList';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
-import type { ProviderSummary } from '@models/provider';
+import { useTerritoryProviders } from '@hooks/queries/useTerritoryProviders';
+import type { TerritoryProviderFilter } from '@models/territory';
 
-export function TerritoryProviderList({ providers }: { providers: ProviderSummary[] }): ReactNode {
+interface TerritoryProviderListProps {
+  territoryId: string;
+  filter: TerritoryProviderFilter;
+  empty: ReactElement;
+}
+
+export function TerritoryProviderList({
+  territoryId,
+  filter,
+  empty,
+}: TerritoryProviderListProps): ReactNode {
+  const query = useTerritoryProviders(territoryId, filter);
   const navigation = useNavigation();
   const formatCategories = useCategoryFormatter();
   return (
-    <CardList
-      items={providers}
-      getKey={(provider) => provider.id}
+    <PagedCardList
+      query={query}
+      scrollResetKey={`${filter.status} ${filter.text}`}
+      empty={empty}
       renderItem={({ id, businessName, categoryIds, status }) => (
         <ListRow
           title={businessName}

@@ -12,55 +12,54 @@ import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { SearchField } from '@components/ui/SearchField';
 import { useTerritoryDetail } from '@hooks/queries/useTerritories';
-import { PROVIDER_STATUSES, type ProviderStatus } from '@models/provider';
-import type { TerritoryDetail } from '@models/territory';
+import { useProviderCounts } from '@hooks/queries/useTerritoryProviders';
+import { useSearchText } from '@hooks/useSearchText';
+import { PROVIDER_STATUSES } from '@models/provider';
+import { countProviders, type TerritoryDetail } from '@models/territory';
 import type { StackScreenProps } from '@navigation/routes';
-import { matchesSearch } from '@utils/matchesSearch';
 import { TerritoryMap } from './TerritoryMap';
 import { TerritoryProviderList } from './TerritoryProviderList';
+import { TerritoryProviderMap } from './TerritoryProviderMap';
 
 export function TerritoryProvidersScreen({
   route,
 }: StackScreenProps<'TerritoryProviders'>): ReactNode {
   const { t } = useTranslation(['territories', 'search', 'common']);
-  const query = useTerritoryDetail(route.params.territoryId);
+  const { territoryId } = route.params;
   const [isMapShown, setIsMapShown] = useState(route.params.view === 'map');
-  const [selectedStatus, setSelectedStatus] = useState(route.params.status ?? null);
-  const [searchText, setSearchText] = useState('');
+  const [selectedStatus, setSelectedStatus] = useState(route.params.status);
+  const [text, setText] = useState('');
+  const filter = { text: useSearchText(text), status: selectedStatus };
+  const query = useTerritoryDetail(territoryId);
+  const matchCounts = useProviderCounts(territoryId, filter.text).data;
 
-  const allProviders = query.data?.providers ?? [];
-  const matches = allProviders.filter((provider) =>
-    matchesSearch(searchText, provider.businessName),
-  );
-  const filterByStatus = (status: ProviderStatus | null) =>
-    matches.filter((provider) => status === null || provider.status === status);
-  const providers = filterByStatus(selectedStatus);
-  const choices = [null, ...PROVIDER_STATUSES].map((status) => {
+  const choices = [undefined, ...PROVIDER_STATUSES].map((status) => {
     const name = status ? t(`common:providerStatus.${status}`) : t('providers.all');
-    return { value: status, label: `${name} ${filterByStatus(status).length}` };
+    const label = matchCounts ? `${name} ${countProviders(matchCounts, status)}` : name;
+    return { value: status, label };
   });
-  const hasProviders = allProviders.length > 0;
-  const hasNoMatch = hasProviders && providers.length === 0;
+  const hasProviders = query.data !== undefined && countProviders(query.data.providerCounts) > 0;
 
   const clearFilters = () => {
-    setSearchText('');
-    setSelectedStatus(null);
+    setText('');
+    setSelectedStatus(undefined);
   };
+  const empty = (
+    <EmptyState
+      icon={SearchX}
+      title={t('providers.noMatchTitle')}
+      message={t('providers.noMatchMessage')}
+      action={{ label: t('search:showAll'), onPress: clearFilters }}
+    />
+  );
   const renderContent = (territory: TerritoryDetail) => {
-    if (hasNoMatch) {
-      return (
-        <EmptyState
-          icon={SearchX}
-          title={t('providers.noMatchTitle')}
-          message={t('providers.noMatchMessage')}
-          action={{ label: t('search:showAll'), onPress: clearFilters }}
-        />
-      );
+    if (!hasProviders) {
+      return <TerritoryMap territory={territory} providers={[]} isInteractive />;
     }
-    return isMapShown || !hasProviders ? (
-      <TerritoryMap territory={territory} providers={providers} fitKey={searchText} isInteractive />
+    return isMapShown ? (
+      <TerritoryProviderMap territory={territory} filter={filter} empty={empty} />
     ) : (
-      <TerritoryProviderList providers={providers} />
+      <TerritoryProviderList territoryId={territoryId} filter={filter} empty={empty} />
     );
   };
   const viewToggle = hasProviders && (
@@ -72,11 +71,7 @@ export function TerritoryProvidersScreen({
   );
   const toolbar = hasProviders && (
     <>
-      <SearchField
-        placeholder={t('providers.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <SearchField placeholder={t('providers.search')} value={text} onChangeText={setText} />
       <ChoiceChips choices={choices} selectedValue={selectedStatus} onSelect={setSelectedStatus} />
     </>
   );
@@ -90,7 +85,7 @@ export function TerritoryProvidersScreen({
         />
       }
       toolbar={toolbar}
-      isScrollable={!query.data || hasNoMatch}
+      isScrollable={!query.data}
     >
       <QueryView query={query}>{renderContent}</QueryView>
     </Screen>

@@ -6,7 +6,7 @@ import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { type Polygon, toCoordinates } from '@models/geometry';
-import type { TerritoryDetail, TerritoryDirectory } from '@models/territory';
+import type { TerritoryDetail } from '@models/territory';
 
 const TRIANGLE: Polygon = [
   [9, 7],
@@ -14,24 +14,30 @@ const TRIANGLE: Polygon = [
   [10, 8],
 ];
 const TERRITORY_PARAMS = { territoryId: TERRITORY.id };
+const NO_PROVIDERS = { prospect: 0, inProgress: 0, onboarded: 0, rejected: 0 };
+
+function stubPage(backend: FakeBackend, route: string, items: object[]) {
+  backend.stub(route, () => ({ data: { items, nextOffset: null } }));
+}
 
 async function setUpReviewer(overrides: Partial<TerritoryDetail> = {}) {
   const { phone, backend } = await setUpPhone({ account: REVIEWER });
-  const directory: TerritoryDirectory = {
-    territories: [{ ...TERRITORY, providerCount: 0 }],
-    agents: [AGENT],
-  };
   const detail: TerritoryDetail = {
     ...TERRITORY,
     agents: [AGENT],
     assignments: [],
-    providers: [],
+    providerCounts: NO_PROVIDERS,
+    providerPins: { items: [], hasMore: false },
     recentVisits: [],
     proposedMoves: [],
     ...overrides,
   };
-  backend.stub('GET /territories', () => ({ data: directory }));
+  stubPage(backend, 'GET /territories', [{ ...TERRITORY, providerCount: 0, agentNames: [] }]);
   backend.stub('GET /territories/', () => ({ data: detail }));
+  backend.stub('GET /territories/outlines', () => ({ data: { items: [TERRITORY] } }));
+  backend.stub(`GET /territories/${TERRITORY.id}/provider-counts`, () => ({
+    data: detail.providerCounts,
+  }));
   backend.stub('POST /territories', () => ({ data: detail }));
   return { phone, backend };
 }
@@ -99,12 +105,54 @@ it('separates providers at one address when their cluster is pressed', async () 
   const providers = ['Ada Cakes', 'Bola Cuts'].map((name) =>
     buildProvider({ id: name, businessName: name }),
   );
-  const { phone } = await setUpReviewer({ providers });
+  const { phone } = await setUpReviewer({ providerPins: { items: providers, hasMore: false } });
   await renderApp(phone, 'TerritoryDetail', TERRITORY_PARAMS);
 
   await pressButton('2 providers here');
 
   expect(screen.getAllByRole('button', { name: /Ada Cakes|Bola Cuts/ })).toHaveLength(2);
+});
+
+it('says so when the map leaves out providers', async () => {
+  const { phone } = await setUpReviewer({
+    providerPins: { items: [buildProvider()], hasMore: true },
+  });
+
+  await renderApp(phone, 'TerritoryDetail', TERRITORY_PARAMS);
+
+  expect(await screen.findByText(/The map shows 1 of the providers/)).toBeOnTheScreen();
+});
+
+it('asks the server for the providers with the chosen status', async () => {
+  const { phone, backend } = await setUpReviewer({
+    providerCounts: { ...NO_PROVIDERS, inProgress: 1 },
+  });
+  backend.stub(`GET /territories/${TERRITORY.id}/providers`, ({ config }) => ({
+    data: {
+      items: [buildProvider({ businessName: `Status ${config.params.status}` })],
+      nextOffset: null,
+    },
+  }));
+  await renderApp(phone, 'TerritoryProviders', { ...TERRITORY_PARAMS, view: 'list' });
+
+  await userEvent.press(await screen.findByText('In progress 1'));
+
+  expect(await screen.findByText('Status in_progress')).toBeOnTheScreen();
+});
+
+it('assigns an agent who has no territory without a confirmation', async () => {
+  const { phone, backend } = await setUpReviewer({ agents: [] });
+  stubPage(backend, `GET /territories/${TERRITORY.id}/candidate-agents`, [
+    { ...AGENT, territoryId: null, territoryName: null },
+  ]);
+  backend.stub('PUT /agents/', () => ({ data: AGENT }));
+  await renderApp(phone, 'TerritoryDetail', TERRITORY_PARAMS);
+
+  await pressButton('Assign agent');
+  await userEvent.press(await screen.findByText(AGENT.displayName));
+
+  await screen.findByText(`${AGENT.displayName} now works in ${TERRITORY.name}`);
+  expect(listWrites(backend)).toEqual([{ territoryId: TERRITORY.id }]);
 });
 
 it('removes an agent from a territory', async () => {

@@ -15,7 +15,7 @@ import { StatRow } from '@components/ui/StatRow';
 import { useProgressTotals } from '@hooks/queries/useTeamProgress';
 import { useNow } from '@hooks/useNow';
 import { PROVIDER_STATUSES } from '@models/provider';
-import type { TerritoryDetail } from '@models/territory';
+import { countProviders, type TerritoryDetail } from '@models/territory';
 import { getMonthKey } from '@utils/time';
 import { countMovableProviders, MoveProvidersSheet } from './MoveProvidersSheet';
 
@@ -46,10 +46,11 @@ export function ProposedMovesRow({ territory }: SectionProps): ReactNode {
   );
 }
 
-export function ProviderCounts({ territory: { id, providers } }: SectionProps): ReactNode {
+export function ProviderSection({ territory: { id, providerCounts } }: SectionProps): ReactNode {
   const { t } = useTranslation(['territories', 'common']);
   const navigation = useNavigation();
-  if (providers.length === 0) {
+  const totalCount = countProviders(providerCounts);
+  if (totalCount === 0) {
     return (
       <>
         <SectionHeader title={t('detail.providers')} />
@@ -59,7 +60,7 @@ export function ProviderCounts({ territory: { id, providers } }: SectionProps): 
   }
   const stats = PROVIDER_STATUSES.filter((status) => status !== 'rejected').map((status) => ({
     label: t(`common:providerStatus.${status}`),
-    value: providers.filter((provider) => provider.status === status).length,
+    value: countProviders(providerCounts, status),
     color: PROVIDER_STATUS_APPEARANCES[status].color,
     onPress: () =>
       navigation.navigate('TerritoryProviders', { territoryId: id, view: 'list', status }),
@@ -68,7 +69,7 @@ export function ProviderCounts({ territory: { id, providers } }: SectionProps): 
     <>
       <SectionHeader
         title={t('detail.providers')}
-        detail={t('detail.seeAll', { count: providers.length })}
+        detail={t('detail.seeAll', { count: totalCount })}
         onDetailPress={() =>
           navigation.navigate('TerritoryProviders', { territoryId: id, view: 'list' })
         }

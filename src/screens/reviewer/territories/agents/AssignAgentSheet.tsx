@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ErrorNotice } from '@components/domain/ErrorNotice';
-import { SheetRows } from '@components/domain/SheetRows';
+import { RemoteSheetRows } from '@components/domain/RemoteSheetRows';
 import { Avatar } from '@components/ui/Avatar';
 import { ConfirmSheet } from '@components/ui/ConfirmSheet';
 import { ListRow } from '@components/ui/ListRow';
-import { QueryView } from '@components/ui/QueryView';
 import { SearchField } from '@components/ui/SearchField';
 import { Sheet } from '@components/ui/Sheet';
-import { useTerritoryDirectory } from '@hooks/queries/useTerritories';
-import type { AssignableAgent, Territory, TerritoryDirectory } from '@models/territory';
-import { matchesSearch } from '@utils/matchesSearch';
+import { useCandidateAgents } from '@hooks/queries/useTerritories';
+import { useSearchText } from '@hooks/useSearchText';
+import type { Schemas } from '@models/apiTypes';
+import type { AssignableAgent, Territory } from '@models/territory';
 import { joinDetails } from '@utils/text';
 import { useAgentAssignment } from './useAgentAssignment';
 
@@ -24,9 +24,9 @@ interface AssignAgentSheetProps {
 /** Assigns an unassigned agent at once, and confirms a move from another territory. */
 export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps): ReactNode {
   const { t } = useTranslation('territories');
-  const directoryQuery = useTerritoryDirectory();
   const { mutate, isPending, variables, error } = useAgentAssignment(onClose);
-  const [searchText, setSearchText] = useState('');
+  const [text, setText] = useState('');
+  const agentsQuery = useCandidateAgents(territory.id, useSearchText(text));
   const [movedAgent, setMovedAgent] = useState<AssignableAgent | null>(null);
   const notice = error && <ErrorNotice error={error} />;
 
@@ -48,8 +48,8 @@ export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps):
     );
   }
 
-  const renderAgent = (agent: AssignableAgent) => {
-    const name = directoryQuery.data?.territories.find(({ id }) => id === agent.territoryId)?.name;
+  const renderAgent = (agent: Schemas['CandidateAgent']) => {
+    const name = agent.territoryName;
     return (
       <ListRow
         key={agent.id}
@@ -68,13 +68,6 @@ export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps):
       />
     );
   };
-  const listCandidates = ({ agents }: TerritoryDirectory) =>
-    agents
-      .filter((agent) => agent.territoryId !== territory.id)
-      .filter((agent) => matchesSearch(searchText, agent.displayName, agent.agentCode))
-      .sort(
-        (first, second) => Number(first.territoryId !== null) - Number(second.territoryId !== null),
-      );
   return (
     <Sheet
       isOpen
@@ -83,20 +76,12 @@ export function AssignAgentSheet({ territory, onClose }: AssignAgentSheetProps):
       notice={notice}
       onClose={onClose}
     >
-      <SearchField
-        placeholder={t('agents.search')}
-        value={searchText}
-        onChangeText={setSearchText}
+      <SearchField placeholder={t('agents.search')} value={text} onChangeText={setText} />
+      <RemoteSheetRows
+        query={agentsQuery}
+        renderItem={renderAgent}
+        emptyMessage={t('agents.noMatch')}
       />
-      <QueryView query={directoryQuery}>
-        {(directory) => (
-          <SheetRows
-            items={listCandidates(directory)}
-            renderItem={renderAgent}
-            emptyMessage={t('agents.noMatch')}
-          />
-        )}
-      </QueryView>
     </Sheet>
   );
 }

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ErrorNotice } from '@components/domain/ErrorNotice';
-import { SheetRows } from '@components/domain/SheetRows';
+import { RemoteSheetRows } from '@components/domain/RemoteSheetRows';
 import { Button } from '@components/ui/Button';
 import { ListRow } from '@components/ui/ListRow';
-import { QueryView } from '@components/ui/QueryView';
 import { SearchField } from '@components/ui/SearchField';
 import { Sheet } from '@components/ui/Sheet';
-import { useTerritoryDirectory } from '@hooks/queries/useTerritories';
+import { useOtherTerritories } from '@hooks/queries/useTerritories';
+import { useSearchText } from '@hooks/useSearchText';
 import type { Schemas } from '@models/apiTypes';
-import type { AssignableAgent, TerritoryDirectory } from '@models/territory';
+import type { AssignableAgent } from '@models/territory';
 import { OutlineThumbnail } from '@screens/reviewer/territories/OutlineThumbnail';
-import { matchesSearch } from '@utils/matchesSearch';
 import { joinDetails } from '@utils/text';
 import { useAgentAssignment } from './useAgentAssignment';
 
@@ -24,22 +23,16 @@ interface MoveAgentSheetProps {
 
 export function MoveAgentSheet({ agent, onClose }: MoveAgentSheetProps): ReactNode {
   const { t } = useTranslation('territories');
-  const directoryQuery = useTerritoryDirectory();
   const { mutate, isPending, variables, error } = useAgentAssignment(onClose);
-  const [searchText, setSearchText] = useState('');
-  const countAgents = (territoryId: string) =>
-    directoryQuery.data?.agents.filter((other) => other.territoryId === territoryId).length ?? 0;
-  const listDestinations = ({ territories }: TerritoryDirectory) =>
-    territories.filter(
-      ({ id, name }) => id !== agent.territoryId && matchesSearch(searchText, name),
-    );
+  const [text, setText] = useState('');
+  const territoriesQuery = useOtherTerritories(agent.territoryId, useSearchText(text));
   const renderTerritory = (territory: Schemas['TerritorySummary']) => (
     <ListRow
       key={territory.id}
       title={territory.name}
       subtitle={joinDetails(
         t('providerCount', { count: territory.providerCount }),
-        t('agentCount', { count: countAgents(territory.id) }),
+        t('agentCount', { count: territory.agentNames.length }),
       )}
       leading={<OutlineThumbnail polygon={territory.polygon} />}
       trailing={
@@ -69,18 +62,14 @@ export function MoveAgentSheet({ agent, onClose }: MoveAgentSheetProps): ReactNo
     >
       <SearchField
         placeholder={t('agents.searchTerritories')}
-        value={searchText}
-        onChangeText={setSearchText}
+        value={text}
+        onChangeText={setText}
       />
-      <QueryView query={directoryQuery}>
-        {(directory) => (
-          <SheetRows
-            items={listDestinations(directory)}
-            renderItem={renderTerritory}
-            emptyMessage={t('agents.noOtherTerritory')}
-          />
-        )}
-      </QueryView>
+      <RemoteSheetRows
+        query={territoriesQuery}
+        renderItem={renderTerritory}
+        emptyMessage={t('agents.noOtherTerritory')}
+      />
     </Sheet>
   );
 }

@@ -66,7 +66,7 @@ export function OutlineMap({
         onPress={addVertex}
         buildLayers={(region) => [
           ...buildNeighborLayers(neighbors, region, colors),
-          buildProviderDotLayer(territory?.providers ?? [], region, colors),
+          buildProviderDotLayer(territory?.providerPins.items ?? [], region, colors),
           buildDraftLayer(draft.polygon, isCrossing, colors),
           buildHandleLayer(draft, dispatch, corners, region),
         ]}

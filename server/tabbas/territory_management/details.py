@@ -1,6 +1,8 @@
+"""The details of one territory and of one provider."""
+
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import select
 
 from tabbas.accounts.agents import IS_ACTIVE_AGENT
 from tabbas.accounts.models import Account
@@ -11,14 +13,14 @@ from tabbas.providers.schemas import ProviderRecord
 from tabbas.territories.models import Territory, TerritoryAssignment
 from tabbas.territories.schemas import AssignableAgent, AssignmentPeriod, TerritoryRecord
 from tabbas.territories.service import get_territory
+from tabbas.territory_management.provider_lists import count_providers_by_status, load_provider_pins
 from tabbas.territory_management.provider_moves import list_proposed_moves
 from tabbas.territory_management.schemas import (
     ProviderMoveSummary,
     ProviderOverview,
     ProviderPackageListItem,
     TerritoryDetail,
-    TerritoryProvider,
-    TerritorySummary,
+    TerritoryProviderFilter,
 )
 from tabbas.visits.models import Visit
 from tabbas.visits.queries import list_recent_visits
@@ -28,19 +30,11 @@ MAX_HISTORY_LENGTH = 50
 AGENT_NAME = Account.display_name.label("agent_name")
 
 
-def list_territory_summaries() -> list[TerritorySummary]:
-    rows = db.session.execute(
-        select(Territory.__table__, func.count(Provider.id).label("provider_count"))
-        .outerjoin(Provider, (Provider.territory_id == Territory.id) & IS_PROVIDER_VISIBLE)
-        .group_by(Territory.id)
-        .order_by(func.lower(Territory.name))
-    )
-    return [TerritorySummary.model_validate(row) for row in rows]
-
-
-def list_active_agents(*conditions: ColumnElement[bool]) -> list[AssignableAgent]:
+def list_active_agents(territory_id: UUID) -> list[AssignableAgent]:
     agents = db.session.scalars(
-        select(Account).where(IS_ACTIVE_AGENT, *conditions).order_by(Account.display_name)
+        select(Account)
+        .where(IS_ACTIVE_AGENT, Account.territory_id == territory_id)
+        .order_by(Account.display_name)
     )
     return [AssignableAgent.model_validate(agent) for agent in agents]
 
@@ -56,15 +50,6 @@ def list_assignments(territory_id: UUID) -> list[AssignmentPeriod]:
     return [AssignmentPeriod.model_validate(row) for row in rows]
 
 
-def list_providers(territory_id: UUID) -> list[TerritoryProvider]:
-    rows = db.session.execute(
-        select(*(getattr(Provider, name) for name in TerritoryProvider.model_fields))
-        .where(Provider.territory_id == territory_id, IS_PROVIDER_VISIBLE)
-        .order_by(Provider.search_text)
-    )
-    return [TerritoryProvider.model_validate(row) for row in rows]
-
-
 def list_submitted_packages(provider_id: UUID) -> list[ProviderPackageListItem]:
     rows = db.session.execute(
         select(Package.id, Package.state, Package.review_reason, Package.submitted_at, AGENT_NAME)
@@ -78,9 +63,10 @@ def list_submitted_packages(provider_id: UUID) -> list[ProviderPackageListItem]:
 def build_territory_detail(territory: Territory) -> TerritoryDetail:
     return TerritoryDetail(
         **dict(TerritoryRecord.model_validate(territory)),
-        agents=list_active_agents(Account.territory_id == territory.id),
+        agents=list_active_agents(territory.id),
         assignments=list_assignments(territory.id),
-        providers=list_providers(territory.id),
+        provider_counts=count_providers_by_status(territory.id),
+        provider_pins=load_provider_pins(territory.id, TerritoryProviderFilter()),
         recent_visits=list_recent_visits(Visit.territory_id == territory.id, IS_PROVIDER_VISIBLE),
         proposed_moves=[
             ProviderMoveSummary(
