@@ -5,6 +5,7 @@ import { createDraftStorage } from '@services/messages/drafts';
 import { useIsForeground } from './useIsForeground';
 import { useDevice, useSession } from './useServices';
 import { useToast } from './useToast';
+import { logUnexpectedError } from '@services/logUnexpectedError';
 
 const SAVE_DELAY_MS = 400;
 
@@ -21,20 +22,20 @@ export function useMessageDraft(threadId: string): [string, (text: string) => vo
     [session, secureStorage, threadId],
   );
 
-  const showError = useCallback(
-    (error: unknown) => showToast({ kind: 'error', message: describeError(error) }),
+  const reportError = useCallback(
+    (error: unknown) => {logUnexpectedError('draft storage', error); showToast({ kind: 'error', message: describeError(error) });},
     [showToast],
   );
   const flushDraft = useCallback(() => {
     if (unsavedText.current !== null) {
-      storage.save(unsavedText.current).catch(showError);
+      storage.save(unsavedText.current).catch(reportError);
       unsavedText.current = null;
     }
-  }, [showError, storage]);
+  }, [reportError, storage]);
 
   useEffect(() => {
-    storage.load().then((storedText) => setText((typedText) => typedText ?? storedText), showError);
-  }, [showError, storage]);
+    storage.load().then((storedText) => setText((typedText) => typedText ?? storedText), reportError);
+  }, [reportError, storage]);
 
   useEffect(() => {
     const timeout = setTimeout(flushDraft, SAVE_DELAY_MS);

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from './queries/useMutations';
 import { useDevice } from './useServices';
 import { useToast } from './useToast';
 
@@ -9,8 +8,8 @@ export function useOpenUrl(): (url: string) => void {
   const { t } = useTranslation();
   const { links } = useDevice();
   const showToast = useToast();
-  const { mutate } = useAction((url: string) => links.openUrl(url), {
-    onError: () => showToast({ kind: 'error', message: t('errors.noApp') }),
-  });
-  return mutate;
+  return (url) => {
+    // The rejection is not logged, because it repeats url, which can hold a phone number.
+    links.openUrl(url).catch(() => showToast({ kind: 'error', message: t('errors.noApp') }));
+  };
 }

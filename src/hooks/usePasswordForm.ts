@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { LockoutError } from '@services/session/passwordErrors';
 import { useDevice } from './useServices';
+import { logUnexpectedError } from '@services/logUnexpectedError';
 
 interface PasswordFormOptions<Values> {
   initialValues: Values;
@@ -31,6 +32,7 @@ export function usePasswordForm<Values extends FormikValues>({
     async onSubmit(values) {
       clearFailure();
       await submit(values).catch((error: unknown) => {
+        logUnexpectedError('password form', error);
         haptics.trigger('warning');
         setFailedAttempt({ values, error });
       });

@@ -3,7 +3,7 @@ import { type Executor, isStorageFullError } from '@db/database';
 import { updateQueueItem } from '@db/repositories/queueRepository';
 import type { Schemas } from '@models/apiTypes';
 import { computeBackoffMs, type QueueItem, type SyncFailure } from '@models/queue';
-import { getRootCause } from '@utils/errors';
+import { logError } from '@utils/errors';
 
 export function convertErrorResponse({ code, fields }: Schemas['ErrorResponse']): SyncFailure {
   return { code, field: fields[0]?.field ?? null, at: Date.now() };
@@ -39,7 +39,6 @@ export function scheduleRetry(
 /** Logs a defect, which the agent sees only as "Something went wrong". */
 export function logUnexpectedError(error: unknown): void {
   if (convertError(error).code === 'unexpected') {
-    // Drizzle's wrapper lists the statement's parameters, which can hold identity data.
-    console.error(`sync failed: ${String(getRootCause(error))}`);
+    logError('sync', error);
   }
 }

@@ -4,3 +4,8 @@ export function getRootCause(error: unknown): unknown {
     ? getRootCause(error.cause)
     : error;
 }
+
+/** Logs only the root cause: Drizzle's wrapper lists parameters, which can hold identity data. */
+export function logError(operationName: string, error: unknown): void {
+  console.error(`${operationName} failed: ${String(getRootCause(error))}`);
+}
