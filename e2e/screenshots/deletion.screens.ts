@@ -4,6 +4,7 @@ import { requestDeletion } from '@services/privacy/requestDeletion';
 import { openDeletionRequest } from '../support/accessSteps';
 import { expect } from '../support/fixtures';
 import { openProvider } from '../support/providerSteps';
+import { respondWith } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Ọláyínká Adéṣọlá-Ɗanjuma Fashion and Bridal House';
@@ -61,8 +62,7 @@ test('deletion list states', async ({ openPhone, team, captureScreen }) => {
   const responseReleased = new Promise<void>((resolve) => (releaseResponse = resolve));
   await phone.page.route('**/deletion-requests?*', async (route) => {
     await responseReleased;
-    const json = { items: [], nextOffset: null, pendingCount: 0 };
-    await route.fulfill({ headers: { 'tabbas-api': '1' }, json });
+    await respondWith({ items: [], nextOffset: null, pendingCount: 0 })(route);
   });
   await phone.setDeviceState({ connectionType: 'wifi' });
   await expect(phone.page.getByRole('progressbar')).toBeVisible();

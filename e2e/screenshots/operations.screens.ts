@@ -6,8 +6,21 @@ import {
   sendThreadMessage,
   startThread,
 } from '../support/operationsSteps';
+import {
+  editFirstItem,
+  editResponse,
+  leavePending,
+  respondWith,
+  respondWithEmptyPage,
+  respondWithServerError,
+} from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
 import { chooseOption } from '../support/trackingSteps';
+
+const ISSUES_URL = '**/api/issues?*';
+const THREADS_URL = '**/api/threads?*';
+const LONG_NAME = 'Olúwadámilọ́lá Adéṣànyà-Ɗanjuma';
+const LONG_TEXT = 'Ẹ káàárọ̀. The street is closed for Ìyá Ọlọ́jà’s ceremony. '.repeat(4);
 
 test('agent issues', async ({ openPhone, captureScreen, team }) => {
   const phone = await openPhone(seededLogins.agent);
@@ -63,6 +76,36 @@ test('reviewer issues', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'No match');
 });
 
+test('reviewer issue states', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  await phone.page.route(ISSUES_URL, leavePending);
+  await phone.openTab('Issues');
+  await captureScreen(phone, 'Loading');
+  await phone.page.route(ISSUES_URL, respondWithServerError);
+  await chooseOption(phone, /^Open/);
+  await expect(phone.getText('This did not load')).toBeVisible();
+  await captureScreen(phone, 'Server error');
+
+  await phone.page.route(ISSUES_URL, editFirstItem({ agentName: LONG_NAME, text: LONG_TEXT }));
+  await chooseOption(phone, /^Resolved/);
+  await expect(phone.getButton(/^Ẹ káàárọ̀/)).toBeVisible();
+  await captureScreen(phone, 'Long text');
+  await phone.tapButton(/^Ẹ káàárọ̀/);
+  await expect(phone.getText('History')).toBeVisible();
+  await captureScreen(phone, 'Resolved issue');
+
+  const newPhone = await openPhone();
+  await newPhone.page.route(ISSUES_URL, respondWithEmptyPage);
+  await newPhone.page.route(
+    '**/issues/counts*',
+    respondWith({ open: 0, acknowledged: 0, resolved: 0 }),
+  );
+  await newPhone.signIn(seededLogins.reviewer);
+  await newPhone.openTab('Issues');
+  await expect(newPhone.getText('No issues')).toBeVisible();
+  await captureScreen(newPhone, 'Empty');
+});
+
 test('agent messages', async ({ openPhone, captureScreen, team }) => {
   const phone = await openPhone(seededLogins.agent);
   await expect(phone.getButton('Messages 1 unread')).toBeVisible();
@@ -104,7 +147,7 @@ test('reviewer messages', async ({ openPhone, captureScreen, team }) => {
   await captureScreen(phone, 'New thread');
   await phone.tapButton('Back');
 
-  await phone.page.route('**/messages?*', () => undefined);
+  await phone.page.route('**/messages?*', leavePending);
   await phone.tapButton(/You: Thank you/);
   await captureScreen(phone, 'Loading');
   await phone.tapButton('Back');
@@ -114,4 +157,33 @@ test('reviewer messages', async ({ openPhone, captureScreen, team }) => {
   await phone.tapButton(new RegExp(team.agent.displayName));
   await expect(phone.getButton('Retry')).toBeVisible();
   await captureScreen(phone, 'Offline');
+});
+
+test('reviewer inbox states', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  await phone.page.route('**/read-position', (route) => route.abort());
+  await phone.page.route(THREADS_URL, editFirstItem({ agentName: LONG_NAME, unreadCount: 120 }));
+  await phone.page.route(
+    /\/api\/threads\/[0-9a-f-]{36}$/,
+    editResponse((thread) => Object.assign(thread, { agentName: LONG_NAME, isActive: false })),
+  );
+  await phone.openTab('Messages');
+  await expect(phone.getText(LONG_NAME)).toBeVisible();
+  await captureScreen(phone, 'Long name');
+  await phone.getText(LONG_NAME).click();
+  await expect(phone.getText(/account is deactivated/)).toBeVisible();
+  await captureScreen(phone, 'Deactivated agent');
+  await phone.tapButton('Back');
+  await phone.tapButton('New message');
+  await phone.getField('Name, agent ID or territory').fill('zzz');
+  await expect(phone.getText(/^No agent matches/)).toBeVisible();
+  await captureScreen(phone, 'No agent matches');
+
+  const newPhone = await openPhone();
+  await newPhone.page.route(THREADS_URL, respondWithEmptyPage);
+  await newPhone.page.route('**/unread-count', respondWith({ count: 0 }));
+  await newPhone.signIn(seededLogins.reviewer);
+  await newPhone.openTab('Messages');
+  await expect(newPhone.getText('No messages yet')).toBeVisible();
+  await captureScreen(newPhone, 'Empty');
 });

@@ -1,12 +1,21 @@
-import type { Route } from '@playwright/test';
-
+import type { Schemas } from '@models/apiTypes';
 import type { PackageReview } from '@models/review';
 import { expect, seededLogins } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { openReview } from '../support/reviewSteps';
+import {
+  editFirstItem,
+  editResponse,
+  leavePending,
+  respondWith,
+  respondWithEmptyPage,
+  respondWithServerError,
+  type RouteHandler,
+} from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
 import { chooseOption, scrollToText } from '../support/trackingSteps';
 import {
+  fillPortfolio,
   markHidden,
   markInReview,
   markResubmitted,
@@ -15,23 +24,18 @@ import {
 } from './reviewVariants';
 
 const BUSINESS_NAME = 'Bisi Couture';
+const LONG_BUSINESS_NAME = 'Ọláyínká Ọ̀ṣúndáre Aṣọ-Òkè and Bridal Couture';
+const LONG_AGENT_NAME = 'Olúwadámilọ́lá Adéṣànyà-Ɗanjuma';
+const LONG_TERRITORY_NAME = 'Ọ̀yọ́ Aláàfin àti Ƙofar Ɗan Agundi';
 const REVIEW_URL = /\/api\/packages\/[0-9a-f-]{36}$/;
-
-function respondWith(json: object, status = 200): (route: Route) => Promise<void> {
-  return (route) => route.fulfill({ json, status, headers: { 'Tabbas-Api': '1' } });
-}
 
 /** Opens the seeded returned package with an edited response, which leaves the seed unchanged. */
 async function openVariant(phone: Phone, edit: (review: PackageReview) => void): Promise<void> {
-  await phone.page.route(REVIEW_URL, async (route) => {
-    const review: PackageReview = await (await route.fetch()).json();
-    edit(review);
-    await respondWith(review)(route);
-  });
+  await phone.page.route(REVIEW_URL, editResponse(edit));
   await openReview(phone, BUSINESS_NAME);
 }
 
-async function openWithoutData(phone: Phone, handle: (route: Route) => unknown): Promise<void> {
+async function openWithoutData(phone: Phone, handle: RouteHandler): Promise<void> {
   await phone.page.route(REVIEW_URL, handle);
   await phone.tapButton('Search');
   await phone.getField('Name, phone or agent').fill(BUSINESS_NAME);
@@ -45,7 +49,9 @@ test('review package', async ({ openPhone, captureScreen }) => {
   await scrollToText(phone, 'Check-in');
   await captureScreen(phone, 'Check-in and portfolio');
   await scrollToText(phone, 'Business');
-  await captureScreen(phone, 'Business, consent and history');
+  await captureScreen(phone, 'Business');
+  await scrollToText(phone, 'Consent');
+  await captureScreen(phone, 'Consent, agent and history');
   await phone.tapButton('NIN card');
   await expect(phone.getButton('Rotate')).toBeVisible();
   await captureScreen(phone, 'Photo viewer');
@@ -106,9 +112,10 @@ test('review states', async ({ openPhone, captureScreen }) => {
     await captureScreen(phone, label);
   }
 
-  const handlersByHeading = {
-    'Review package': () => undefined,
-    'No signal': (route: Route) => route.abort(),
+  const handlersByHeading: Record<string, RouteHandler> = {
+    'Review package': leavePending,
+    'No signal': (route) => route.abort(),
+    'This did not load': respondWithServerError,
     'This package is no longer here': respondWith({ code: 'not_found' }, 404),
   };
   for (const [heading, handle] of Object.entries(handlersByHeading)) {
@@ -117,4 +124,74 @@ test('review states', async ({ openPhone, captureScreen }) => {
     await expect(phone.getText(heading)).toBeVisible();
     await captureScreen(phone, heading);
   }
+});
+
+test('review limits', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  await phone.page.route(/\/api\/.*~\d+/, (route) =>
+    route.continue({ url: route.request().url().replace(/~\d+/, '') }),
+  );
+  await openVariant(phone, fillPortfolio);
+  await scrollToText(phone, 'Portfolio');
+  await captureScreen(phone, '20 photos');
+  await phone.tapButton(/^12\. /);
+  await expect(phone.getButton('Rotate')).toBeVisible();
+  await captureScreen(phone, '20 photos in the viewer');
+  await phone.tapButton('Close');
+
+  const names = {
+    businessName: LONG_BUSINESS_NAME,
+    agentName: LONG_AGENT_NAME,
+    territoryName: LONG_TERRITORY_NAME,
+  };
+  await phone.page.route(
+    /\/api\/(review-queue|search\/packages)\?/,
+    editFirstItem({ ...names, verification: 'error', riskSignalCount: 12, uploadedPhotoCount: 1 }),
+  );
+  await phone.page.route(
+    /\/api\/progress\/.*\/agents/,
+    editFirstItem({ name: LONG_AGENT_NAME, territoryName: LONG_TERRITORY_NAME }),
+  );
+  await phone.tapButton('Back');
+  // A change of connection refetches every list.
+  await phone.setDeviceState({ connectionType: 'cellular' });
+  await expect(phone.getText(LONG_BUSINESS_NAME)).toBeVisible();
+  await captureScreen(phone, 'Long names in search');
+  await phone.tapButton('Back');
+  await scrollToText(phone, 'Unread');
+  await captureScreen(phone, 'Long names in the queue');
+  await phone.tapButton('Targets');
+  await chooseOption(phone, 'By agent');
+  await scrollToText(phone, LONG_AGENT_NAME);
+  await captureScreen(phone, 'Long names in Targets');
+});
+
+test('target states', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  await phone.page.route(/\/api\/progress\/.*\/territories/, respondWithEmptyPage);
+  await phone.tapButton('Targets');
+  await expect(phone.getText('No territories yet')).toBeVisible();
+  await captureScreen(phone, 'No territories');
+
+  await phone.page.route('**/performance', leavePending);
+  await chooseOption(phone, 'By agent');
+  await phone.tapButton(/^Amaka Okafor/);
+  await captureScreen(phone, 'Agent page, loading');
+  await phone.tapButton('Back');
+
+  await phone.page.route(
+    '**/performance',
+    editResponse<Schemas['AgentPerformance']>((performance) => {
+      Object.assign(performance, {
+        lastSyncAt: null,
+        awaitingReviewCount: 0,
+        months: [],
+        recentVisits: [],
+      });
+      performance.agent.displayName = LONG_AGENT_NAME;
+    }),
+  );
+  await phone.tapButton(/^Chinedu/);
+  await expect(phone.getText('Has not synced yet')).toBeVisible();
+  await captureScreen(phone, 'New agent');
 });

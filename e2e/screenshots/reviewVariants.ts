@@ -1,4 +1,5 @@
 /** Each function edits a returned package's review in place, to show another state. */
+import { MAX_PORTFOLIO_COUNT } from '@models/checklist';
 import type { PackageReview } from '@models/review';
 
 export function markInReview(review: PackageReview): void {
@@ -59,6 +60,22 @@ export function markRisky(review: PackageReview): void {
     { kind: 'duplicate', field: 'phone', providers, hasMore: false },
     { kind: 'far_from_pin', distanceM: 310, accuracyM: 8, reason: 'Provider has moved' },
     { kind: 'impossible_travel', distanceM: 42_000, seconds: 540 },
+  ];
+}
+
+/** A copy's id is the original's followed by `~` and an index. */
+export function fillPortfolio(review: PackageReview): void {
+  markInReview(review);
+  const { media } = review.package;
+  const photos = media.filter(({ kind }) => kind === 'portfolio');
+  const copies = Array.from({ length: MAX_PORTFOLIO_COUNT }, () => photos).flat();
+  review.package.media = [
+    ...media.filter(({ kind }) => kind !== 'portfolio'),
+    ...copies.slice(0, MAX_PORTFOLIO_COUNT).map((photo, index) => ({
+      ...photo,
+      id: `${photo.id}~${index}`,
+      caption: `${index + 1}. ${index % 4 === 0 ? 'Aṣọ-òkè and gèlè for a wedding in Ọ̀yọ́, made to measure' : photo.caption}`,
+    })),
   ];
 }
 
