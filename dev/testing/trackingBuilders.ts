@@ -55,3 +55,15 @@ export function buildPackageListItem(
     ...overrides,
   };
 }
+
+export function buildProgressTotals(): Schemas['ProgressTotals'] {
+  return {
+    targetCount: 40,
+    submittedCount: 27,
+    approvedCount: 21,
+    territoryName: null,
+    agentCount: 3,
+    negativeVarianceCount: 1,
+    copyableTargetCount: 2,
+  };
+}

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useInboxUnreadCount } from '@hooks/queries/useInboxUnreadCount';
-import { useOpenIssueCount } from '@hooks/queries/useOpenIssueCount';
+import { useOpenIssueCount } from '@hooks/queries/useReviewerIssues';
 import { ReviewerHomeScreen } from '@screens/reviewer/home/ReviewerHomeScreen';
 import { ReviewerIssuesScreen } from '@screens/reviewer/issues/ReviewerIssuesScreen';
 import { InboxScreen } from '@screens/reviewer/messages/InboxScreen';

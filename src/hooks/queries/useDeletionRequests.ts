@@ -11,6 +11,14 @@ export function useDeletionRequests(): UseInfiniteQueryResult<Schemas['DeletionR
   });
 }
 
+/** Undefined until it has loaded. */
+export function usePendingDeletionCount(): number | undefined {
+  return useRemoteQuery({
+    key: ['pendingDeletionCount'],
+    load: (api) => fetchDeletionRequests(api, { limit: 1 }),
+  }).data?.pendingCount;
+}
+
 export function useDeletionRequest(
   requestId: string,
 ): UseQueryResult<Schemas['DeletionRequestDetails']> {

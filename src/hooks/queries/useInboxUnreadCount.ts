@@ -1,8 +1,8 @@
 import { fetchUnreadMessageCount } from '@api/endpoints/messages';
 import { useRemoteQuery } from './useRemoteQuery';
 
-/** For a reviewer: the agents' messages that no reviewer has read. */
-export function useInboxUnreadCount(): number {
+/** For a reviewer: the agents' messages that no reviewer has read. Undefined until it has loaded. */
+export function useInboxUnreadCount(): number | undefined {
   const { data } = useRemoteQuery({ key: ['inboxUnreadCount'], load: fetchUnreadMessageCount });
-  return data?.count ?? 0;
+  return data?.count;
 }

@@ -22,6 +22,11 @@ export function useIssueCounts(type?: IssueType): UseQueryResult<Schemas['IssueC
   });
 }
 
+/** The issues that no reviewer has acknowledged or resolved. Undefined until it has loaded. */
+export function useOpenIssueCount(): number | undefined {
+  return useIssueCounts().data?.open;
+}
+
 export function useReviewerIssue(issueId: string): UseQueryResult<Schemas['IssueDetails'] | null> {
   return useRemoteQuery({ key: ['issue', issueId], load: (api) => fetchIssue(api, issueId) });
 }

@@ -7,8 +7,7 @@ import { PagedCardList } from '@components/ui/PagedCardList';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
-import { useDeletionRequests } from '@hooks/queries/useDeletionRequests';
-import { usePendingDeletionCount } from '@hooks/queries/usePendingDeletionCount';
+import { useDeletionRequests, usePendingDeletionCount } from '@hooks/queries/useDeletionRequests';
 import type { StackScreenProps } from '@navigation/routes';
 import { DeletionRequestRow } from './DeletionRequestSummary';
 
@@ -18,7 +17,7 @@ export function DeletionRequestsScreen({
   const { t } = useTranslation('deletion', { keyPrefix: 'list' });
   const query = useDeletionRequests();
   const pendingCount = usePendingDeletionCount();
-  const subtitle = pendingCount > 0 ? t('pending', { count: pendingCount }) : undefined;
+  const subtitle = pendingCount ? t('pending', { count: pendingCount }) : undefined;
   return (
     <Screen
       header={<ScreenHeader title={t('title')} subtitle={subtitle} />}

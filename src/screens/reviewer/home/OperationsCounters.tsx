@@ -4,9 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@components/ui/Card';
 import { type Stat, StatRow } from '@components/ui/StatRow';
+import { usePendingDeletionCount } from '@hooks/queries/useDeletionRequests';
 import { useInboxUnreadCount } from '@hooks/queries/useInboxUnreadCount';
-import { useOpenIssueCount } from '@hooks/queries/useOpenIssueCount';
-import { usePendingDeletionCount } from '@hooks/queries/usePendingDeletionCount';
+import { useOpenIssueCount } from '@hooks/queries/useReviewerIssues';
+
+// A count that has not loaded must not read as 0.
+const UNKNOWN_COUNT = '–';
 
 export function OperationsCounters(): ReactNode {
   const { t } = useTranslation('reviewQueue');
@@ -16,19 +19,19 @@ export function OperationsCounters(): ReactNode {
   const deletionCount = usePendingDeletionCount();
   const stats: Stat[] = [
     {
-      label: t('counters.issues', { count: issueCount }),
-      value: issueCount,
+      label: t('counters.issues', { count: issueCount ?? 0 }),
+      value: issueCount ?? UNKNOWN_COUNT,
       onPress: () => navigation.navigate('ReviewerTabs', { screen: 'ReviewerIssues' }),
     },
     {
       label: t('counters.unread'),
-      value: unreadCount,
+      value: unreadCount ?? UNKNOWN_COUNT,
       onPress: () => navigation.navigate('ReviewerTabs', { screen: 'Inbox' }),
     },
     {
-      label: t('counters.deletions', { count: deletionCount }),
-      value: deletionCount,
-      color: deletionCount > 0 ? 'warning' : undefined,
+      label: t('counters.deletions', { count: deletionCount ?? 0 }),
+      value: deletionCount ?? UNKNOWN_COUNT,
+      color: deletionCount ? 'warning' : undefined,
       onPress: () => navigation.navigate('DeletionRequests'),
     },
   ];

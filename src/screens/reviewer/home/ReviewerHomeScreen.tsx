@@ -14,7 +14,7 @@ import { Screen } from '@components/ui/Screen';
 import { TabHeader } from '@components/ui/ScreenHeader';
 import { Column } from '@components/ui/Stack';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
-import { useReviewQueue, useReviewQueueCounts } from '@hooks/queries/useReports';
+import { useReviewQueue, useReviewQueueCounts } from '@hooks/queries/useReviewQueue';
 import { useNow } from '@hooks/useNow';
 import { sumBy } from '@utils/collections';
 import { joinDetails } from '@utils/text';
@@ -22,6 +22,7 @@ import { MonthTotals } from './MonthTotals';
 import { OperationsCounters } from './OperationsCounters';
 import { QueueFilters } from './QueueFilters';
 import { QueueRow } from './QueueRow';
+import { NetworkError } from '@api/errors';
 
 export function ReviewerHomeScreen(): ReactNode {
   const { t } = useTranslation(['reviewQueue', 'search']);
@@ -38,6 +39,9 @@ export function ReviewerHomeScreen(): ReactNode {
     t('subtitle', { count: selectedTerritory?.packageCount ?? waitingCount }),
   );
   const isFiltered = filter.territoryId !== undefined || filter.hasRiskSignals !== undefined;
+
+  // Without signal the totals fail too, and one message with one Retry covers both.
+  const isUnreachable = queueQuery.isLoadingError && queueQuery.error instanceof NetworkError;
 
   const header = (
     <TabHeader
@@ -63,7 +67,7 @@ export function ReviewerHomeScreen(): ReactNode {
     <Column>
       <StaleDataNotice query={queueQuery} />
       <MonthTotals now={now} />
-      {!queueQuery.isLoadingError && <OperationsCounters />}
+      <OperationsCounters />
       {territories && waitingCount > 0 && (
         <QueueFilters territories={territories} filter={filter} onChange={setFilter} />
       )}
@@ -89,7 +93,7 @@ export function ReviewerHomeScreen(): ReactNode {
       <PagedCardList
         query={queueQuery}
         renderItem={(item) => <QueueRow item={item} now={now} />}
-        header={listHeader}
+        header={isUnreachable ? undefined : listHeader}
         empty={emptyState}
       />
     </Screen>

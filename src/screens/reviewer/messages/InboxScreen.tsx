@@ -26,10 +26,15 @@ export function InboxScreen(): ReactNode {
     setIsChoosingAgent(false);
     navigation.navigate('Thread', { agentId });
   };
-  const unreadSummary = unreadCount > 0 ? t('unread', { count: unreadCount }) : t('noUnread');
+  const unreadSummary = unreadCount ? t('unread', { count: unreadCount }) : t('noUnread');
   return (
     <Screen
-      header={<TabHeader title={t('title')} subtitle={threadsQuery.data && unreadSummary} />}
+      header={
+        <TabHeader
+          title={t('title')}
+          subtitle={unreadCount === undefined ? undefined : unreadSummary}
+        />
+      }
       toolbar={threadsQuery.isRefetchError && <StaleDataNotice query={threadsQuery} />}
       footer={
         <Button

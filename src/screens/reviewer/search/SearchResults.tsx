@@ -6,7 +6,7 @@ import { CategoryTile } from '@components/domain/ProviderTile';
 import { PackageStateBadge, ProviderStatusBadge } from '@components/domain/StatusBadges';
 import { ListRow } from '@components/ui/ListRow';
 import { PagedCardList } from '@components/ui/PagedCardList';
-import { usePackageSearch, useProviderSearch } from '@hooks/queries/useReports';
+import { usePackageSearch, useProviderSearch } from '@hooks/queries/useSearch';
 import { formatDay } from '@i18n/format';
 import type { PackageState } from '@models/package';
 import { formatPhone } from '@models/phone';
@@ -33,8 +33,8 @@ export function PackageResults({
         <ListRow
           title={item.businessName}
           subtitle={[
+            joinDetails(formatDay(item.submittedAt), item.territoryName),
             item.agentName,
-            joinDetails(item.territoryName, formatDay(item.submittedAt)),
           ].join('\n')}
           leading={<CategoryTile categoryId={item.categoryIds[0]} />}
           trailing={<PackageStateBadge state={item.state} />}

@@ -16,7 +16,7 @@ import { QueryView } from '@components/ui/QueryView';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
-import { useAgentPerformance } from '@hooks/queries/useReports';
+import { useAgentPerformance } from '@hooks/queries/useAgentPerformance';
 import { useNow } from '@hooks/useNow';
 import { formatMonth } from '@i18n/format';
 import { getMonthProgress } from '@models/progress';

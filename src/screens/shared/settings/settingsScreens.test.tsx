@@ -2,23 +2,31 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '@dev/fakes/fakeBackend';
 import { REVIEWER } from '@dev/testing/builders';
+import { pressButton } from '@dev/testing/pressButton';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft } from '@dev/testing/workflows';
 import { submitPackage } from '@services/packages/packageLifecycle';
 
-it('says what is unsent, and signs out only after confirmation', async () => {
-  const { phone } = await setUpPhone({ deviceState: { connectionType: 'none' } });
-  await submitPackage(phone.agent, (await createDraft(phone.agent)).packageId);
-  await createDraft(phone.agent);
-  await renderApp(phone, 'Settings');
+describe('sign-out with unsent work', () => {
+  beforeEach(async () => {
+    const { phone } = await setUpPhone({ deviceState: { connectionType: 'none' } });
+    await submitPackage(phone.agent, (await createDraft(phone.agent)).packageId);
+    await createDraft(phone.agent);
+    await renderApp(phone, 'Settings');
+    await pressButton('Sign out');
+  });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
-  expect(await screen.findByText('1 package waiting to send')).toBeOnTheScreen();
-  expect(screen.getByText('1 draft not submitted')).toBeOnTheScreen();
+  it('lists what is unsent', async () => {
+    expect(await screen.findByText('1 package waiting to send')).toBeOnTheScreen();
+    expect(screen.getByText('1 draft not submitted')).toBeOnTheScreen();
+  });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Sign out anyway' }));
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  it('signs out after confirmation', async () => {
+    await pressButton('Sign out anyway');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
 });
 
 it('counts the stored photos under Storage used', async () => {
