@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { describeError } from '@services/describeError';
+import { logUnexpectedError } from '@services/logUnexpectedError';
 import { createDraftStorage } from '@services/messages/drafts';
 import { useIsForeground } from './useIsForeground';
 import { useDevice, useSession } from './useServices';
 import { useToast } from './useToast';
-import { logUnexpectedError } from '@services/logUnexpectedError';
 
 const SAVE_DELAY_MS = 400;
 
@@ -23,7 +23,10 @@ export function useMessageDraft(threadId: string): [string, (text: string) => vo
   );
 
   const reportError = useCallback(
-    (error: unknown) => {logUnexpectedError('draft storage', error); showToast({ kind: 'error', message: describeError(error) });},
+    (error: unknown) => {
+      logUnexpectedError('draft storage', error);
+      showToast({ kind: 'error', message: describeError(error) });
+    },
     [showToast],
   );
   const flushDraft = useCallback(() => {
@@ -34,7 +37,9 @@ export function useMessageDraft(threadId: string): [string, (text: string) => vo
   }, [reportError, storage]);
 
   useEffect(() => {
-    storage.load().then((storedText) => setText((typedText) => typedText ?? storedText), reportError);
+    storage
+      .load()
+      .then((storedText) => setText((typedText) => typedText ?? storedText), reportError);
   }, [reportError, storage]);
 
   useEffect(() => {

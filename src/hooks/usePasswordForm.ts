@@ -1,9 +1,9 @@
 import { type FormikErrors, type FormikProps, type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
 
+import { logUnexpectedError } from '@services/logUnexpectedError';
 import { LockoutError } from '@services/session/passwordErrors';
 import { useDevice } from './useServices';
-import { logUnexpectedError } from '@services/logUnexpectedError';
 
 interface PasswordFormOptions<Values> {
   initialValues: Values;

@@ -31,7 +31,7 @@ export const auth = {
     title: 'Unlock with a touch',
     message: 'Your fingerprint or face keeps providers’ details safe if someone has your phone.',
     lockTitle: 'Locks by itself',
-    lockMessage: 'At launch and after 10\u00a0min',
+    lockMessage: 'At launch and after 10\u00a0min away',
     offlineTitle: 'Works without signal',
     offlineMessage: 'So does your password',
     accept: 'Turn on biometric unlock',

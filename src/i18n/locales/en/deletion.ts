@@ -71,7 +71,7 @@ export const deletion = {
     issueCountHint: 'Descriptions and notes',
     placeCount: 'Nearby search listing',
     placeCountHint: 'A later import does not bring it back',
-    remains: 'Anonymous counts towards targets remain.',
+    remains: 'Agents’ monthly totals do not change.',
   },
   erase: {
     action: 'Erase data',
@@ -85,6 +85,7 @@ export const deletion = {
     title: 'Decline this request?',
     message: 'The provider and their packages become visible again.',
     reason: 'Reason',
+    reasonPlaceholder: 'Choose one above, or write your own',
     reasonRequired: 'Give a reason for declining.',
     presets: {
       legalDuty: 'Legal duty to keep the records',

@@ -109,7 +109,6 @@ export const review = {
     contactName: 'Contact',
     phone: 'Phone',
     address: 'Address',
-    agent: 'Agent',
     notGiven: 'Not given',
   },
   consent: {
@@ -117,6 +116,7 @@ export const review = {
     signed: 'Signed',
     noticeVersion: 'Notice version {{version}}',
   },
+  agent: 'Agent',
   history: 'History',
   decision: {
     approved: 'Approve',
@@ -133,10 +133,10 @@ export const review = {
   rejectAbandoned: 'Reject as abandoned',
   deletionRequested: {
     title: 'The provider asked for deletion',
-    message: 'Checks and decisions wait until that request is settled.',
+    message: 'Erase their data, or decline the request to review this package.',
     open: 'Open deletion requests',
   },
-  conflict: 'This package changed before your decision was saved. This is how it stands now.',
+  conflict: 'Your decision was not saved, because the package has just changed.',
   approve: {
     title: 'Approve this package?',
     message: '{{name}} becomes onboarded. This cannot be undone.',
@@ -182,7 +182,7 @@ export const review = {
     next: 'Review next',
     back: 'Back to queue',
     noNextTitle: 'Nothing else is ready',
-    noNext: 'Any other package is still uploading or is open with a colleague.',
+    noNext: 'Packages that are uploading or open with a colleague are skipped.',
   },
   viewer: {
     title_one: 'Photo',

@@ -8,7 +8,7 @@ export const settings = {
   security: 'Security',
   biometrics: {
     title: 'Biometric unlock',
-    hint: 'At launch and after 10\u00a0min',
+    hint: 'At launch and after 10\u00a0min away',
     unavailable: 'Set up a fingerprint or face in your phone’s settings first',
   },
   device: 'This phone',

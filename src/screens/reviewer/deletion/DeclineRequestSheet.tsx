@@ -48,6 +48,7 @@ export function DeclineRequestSheet({
       <TextField
         {...bindTextField(form, 'reason')}
         label={t('reason')}
+        placeholder={t('reasonPlaceholder')}
         maxLength={MAX_REASON_LENGTH}
         multiline
       />

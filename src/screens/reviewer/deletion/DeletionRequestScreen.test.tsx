@@ -33,6 +33,12 @@ it('warns about a duty to retain when the provider was onboarded', async () => {
   expect(screen.getByText(/must be kept by law/)).toBeOnTheScreen();
 });
 
+it('offers a call to the provider', async () => {
+  await openRequest();
+
+  expect(screen.getByRole('button', { name: 'Call' })).toBeOnTheScreen();
+});
+
 it('requires a reason to decline', async () => {
   await openRequest();
 

@@ -12,6 +12,7 @@ import { useDeletionRequest } from '@hooks/queries/useDeletionRequests';
 import { formatDayAndTime } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
 import type { StackScreenProps } from '@navigation/routes';
+import { CallButton } from '../provider/CallButton';
 import { DeletionActions } from './DeletionActions';
 import { DELETION_APPEARANCES, DeletionRequestCard } from './DeletionRequestSummary';
 import { ErasureInventory } from './ErasureInventory';
@@ -23,9 +24,16 @@ interface RequestProps {
 export function DeletionRequestScreen({ route }: StackScreenProps<'DeletionRequest'>): ReactNode {
   const { t } = useTranslation('deletion', { keyPrefix: 'detail' });
   const query = useDeletionRequest(route.params.requestId);
+  const phone = query.data?.phone;
   return (
     <Screen
-      header={<ScreenHeader title={t('title')} subtitle={query.data?.territoryName} />}
+      header={
+        <ScreenHeader
+          title={t('title')}
+          subtitle={query.data?.territoryName}
+          trailing={phone ? <CallButton phone={phone} /> : undefined}
+        />
+      }
       footer={query.data?.state === 'pending' && <DeletionActions request={query.data} />}
     >
       <StaleDataNotice query={query} />

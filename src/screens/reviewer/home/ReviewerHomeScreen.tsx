@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ReviewQueueFilter } from '@api/endpoints/reports';
+import { NetworkError } from '@api/errors';
 import { EmptyState } from '@components/ui/EmptyState';
 import { IconButton } from '@components/ui/IconButton';
 import { PagedCardList } from '@components/ui/PagedCardList';
@@ -22,7 +23,6 @@ import { MonthTotals } from './MonthTotals';
 import { OperationsCounters } from './OperationsCounters';
 import { QueueFilters } from './QueueFilters';
 import { QueueRow } from './QueueRow';
-import { NetworkError } from '@api/errors';
 
 export function ReviewerHomeScreen(): ReactNode {
   const { t } = useTranslation(['reviewQueue', 'search']);

@@ -59,6 +59,7 @@ export function ResolveIssueSheet({ issue, isOpen, onClose }: ResolveIssueSheetP
         placeholder={t('review.notePlaceholder')}
         maxLength={MAX_REASON_LENGTH}
         multiline
+        autoFocus
         {...bindTextField(form, 'note')}
       />
     </ConfirmSheet>

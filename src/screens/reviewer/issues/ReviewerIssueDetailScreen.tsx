@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Store from 'lucide-react-native/icons/store';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { postIssueAcknowledgement } from '@api/endpoints/issues';
 import { IssueContent } from '@components/issues/IssueContent';
 import { IssueDetailLayout } from '@components/issues/IssueDetailLayout';
-import { Avatar } from '@components/ui/Avatar';
 import { Button } from '@components/ui/Button';
 import { ButtonRow } from '@components/ui/ButtonRow';
 import { RowGroup } from '@components/ui/Card';
-import { Icon } from '@components/ui/Icon';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { useRemoteMutation } from '@hooks/queries/useMutations';
@@ -20,7 +17,7 @@ import { useReviewerIssue } from '@hooks/queries/useReviewerIssues';
 import { useToast } from '@hooks/useToast';
 import type { Schemas } from '@models/apiTypes';
 import type { StackScreenProps } from '@navigation/routes';
-import { joinDetails } from '@utils/text';
+import { MessageAgentRow } from '../messages/MessageAgentRow';
 import { describeIssueError } from './describeIssueError';
 import { ResolveIssueSheet } from './ResolveIssueSheet';
 
@@ -60,13 +57,7 @@ export function ReviewerIssueDetailScreen({
     return (
       <IssueContent issue={issue} isPhotoPending={!issue.isPhotoUploaded}>
         <RowGroup>
-          <ListRow
-            title={agentName}
-            subtitle={joinDetails(territoryName, t('detail.messageAgent'))}
-            leading={<Avatar name={agentName} />}
-            trailing={<Icon icon={MessageCircle} color="primaryForeground" />}
-            onPress={() => navigation.navigate('Thread', { agentId })}
-          />
+          <MessageAgentRow agentId={agentId} agentName={agentName} territoryName={territoryName} />
           {providerId !== null && businessName !== null && (
             <ListRow
               title={businessName}

@@ -19,29 +19,31 @@ export function ReviewerIssuesScreen(): ReactNode {
   const navigation = useNavigation();
   const [filter, setFilter] = useState<IssueFilter>({});
   const issuesQuery = useReviewerIssues(filter);
-  const emptyState =
-    filter.state || filter.type ? (
-      <EmptyState
-        icon={SearchX}
-        title={t('review.noMatchTitle')}
-        message={t('review.noMatchMessage')}
-        action={{ label: t('review.clearFilters'), onPress: () => setFilter({}) }}
-      />
-    ) : (
-      <EmptyState icon={Flag} title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
-    );
+  const isFiltered = Boolean(filter.state || filter.type);
+  const hasNoIssues =
+    !isFiltered && issuesQuery.data?.length === 0 && !issuesQuery.isPlaceholderData;
+  const emptyState = isFiltered ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('review.noMatchTitle')}
+      message={t('review.noMatchMessage')}
+      action={{ label: t('review.clearFilters'), onPress: () => setFilter({}) }}
+    />
+  ) : (
+    <EmptyState icon={Flag} title={t('review.emptyTitle')} message={t('review.emptyMessage')} />
+  );
   return (
     <Screen
       header={
         <TabHeader
           title={t('title')}
           subtitle={filter.type ? t(`types.${filter.type}`) : t('review.allTypes')}
-          trailing={<IssueTypeFilter filter={filter} onChange={setFilter} />}
+          trailing={!hasNoIssues && <IssueTypeFilter filter={filter} onChange={setFilter} />}
         />
       }
       toolbar={
         <>
-          <IssueStateFilter filter={filter} onChange={setFilter} />
+          {!hasNoIssues && <IssueStateFilter filter={filter} onChange={setFilter} />}
           <StaleDataNotice query={issuesQuery} />
         </>
       }

@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@components/ui/Text';
 import { radii } from '@theme/layout';
 import { createThemedStyles } from '@theme/theme';
 
+const DIAMETER = 22;
+
 export function UnreadBadge({ count }: { count: number }): ReactNode {
   const { t } = useTranslation('messages');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
-    <View role="img" aria-label={t('unread', { count })} style={styles.badge}>
+    <View
+      role="img"
+      aria-label={t('unread', { count })}
+      style={[styles.badge, { minWidth: DIAMETER * fontScale }]}
+    >
       <Text variant="captionSemiBold" color="onPrimary" align="center">
         {count}
       </Text>
@@ -20,7 +27,6 @@ export function UnreadBadge({ count }: { count: number }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   badge: {
-    minWidth: 22,
     paddingHorizontal: 6,
     paddingVertical: 3,
     borderRadius: radii.pill,

@@ -1,5 +1,4 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +8,12 @@ import { CategoryTile } from '@components/domain/ProviderTile';
 import { ProviderStatusBadge } from '@components/domain/StatusBadges';
 import { CheckInMap } from '@components/map/CheckInMap';
 import { RowGroup } from '@components/ui/Card';
-import { IconButton } from '@components/ui/IconButton';
 import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
-import { useOpenUrl } from '@hooks/useOpenUrl';
 import type { Schemas } from '@models/apiTypes';
 import { formatPhone } from '@models/phone';
+import { CallButton } from './CallButton';
 
 export function ProviderProfile({
   provider,
@@ -52,14 +50,6 @@ export function ProviderProfile({
         leading={<IconTile icon={MapPin} />}
       />
     </RowGroup>
-  );
-}
-
-function CallButton({ phone }: { phone: string }): ReactNode {
-  const { t } = useTranslation('providers');
-  const openUrl = useOpenUrl();
-  return (
-    <IconButton icon={Phone} label={t('detail.call')} onPress={() => openUrl(`tel:${phone}`)} />
   );
 }
 

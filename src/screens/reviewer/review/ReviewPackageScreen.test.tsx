@@ -71,13 +71,20 @@ it('names a colleague who has the package open', async () => {
   expect(await screen.findByText('Ngozi Eze also has this open')).toBeOnTheScreen();
 });
 
-it('counts the photos and disables Approve while some are missing', async () => {
+describe('while a photo is missing', () => {
   const media = [buildMediaRecord('profile'), buildMediaRecord('nin_card', { isUploaded: false })];
 
-  await renderReview(buildPackageReview({ media }));
+  it('counts the photos that have arrived', async () => {
+    await renderReview(buildPackageReview({ media }));
 
-  expect(screen.getByText('1 of 2 photos have arrived')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+    expect(screen.getByText('1 of 2 photos have arrived')).toBeOnTheScreen();
+  });
+
+  it('disables Approve', async () => {
+    await renderReview(buildPackageReview({ media }));
+
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  });
 });
 
 it('names a result that is not a match before approving', async () => {
@@ -124,6 +131,26 @@ it("returns with a preset's reason, code and step", async () => {
       steps: ['profile'],
     },
   ]);
+});
+
+it('fills in the reason when a returned package is rejected as abandoned', async () => {
+  await renderReview(buildPackageReview({ state: 'returned' }));
+
+  await openSheet('Reject as abandoned');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Not fixed in time');
+});
+
+it("opens the thread of the package's agent", async () => {
+  const review = buildPackageReview();
+  const backend = await renderReview(review);
+
+  await userEvent.press(screen.getByText('Send a message'));
+
+  await screen.findByText('Messages');
+  expect(backend.requests.map(({ route }) => route)).toContain(
+    `GET /threads/${review.package.agentId}`,
+  );
 });
 
 it('keeps the typed reason when the decision cannot be sent', async () => {

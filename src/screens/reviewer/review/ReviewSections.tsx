@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { PackageReview } from '@models/review';
+import { AgentSection } from './sections/AgentSection';
 import { BusinessSection } from './sections/BusinessSection';
 import { ChangesSection } from './sections/ChangesSection';
 import { CheckInSection } from './sections/CheckInSection';
@@ -27,6 +28,7 @@ export function ReviewSections({ review }: { review: PackageReview }): ReactNode
       <PortfolioSection review={review} />
       <BusinessSection review={review} />
       <ConsentSection review={review} />
+      <AgentSection review={review} />
       <HistorySection events={review.history} />
     </>
   );

@@ -1,3 +1,4 @@
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,13 +48,15 @@ export function SearchScreen({ route }: StackScreenProps<'Search'>): ReactNode {
     setStatus(undefined);
   };
   const isFiltered = Boolean(searchText || (collection === 'packages' ? state : status));
-  const empty = (
+  const empty = isFiltered ? (
     <EmptyState
       icon={SearchX}
-      title={t(collection === 'packages' ? 'noPackages' : 'noProviders')}
-      message={t(isFiltered ? 'hint' : 'emptyMessage')}
-      action={isFiltered ? { label: t('showAll'), onPress: clearFilters } : undefined}
+      title={t(`noMatch.${collection}`)}
+      message={t('hint')}
+      action={{ label: t('showAll'), onPress: clearFilters }}
     />
+  ) : (
+    <EmptyState icon={Search} title={t(`empty.${collection}`)} message={t('empty.message')} />
   );
   const toolbar = (
     <>

@@ -52,7 +52,7 @@ export function ProgressRow({ item, month, now, onPress, onEdit }: ProgressRowPr
       <Touchable onPress={onPress} style={styles.content}>
         <Column gap={0}>
           <Text variant="bodySemiBold">{name}</Text>
-          <Row gap={4}>
+          <Row gap={4} justify="space-between" wraps>
             <Text variant="bodySmall" color="textSecondary" style={styles.scope}>
               {scope}
             </Text>
@@ -83,5 +83,5 @@ export function ProgressRow({ item, month, now, onPress, onEdit }: ProgressRowPr
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.cardPadding },
   content: { flex: 1, gap: 8, paddingVertical: spacing.gap },
-  scope: { flex: 1 },
+  scope: { flexShrink: 1 },
 });

@@ -82,6 +82,7 @@ export function TargetSheet({ subject, month, onClose }: TargetSheetProps): Reac
       <TextField
         label={t(`form.${collection}Label`)}
         inputMode="numeric"
+        autoFocus
         selectTextOnFocus
         onSubmitEditing={form.submitForm}
         {...bindTextField(form, 'targetCount')}

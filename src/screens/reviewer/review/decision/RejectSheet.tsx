@@ -9,12 +9,15 @@ import { DecisionSheet } from './DecisionSheet';
 import { ReasonField, validateReason } from './ReasonField';
 import type { DecisionFormProps } from './useDecision';
 
-const PRESETS = ['identity', 'duplicate', 'noBusiness', 'abandoned'] as const;
+const PRESETS = ['identity', 'duplicate', 'noBusiness'] as const;
+const RETURNED_PACKAGE_PRESETS = ['abandoned', ...PRESETS] as const;
 
 export function RejectSheet({ review, controller }: DecisionFormProps): ReactNode {
   const { t } = useTranslation('review');
+  const isReturned = review.package.state === 'returned';
+  const presets = isReturned ? RETURNED_PACKAGE_PRESETS : PRESETS;
   const form = useFormik({
-    initialValues: { reason: '' },
+    initialValues: { reason: isReturned ? t('reject.presets.abandoned') : '' },
     validate: validateReason,
     onSubmit: (values) => controller.saveDecision({ decision: 'rejected', ...values }),
   });
@@ -32,7 +35,7 @@ export function RejectSheet({ review, controller }: DecisionFormProps): ReactNod
         }}
       >
         <ReasonPresets
-          presetTexts={PRESETS.map((preset) => t(`reject.presets.${preset}`))}
+          presetTexts={presets.map((preset) => t(`reject.presets.${preset}`))}
           reason={form.values.reason}
           onChange={(reason) => form.setFieldValue('reason', reason)}
         />

@@ -22,7 +22,6 @@ export function BusinessSection({ review }: { review: PackageReview }): ReactNod
     { label: t('business.contactName'), value: contactName },
     { label: t('business.phone'), value: phone && formatPhone(phone) },
     { label: t('business.address'), value: address },
-    { label: t('business.agent'), value: review.agentName },
   ];
   return (
     <>

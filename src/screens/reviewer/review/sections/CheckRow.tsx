@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { VERIFICATION_APPEARANCES, VerificationBadge } from '@components/domain/StatusBadges';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { formatCacNumber, groupIdentityDigits } from '@models/identity';
 import type { CheckResult } from '@models/identityChecks';
 import type { PackageReview } from '@models/review';
@@ -20,6 +21,7 @@ interface CheckRowProps {
 /** A match shows its record on one line. A mismatch shows it beside the submitted values. */
 export function CheckRow({ review, check }: CheckRowProps): ReactNode {
   const { t } = useTranslation('review');
+  const isNarrow = useIsNarrowWindow();
   const { kind, status } = check;
   const record = review.registryValues.find((values) => values.kind === kind);
   const number =
@@ -29,12 +31,12 @@ export function CheckRow({ review, check }: CheckRowProps): ReactNode {
   return (
     <Column gap={4} style={sectionStyles.row}>
       <Row gap={4}>
-        <Row gap={0} wraps fills>
+        <View style={isNarrow ? styles.stackedNumber : styles.inlineNumber}>
           <Text variant="label" color="textTertiary" style={styles.kind}>
             {t(`identity.checkKind.${kind}`)}
           </Text>
           <Text variant="monospace">{number}</Text>
-        </Row>
+        </View>
         <VerificationBadge status={status} />
       </Row>
       {status !== 'match' && (
@@ -54,4 +56,8 @@ export function CheckRow({ review, check }: CheckRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ kind: { minWidth: 38, paddingRight: 6 } });
+const styles = StyleSheet.create({
+  inlineNumber: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  stackedNumber: { flex: 1 },
+  kind: { minWidth: 38, paddingRight: 6 },
+});
