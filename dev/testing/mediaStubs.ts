@@ -11,7 +11,7 @@ export function stubMediaUploads(backend: FakeBackend): Map<string, number> {
       receivedBytes: receivedBytesById.get(id) ?? 0,
     },
   });
-  backend.stub('POST /media', ({ body }) => buildStatus((body as Schemas['MediaRegistration']).id));
+  backend.stub('POST /media', ({ body }) => buildStatus((body as Schemas['MediaIdentity']).id));
   backend.stub('PUT /media/', ({ route, config }) => {
     const id = route.replace('PUT /media/', '');
     const lastByteIndex = /-(\d+)\//.exec(String(config.headers.get('Content-Range')))?.[1];

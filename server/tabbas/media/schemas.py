@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import Field
 
@@ -16,6 +16,8 @@ class MediaIdentity(RequestModel):
 
 
 class MediaRegistration(MediaIdentity):
+    # A client that chooses the id can repeat the request without registering a second photo.
+    id: UUID = Field(default_factory=uuid4)
     provider_id: UUID | None = None
 
 

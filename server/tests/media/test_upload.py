@@ -36,6 +36,14 @@ def test_whole_file_upload_can_be_downloaded(agent_client, identity, content):
     assert agent_client.get(f"/media/{identity['id']}").data == content
 
 
+def test_registration_needs_only_the_kind_hash_and_size(agent_client, identity, content):
+    metadata = {name: identity[name] for name in ("kind", "sha256", "bytes")}
+
+    upload_url = agent_client.post("/media", json=metadata).json["uploadUrl"]
+
+    assert agent_client.put(upload_url, data=content).status_code == 200
+
+
 def test_registration_reports_the_bytes_already_received(agent_client, identity, content):
     put_part(agent_client, identity, content[:100], 0)
 
