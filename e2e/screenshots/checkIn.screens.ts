@@ -36,7 +36,7 @@ test('check-in', async ({ openHeadlessAgent, openPhone, captureScreen, team }) =
 
   await moveToProvider(phone, 100);
   await phone.tapButton('Check in');
-  await captureState('You are outside your territory');
+  await captureState('You are 100 m away');
   await phone.setDeviceState({ receiver: 'no_fix' });
   await phone.tapButton('Try again');
   await captureState('Finding your position');

@@ -37,7 +37,7 @@ export const checkIn = {
         'Move within {{radius}} of {{name}}, or log a reason. Operations will see the check-in as flagged.',
     },
     outside_territory: {
-      title: 'You are outside your territory',
+      title: 'You are {{distance}} away',
       message:
         'Move inside your territory, or log a reason. Operations will see the check-in as flagged.',
     },

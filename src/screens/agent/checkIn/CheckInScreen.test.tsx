@@ -140,7 +140,8 @@ it('asks for a reason at a pin outside the territory', async () => {
 
   await openCheckIn({ position }, { providers: [{ ...PROVIDER, ...position }] });
 
-  expect(await screen.findByText('You are outside your territory')).toBeOnTheScreen();
+  expect(await screen.findByText('You are 0 m away')).toBeOnTheScreen();
+  expect(screen.getByText(/^Move inside your territory/)).toBeOnTheScreen();
 });
 
 it.each([

@@ -13,7 +13,7 @@ export function FixSummary({ state }: { state: LocatedCheckInState }): ReactNode
   const membership =
     territory && state.insideTerritory ? t('inside', { territory: territory.name }) : t('outside');
   return joinDetails(
-    state.status === 'too_far'
+    state.status === 'too_far' || state.status === 'outside_territory'
       ? membership
       : t('away', { distance: formatDistance(state.distanceM) }),
     t('accuracy', { distance: formatDistance(state.fix.accuracyM) }),
