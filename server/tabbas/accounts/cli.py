@@ -25,6 +25,12 @@ def print_password(account: Account, password: str) -> None:
     click.echo(f"Password for {account.agent_code}, shown only once: {password}")
 
 
+def get_status(account: Account, locked_codes: list[str]) -> str:
+    if not account.is_active:
+        return "deactivated"
+    return "locked" if account.agent_code in locked_codes else "active"
+
+
 @commands.command("create")
 @agent_code_argument
 @click.argument("display_name", type=parse_name)
@@ -44,16 +50,11 @@ def run_list() -> None:
     """List every account with its role and status."""
     accounts = db.session.scalars(select(Account).order_by(Account.agent_code)).all()
     locked_codes = list_locked_codes([account.agent_code for account in accounts])
-
-    def get_status(account: Account) -> str:
-        if not account.is_active:
-            return "deactivated"
-        return "locked" if account.agent_code in locked_codes else "active"
-
-    print_table(
-        ["AGENT CODE", "ROLE", "STATUS", "NAME"],
-        [(row.agent_code, row.role, get_status(row), row.display_name) for row in accounts],
-    )
+    rows = [
+        (account.agent_code, account.role, get_status(account, locked_codes), account.display_name)
+        for account in accounts
+    ]
+    print_table(["AGENT CODE", "ROLE", "STATUS", "NAME"], rows)
 
 
 @commands.command("reset-password")

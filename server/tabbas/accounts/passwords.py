@@ -30,7 +30,9 @@ def authenticate_account(agent_code: str, password: str) -> Account:
     counter = acquire_failure_counter(normalize_agent_code(agent_code))
     check_lockout(counter)
     account = find_account(agent_code)
-    if is_password_correct(account, password) and account and account.is_active:
+    # Checked first, so that an unknown or deactivated code costs the same hashing work.
+    is_correct = is_password_correct(account, password)
+    if account and account.is_active and is_correct:
         clear_failures(account.agent_code)
         return account
     record_failure(counter)

@@ -43,11 +43,11 @@ def list_unsaved_places(territory: Territory, query: NearbyQuery, limit: int) ->
         vertices=",".join(f"({lat},{lng})" for lat, lng in territory.polygon)
     )
     statement = select(Place).where(
-        filter_by_radius(Place, query), is_in_territory, ~is_saved_or_hidden
+        build_radius_filter(Place, query), is_in_territory, ~is_saved_or_hidden
     )
     if query.category:
         statement = statement.where(Place.category_id == query.category)
-    places = db.session.scalars(statement.order_by(order_by_distance(Place, query)).limit(limit))
+    places = db.session.scalars(statement.order_by(build_distance_order(Place, query)).limit(limit))
     return [
         NearbyPlace(
             place_id=place.id,
@@ -68,8 +68,8 @@ def list_saved_providers(territory: Territory, query: NearbyQuery) -> list[Nearb
     statement = (
         select(Provider)
         .where(Provider.territory_id == territory.id, IS_PROVIDER_VISIBLE)
-        .where(filter_by_radius(Provider, query))
-        .order_by(order_by_distance(Provider, query))
+        .where(build_radius_filter(Provider, query))
+        .order_by(build_distance_order(Provider, query))
         .limit(MAX_PROVIDER_COUNT)
     )
     if query.category:
@@ -90,7 +90,7 @@ def list_saved_providers(territory: Territory, query: NearbyQuery) -> list[Nearb
     ]
 
 
-def filter_by_radius(model: type[Place | Provider], query: NearbyQuery) -> ColumnElement[bool]:
+def build_radius_filter(model: type[Place | Provider], query: NearbyQuery) -> ColumnElement[bool]:
     """Match rows within query.radius on an equirectangular projection. The box uses the index."""
     lng_scale = cos(radians(query.lat))
     lat_radius = degrees(query.radius / EARTH_RADIUS_M)
@@ -106,7 +106,7 @@ def filter_by_radius(model: type[Place | Provider], query: NearbyQuery) -> Colum
     )
 
 
-def order_by_distance(model: type[Place | Provider], query: NearbyQuery) -> ColumnElement[float]:
+def build_distance_order(model: type[Place | Provider], query: NearbyQuery) -> ColumnElement[float]:
     """Return the distance in degrees, which the index can order by.
 
     In Nigeria it overstates east-west distances by 3% at most. That affects only which rows fall

@@ -1,19 +1,24 @@
-"""Validates the records of a places file."""
+"""Turns the records of a places file into PlaceRow values."""
 
 import re
 import unicodedata
 from collections.abc import Iterable
-from contextlib import suppress
 from difflib import get_close_matches
 from hashlib import sha256
 
-import phonenumbers
 from shapely import Point, Polygon, STRtree
 from sqlalchemy import select
 
 from tabbas.categories.service import list_categories
 from tabbas.extensions import db
-from tabbas.places.csv_reader import REQUIRED_COLUMNS, CsvRecord, PlaceFileError
+from tabbas.places.cells import (
+    InvalidRowError,
+    check_cells,
+    parse_degrees,
+    parse_phone,
+    remove_zero_fraction,
+)
+from tabbas.places.csv_reader import CsvRecord, PlaceFileError
 from tabbas.places.service import PlaceRow
 from tabbas.territories.geometry import Coordinates
 from tabbas.territories.models import Territory
@@ -21,16 +26,7 @@ from tabbas.text import fold_text
 
 NIGERIA_SOUTH_WEST = Coordinates(4.0, 2.6)
 NIGERIA_NORTH_EAST = Coordinates(14.0, 14.7)
-# The limits of the provider fields that a place prefills.
-MAX_CELL_LENGTHS = {"name": 120, "address": 250, "place_id": 120}
 MAX_REPORTED_ROW_COUNT = 50
-CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
-DECIMAL_PATTERN = re.compile(r"[+-]?[0-9]+([.,][0-9]+)?")
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?E\+[0-9]+", re.IGNORECASE)
-
-
-class InvalidRowError(Exception):
-    pass
 
 
 class RowParser:
@@ -103,51 +99,6 @@ class RowParser:
 
     def is_in_territory(self, position: Coordinates) -> bool:
         return len(self.territory_index.query(Point(position), predicate="intersects")) > 0
-
-
-def check_cells(record: CsvRecord) -> None:
-    if any(record.extra_cells):
-        raise InvalidRowError(
-            "has more cells than the header; quote each value that contains the delimiter"
-        )
-    if empty_columns := [name for name in REQUIRED_COLUMNS if not record.cells[name]]:
-        raise InvalidRowError(f"has no {', '.join(empty_columns)}")
-    for name, max_length in MAX_CELL_LENGTHS.items():
-        cell = record.cells.get(name, "")
-        if len(cell) > max_length:
-            raise InvalidRowError(f"{name} has {len(cell)} characters; the limit is {max_length}")
-        if match := CONTROL_CHARACTER_PATTERN.search(cell):
-            raise InvalidRowError(f"{name} contains the control character {match[0]!r}")
-    for name in ("phone", "place_id"):
-        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(record.cells.get(name, "")):
-            raise InvalidRowError(
-                f"{name} {record.cells[name]!r} was rounded by the spreadsheet; "
-                "format the column as text and enter it again"
-            )
-
-
-def parse_degrees(column_name: str, cell: str) -> float:
-    # No coordinate reaches 1,000, so a comma is always a decimal separator.
-    if not DECIMAL_PATTERN.fullmatch(cell):
-        raise InvalidRowError(
-            f"{column_name} is {cell!r}; expected decimal degrees, such as 6.5095"
-        )
-    return float(cell.replace(",", "."))
-
-
-def remove_zero_fraction(cell: str) -> str:
-    """Undo a number format that wrote 1001 as 1001.00."""
-    return re.sub(r"^([0-9]+)[.,]0+$", r"\1", cell)
-
-
-def parse_phone(cell: str) -> str:
-    """Accept national and international forms, also without the leading 0 or +."""
-    with suppress(phonenumbers.NumberParseException):
-        number = phonenumbers.parse(cell, "NG")
-        phone = phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
-        if re.fullmatch(r"\+234[0-9]{10}", phone) and phonenumbers.is_valid_number(number):
-            return phone
-    raise InvalidRowError(f"phone is {cell!r}; expected a Nigerian number, such as 0803 000 0142")
 
 
 def is_in_nigeria(position: Coordinates) -> bool:

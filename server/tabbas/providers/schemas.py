@@ -1,10 +1,10 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-import phonenumbers
 from pydantic import AfterValidator, Field, StringConstraints
 
 from tabbas.providers.models import PinSource, ProviderStatus
+from tabbas.providers.phone import PHONE_PATTERN, is_valid_phone
 from tabbas.schemas import (
     Address,
     Latitude,
@@ -18,14 +18,12 @@ from tabbas.schemas import (
 
 
 def check_phone_number(phone: str) -> str:
-    if not phonenumbers.is_valid_number(phonenumbers.parse(phone)):
+    if not is_valid_phone(phone):
         raise ValueError("must be a valid Nigerian phone number")
     return phone
 
 
-Phone = Annotated[
-    str, StringConstraints(pattern=r"^\+234[0-9]{10}$"), AfterValidator(check_phone_number)
-]
+Phone = Annotated[str, StringConstraints(pattern=PHONE_PATTERN), AfterValidator(check_phone_number)]
 
 
 class ProviderFields(RequestModel):

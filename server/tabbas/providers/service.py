@@ -92,12 +92,16 @@ def apply_fields(provider: Provider, agent: Account, fields: dict[str, Any]) -> 
     requested_status = fields.pop("status", None)
     for name, value in fields.items():
         setattr(provider, name, value)
-    searchable = (provider.business_name, provider.contact_name, provider.phone, provider.address)
-    provider.search_text = fold_text(" ".join(filter(None, searchable)))[:MAX_SEARCH_TEXT_LENGTH]
+    provider.search_text = build_search_text(provider)
     if requested_status == ProviderStatus.IN_PROGRESS:
         start_onboarding(provider, agent)
     elif requested_status == ProviderStatus.PROSPECT:
         cancel_onboarding(provider, agent)
+
+
+def build_search_text(provider: Provider) -> str:
+    values = (provider.business_name, provider.contact_name, provider.phone, provider.address)
+    return fold_text(" ".join(filter(None, values)))[:MAX_SEARCH_TEXT_LENGTH]
 
 
 def start_onboarding(provider: Provider, agent: Account) -> None:

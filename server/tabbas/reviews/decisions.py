@@ -1,5 +1,6 @@
 """Approving, rejecting and returning a package."""
 
+from functools import partial
 from uuid import UUID
 
 from tabbas.accounts.models import Account
@@ -39,7 +40,7 @@ def decide_package(reviewer: Account, package_id: UUID, request: PackageDecision
     change_state(reviewer, package, state)
     store_decision(package, request)
     if state != PackageState.RETURNED:
-        update_provider(provider, package)
+        set_provider_outcome(provider, package)
         restrict_identity_documents(package)
     count_decision(package, provider, request)
     record_audit_event(f"package.{state}", reviewer.id, package.id, version=package.version)
@@ -84,7 +85,7 @@ def store_decision(package: Package, request: PackageDecision) -> None:
         store_returned_content(package)
 
 
-def update_provider(provider: Provider, package: Package) -> None:
+def set_provider_outcome(provider: Provider, package: Package) -> None:
     if package.state == PackageState.APPROVED:
         provider.status = ProviderStatus.ONBOARDED
         provider.category_ids = package.category_ids
@@ -100,9 +101,14 @@ def restrict_identity_documents(package: Package) -> None:
 
 
 def count_decision(package: Package, provider: Provider, request: PackageDecision) -> None:
+    record_step = partial(
+        record_progress,
+        agent_id=package.agent_id,
+        territory_id=provider.territory_id,
+        provider_id=provider.id,
+    )
     kind = ProgressKind(request.decision)
-    subject = (package.agent_id, provider.territory_id, provider.id)
-    record_progress(kind, *subject, request.reason_code if kind == ProgressKind.RETURNED else None)
+    record_step(kind, reason_code=request.reason_code if kind == ProgressKind.RETURNED else None)
     was_returned = any(event.kind == PackageEventKind.RETURNED for event in package.events)
     if kind == ProgressKind.APPROVED and not was_returned:
-        record_progress(ProgressKind.APPROVED_FIRST_TIME, *subject)
+        record_step(ProgressKind.APPROVED_FIRST_TIME)

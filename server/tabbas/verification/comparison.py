@@ -40,7 +40,7 @@ def compare_business_names(submitted_name: str, record_name: str) -> CheckReason
     return CheckReason.BUSINESS_NAME_MISMATCH
 
 
-def check_business_status(status: str) -> CheckReason | None:
+def compare_business_status(status: str) -> CheckReason | None:
     # Not a substring test: "Not Active" and "Inactive" are statuses too.
     return None if status.strip().casefold() == "active" else CheckReason.BUSINESS_INACTIVE
 
@@ -54,7 +54,7 @@ def list_mismatch_reasons(
     if isinstance(record, BusinessRecord):
         reasons = [
             compare_business_names(submitted.name, record.name),
-            check_business_status(record.status),
+            compare_business_status(record.status),
         ]
     else:
         reasons = [

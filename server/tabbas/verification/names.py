@@ -12,7 +12,7 @@ from tabbas.verification.schemas import CheckReason
 # Submitted middle names that the record may lack.
 MAX_EXTRA_TOKEN_COUNT = 1
 # Chooses between the two mismatch reasons only.
-NEAR_MISS_SIMILARITY = 0.8
+PARTIAL_MATCH_SIMILARITY = 0.8
 
 
 class RecordToken(NamedTuple):
@@ -58,10 +58,10 @@ def is_match(tokens: NameTokens) -> bool:
     return can_pair_tokens(record, Counter(tokens.submitted), MAX_EXTRA_TOKEN_COUNT)
 
 
-def is_near_miss(tokens: NameTokens) -> bool:
+def is_partial_match(tokens: NameTokens) -> bool:
     return any(
         is_same_given_name(text, submitted_text)
-        or get_close_matches(text, [submitted_text], cutoff=NEAR_MISS_SIMILARITY)
+        or get_close_matches(text, [submitted_text], cutoff=PARTIAL_MATCH_SIMILARITY)
         for text in tokens.first + tokens.middle + tokens.last
         for submitted_text in tokens.submitted
     )
@@ -72,4 +72,4 @@ def compare_names(submitted_name: str, record_name: PersonName) -> CheckReason |
     tokens = tokenize_names(submitted_name, record_name)
     if is_match(tokens):
         return None
-    return CheckReason.PARTIAL_NAME_MATCH if is_near_miss(tokens) else CheckReason.NAME_MISMATCH
+    return CheckReason.PARTIAL_NAME_MATCH if is_partial_match(tokens) else CheckReason.NAME_MISMATCH

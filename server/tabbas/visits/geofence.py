@@ -14,7 +14,6 @@ MAX_ACCURACY_M = 100
 class CheckInResult(NamedTuple):
     distance_m: float
     inside_territory: bool
-    requires_reason: bool
 
 
 def evaluate_check_in(
@@ -22,7 +21,7 @@ def evaluate_check_in(
     provider_position: Coordinates,
     territory_polygon: Sequence[Sequence[float]],
 ) -> CheckInResult:
-    distance_m = compute_haversine_distance_m(device_position, provider_position)
-    inside_territory = is_point_in_polygon(device_position, territory_polygon)
-    requires_reason = distance_m > GEOFENCE_RADIUS_M or not inside_territory
-    return CheckInResult(distance_m, inside_territory, requires_reason)
+    return CheckInResult(
+        distance_m=compute_haversine_distance_m(device_position, provider_position),
+        inside_territory=is_point_in_polygon(device_position, territory_polygon),
+    )

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from tabbas.clock import get_current_time
 from tabbas.extensions import db
 from tabbas.places.models import Place
+from tests.commands import run_command
 from tests.factories import commit_row, create_provider, create_territory
 
 HEADER = "name,lat,lng,category,address,phone,place_id\n"
@@ -55,11 +56,11 @@ INVALID_ROWS = {
 
 
 @pytest.fixture
-def run_import(app, tmp_path):
+def run_import(tmp_path):
     def import_text(text, encoding="utf-8"):
         path = tmp_path / "places.csv"
         path.write_bytes(text.encode(encoding))
-        return app.test_cli_runner().invoke(args=["places", "import", str(path)])
+        return run_command("places", "import", path)
 
     return import_text
 

@@ -104,14 +104,26 @@ def test_erased_provider_is_excluded(agent_client, agent):
     assert list_names(search_nearby(agent_client)) == []
 
 
-def test_truncated_result_keeps_the_nearest_places(agent_client):
-    for index in reversed(range(MAX_PLACE_COUNT + 1)):
+def create_numbered_places(place_count):
+    for index in reversed(range(place_count)):
         create_place(str(index), north_m=index)
+
+
+def test_truncated_result_keeps_the_nearest_places(agent_client):
+    create_numbered_places(MAX_PLACE_COUNT + 1)
 
     response = search_nearby(agent_client)
 
     assert list_names(response) == [str(index) for index in range(MAX_PLACE_COUNT)]
-    assert response.json["hasMore"]
+
+
+@pytest.mark.parametrize(
+    ("place_count", "expected"), [(MAX_PLACE_COUNT, False), (MAX_PLACE_COUNT + 1, True)]
+)
+def test_only_a_truncated_result_has_more(agent_client, place_count, expected):
+    create_numbered_places(place_count)
+
+    assert search_nearby(agent_client).json["hasMore"] == expected
 
 
 def test_agent_without_a_territory_finds_nothing(create_client):

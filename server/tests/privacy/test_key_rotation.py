@@ -67,11 +67,18 @@ def test_second_rotation_changes_nothing(replace_key):
     assert "0 rows and 0 files" in run_command("keys", "rotate").output
 
 
-def test_rotation_without_the_old_key_fails_and_loses_nothing(records, set_keys):
+def test_rotation_without_the_old_key_names_the_unreadable_row(set_keys):
     set_keys(NEW_KEY)
 
     result = run_command("keys", "rotate")
 
     assert "no key in ENCRYPTION_KEYS decrypts package" in result.output
+
+
+def test_rotation_without_the_old_key_loses_nothing(records, set_keys):
+    set_keys(NEW_KEY)
+
+    run_command("keys", "rotate")
+
     set_keys(OLD_KEY)
     assert records.package.bvn == "22000004821"

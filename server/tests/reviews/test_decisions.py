@@ -94,7 +94,7 @@ def test_abandoned_returned_package_can_be_rejected(reviewer_client, reviewer, a
     assert post_decision(reviewer_client, package, REJECTION).json["state"] == "rejected"
 
 
-def test_decision_waits_for_a_pending_deletion_request(reviewer_client, package_in_review):
+def test_decision_is_refused_while_deletion_is_requested(reviewer_client, package_in_review):
     get_provider(package_in_review.provider_id).deletion_requested = True
 
     response = post_decision(reviewer_client, package_in_review, APPROVAL)

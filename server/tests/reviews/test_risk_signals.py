@@ -29,7 +29,7 @@ def create_distinct_package(agent):
     return create_with_overrides
 
 
-def get_minutes_ago(minutes):
+def format_minutes_ago(minutes):
     return (get_current_time() - timedelta(minutes=minutes)).isoformat()
 
 
@@ -97,8 +97,10 @@ def test_check_in_at_a_pin_outside_the_territory_is_a_signal(create_distinct_pac
 
 
 @pytest.mark.parametrize(("minutes_before", "expected"), [(10, ["pin_moved"]), (45, []), (-5, [])])
-def test_pin_moved_shortly_before_check_in(create_distinct_package, minutes_before, expected):
-    package = create_distinct_package(provider={"pinMovedAt": get_minutes_ago(minutes_before)})
+def test_pin_moved_up_to_30_minutes_before_check_in_is_a_signal(
+    create_distinct_package, minutes_before, expected
+):
+    package = create_distinct_package(provider={"pinMovedAt": format_minutes_ago(minutes_before)})
 
     assert list_kinds(package) == expected
 
@@ -113,7 +115,7 @@ def test_pin_moved_after_check_in_states_the_distance(agent, create_distinct_pac
 
 
 def test_pin_moved_at_check_in_is_one_signal(create_distinct_package):
-    check_in_time = get_minutes_ago(0)
+    check_in_time = format_minutes_ago(0)
 
     package = create_distinct_package(
         provider={"pinMovedAt": check_in_time}, visit={"pinLat": 6.5096, "at": check_in_time}
@@ -136,10 +138,10 @@ def test_pin_moved_after_two_check_ins_is_one_signal(agent, create_distinct_pack
     ("minutes_before", "expected"),
     [(10, ["impossible_travel"]), (-10, ["impossible_travel"]), (60, [])],
 )
-def test_check_in_55_km_from_an_adjacent_one(
+def test_55_km_between_check_ins_is_a_signal_only_when_too_fast(
     agent, create_distinct_package, minutes_before, expected
 ):
-    create_visit(agent, create_provider(agent, lat=7.0), at=get_minutes_ago(minutes_before))
+    create_visit(agent, create_provider(agent, lat=7.0), at=format_minutes_ago(minutes_before))
 
     assert list_kinds(create_distinct_package()) == expected
 

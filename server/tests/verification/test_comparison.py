@@ -3,8 +3,8 @@ from datetime import date
 import pytest
 
 from tabbas.verification.comparison import (
-    check_business_status,
     compare_business_names,
+    compare_business_status,
     compare_dates,
 )
 
@@ -41,4 +41,4 @@ def test_business_names_ignore_legal_form_and_punctuation(submitted_name, record
     [("ACTIVE", None), ("Not Active", "business_inactive"), ("Inactive", "business_inactive")],
 )
 def test_only_the_status_active_passes(status, expected):
-    assert check_business_status(status) == expected
+    assert compare_business_status(status) == expected

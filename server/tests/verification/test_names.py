@@ -59,7 +59,7 @@ def test_same_person_matches(submitted_name, record_fields):
         pytest.param("Kingsley Obi", "||OBI", id="record without a first name"),
     ],
 )
-def test_near_miss_is_a_partial_match(submitted_name, record_fields):
+def test_similar_name_is_a_partial_match(submitted_name, record_fields):
     assert compare_with_record(submitted_name, record_fields) == "partial_name_match"
 
 
