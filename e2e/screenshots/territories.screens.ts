@@ -15,6 +15,7 @@ import { scrollToText } from '../support/trackingSteps';
 const LONG_NAME = 'Ọ̀yọ́ Aláàfin àti Ƙofar Ɗan Agundi Market';
 const API_HEADERS = { 'Tabbas-Api': '1' };
 const TERRITORY_LIST_URL = /\/api\/territories\?/;
+const TERRITORY_COUNTS_URL = '**/api/territories/counts';
 const TERRITORY_DETAIL_URL = /\/api\/territories\/[0-9a-f-]{36}$/;
 
 async function overrideFields(route: Route, getFields: (body: Record<string, object>) => object) {
@@ -131,6 +132,7 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
   const { page } = phone;
   const pendingRoutes: Route[] = [];
+  await page.route(TERRITORY_COUNTS_URL, (route) => route.abort());
   await page.route(TERRITORY_LIST_URL, (route) => pendingRoutes.push(route));
   await phone.openTab('Territories');
   await captureScreen(phone, 'Loading');
@@ -139,6 +141,9 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   await captureScreen(phone, 'Offline');
   await page.route(TERRITORY_LIST_URL, (route) =>
     route.fulfill({ headers: API_HEADERS, json: { items: [], nextOffset: null } }),
+  );
+  await page.route(TERRITORY_COUNTS_URL, (route) =>
+    overrideFields(route, () => ({ territoryCount: 0, agentCount: 0 })),
   );
   await phone.tapButton('Retry');
   await expect(phone.getText('No territories yet')).toBeVisible();
@@ -183,4 +188,33 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   );
   await openTerritory(phone, 'Ikeja');
   await captureScreen(phone, 'New territory');
+});
+
+test('territory limits', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.reviewer);
+  const { page } = phone;
+  await page.route(TERRITORY_COUNTS_URL, (route) =>
+    overrideFields(route, () => ({
+      unassignedAgentCount: 14,
+      unassignedAgentNames: ['Sani Bello', 'Uche Obi'],
+    })),
+  );
+  await page.route(/\/candidate-agents/, (route) =>
+    overrideFields(route, () => ({ nextOffset: 30 })),
+  );
+  await page.route(/\/provider-pins/, (route) => overrideFields(route, () => ({ hasMore: true })));
+  await phone.openTab('Territories');
+  await expect(phone.getText(/and 12 more/)).toBeVisible();
+  await captureScreen(phone, 'Unassigned agents');
+  await openTerritory(phone, 'Yaba');
+  await phone.tapButton('Assign agent');
+  await expect(phone.getText('Search to find the others.')).toBeVisible();
+  await captureScreen(phone, 'More agents');
+  await page.keyboard.press('Escape');
+  await phone.tapButton('Open the full map');
+  await expect(phone.getText(/^The map shows/)).toBeVisible();
+  await captureScreen(phone, 'More pins');
+  await phone.getField('Business name').fill('zzz');
+  await expect(phone.getText('No providers match')).toBeVisible();
+  await captureScreen(phone, 'No pin matches');
 });
