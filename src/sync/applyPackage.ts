@@ -1,8 +1,6 @@
-import { and, not } from 'drizzle-orm';
-
 import type { Executor } from '@db/database';
 import { isInList } from '@db/isInList';
-import { deleteMediaWhere } from '@db/repositories/mediaRepository';
+import { deleteMedia } from '@db/repositories/mediaRepository';
 import { updatePackage } from '@db/repositories/packageRepository';
 import { media, mediaBlobs } from '@db/schema/media';
 import { packages } from '@db/schema/packages';
@@ -96,18 +94,11 @@ function buildPackageRow({ record, localCopy }: Replacement): Package {
 }
 
 async function replaceMediaLists(transaction: Executor, records: PackageRecord[]): Promise<void> {
-  const belongsToRecords = isInList(media.packageId, records.map(getId));
-  const isListed = isInList(
-    media.id,
-    records.flatMap((record) => record.media.map(getId)),
-  );
-  await deleteMediaWhere(transaction, and(belongsToRecords, not(isListed)));
-
   const { id, uploadState, receivedBytes, createdAt } = media;
   const localRows = await transaction
     .select({ id, uploadState, receivedBytes, createdAt })
     .from(media)
-    .where(belongsToRecords);
+    .where(isInList(media.packageId, records.map(getId)));
   const localRowsById = new Map(localRows.map((row) => [row.id, row]));
   const rows = records.flatMap((record) =>
     record.media.map((item, index): Media => ({
@@ -123,5 +114,7 @@ async function replaceMediaLists(transaction: Executor, records: PackageRecord[]
       ...(item.isUploaded && { uploadState: 'uploaded', receivedBytes: item.bytes }),
     })),
   );
+  const listedIds = new Set(rows.map(getId));
+  await deleteMedia(transaction, localRows.map(getId).filter((mediaId) => !listedIds.has(mediaId)));
   await upsertRows(transaction, media, rows);
 }

@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, notExists, type SQL } from 'drizzle-orm';
 
 import type { Executor } from '@db/database';
+import { isInList } from '@db/isInList';
 import { media, mediaBlobs } from '@db/schema/media';
 import { queueItems } from '@db/schema/queue';
 import type { EncodedPhoto, Media } from '@models/media';
@@ -71,7 +72,7 @@ export async function deleteMediaWhere(
 }
 
 export function deleteMedia(transaction: Executor, mediaIds: string[]): Promise<void> {
-  return deleteMediaWhere(transaction, inArray(media.id, mediaIds));
+  return deleteMediaWhere(transaction, isInList(media.id, mediaIds));
 }
 
 /** Deletes the package's photos whose bytes are neither on this device nor on the server. */
