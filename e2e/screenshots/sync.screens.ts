@@ -48,4 +48,12 @@ test('sync status', async ({ openPhone, team, captureScreen }) => {
   await captureScreen(phone, 'Refused');
   await phone.tapButton('Discard');
   await captureScreen(phone, 'Discard');
+
+  await phone.tapButton('Cancel');
+  await phone.tapButton('Back');
+  await addProviderManually(phone, { phoneNumber: '+234 803 000 0177' });
+  await phone.tapButton('Back');
+  await phone.openTab('Home');
+  await phone.tapButton('Sync status: 1 queued');
+  await captureScreen(phone, 'Waiting and refused');
 });

@@ -7,8 +7,6 @@ export type QueuePayload = NonNullable<Schemas['PushItem']['payload']>;
 export interface SyncFailure {
   /** The API's error code, or `timeout`, `unreachable`, `storage_full` or `unexpected`. */
   code: string;
-  /** The first field that the server named. */
-  field: string | null;
   /** Epoch milliseconds. */
   at: number;
 }

@@ -33,7 +33,7 @@ export async function applyChanges(
   const itemsByProvider = groupBy(queue, (item) => item.providerId);
 
   if (changes.tombstones) {
-    // A row that changes also carries is newer than its tombstone.
+    // A row that arrives together with its tombstone was saved again after its deletion.
     const retainedIds = new Set([
       ...listRowIds(changes),
       ...queue.flatMap((item) => [item.entityId, ...item.dependencyIds]),

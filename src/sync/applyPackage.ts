@@ -115,6 +115,9 @@ async function replaceMediaLists(transaction: Executor, records: PackageRecord[]
     })),
   );
   const listedIds = new Set(rows.map(getId));
-  await deleteMedia(transaction, localRows.map(getId).filter((mediaId) => !listedIds.has(mediaId)));
+  await deleteMedia(
+    transaction,
+    localRows.map(getId).filter((mediaId) => !listedIds.has(mediaId)),
+  );
   await upsertRows(transaction, media, rows);
 }

@@ -1,26 +1,21 @@
 import { ApiError, NetworkError } from '@api/errors';
 import { type Executor, isStorageFullError } from '@db/database';
 import { updateQueueItem } from '@db/repositories/queueRepository';
-import type { Schemas } from '@models/apiTypes';
 import { computeBackoffMs, type QueueItem, type SyncFailure } from '@models/queue';
 import { logError } from '@utils/errors';
 
-export function convertErrorResponse({ code, fields }: Schemas['ErrorResponse']): SyncFailure {
-  return { code, field: fields[0]?.field ?? null, at: Date.now() };
+function getErrorCode(error: unknown): string {
+  if (error instanceof ApiError) {
+    return error.body.code;
+  }
+  if (error instanceof NetworkError) {
+    return error.isTimeout ? 'timeout' : 'unreachable';
+  }
+  return isStorageFullError(error) ? 'storage_full' : 'unexpected';
 }
 
 export function convertError(error: unknown): SyncFailure {
-  if (error instanceof ApiError) {
-    return convertErrorResponse(error.body);
-  }
-  if (error instanceof NetworkError) {
-    return { code: error.isTimeout ? 'timeout' : 'unreachable', field: null, at: Date.now() };
-  }
-  return {
-    code: isStorageFullError(error) ? 'storage_full' : 'unexpected',
-    field: null,
-    at: Date.now(),
-  };
+  return { code: getErrorCode(error), at: Date.now() };
 }
 
 /** item.attempts must include the attempt that failed. */
@@ -38,7 +33,7 @@ export function scheduleRetry(
 
 /** Logs a defect, which the agent sees only as "Something went wrong". */
 export function logUnexpectedError(error: unknown): void {
-  if (convertError(error).code === 'unexpected') {
+  if (getErrorCode(error) === 'unexpected') {
     logError('sync', error);
   }
 }

@@ -13,7 +13,6 @@ import type { ProviderUpsert } from '@models/provider';
 import { isCancelled, type QueueItem } from '@models/queue';
 import { applyChanges } from './applyChanges';
 import { enqueueProvider, renewItem } from './enqueue';
-import { convertErrorResponse } from './failures';
 import { eraseProvider } from './removals';
 import { recordDeletion } from './restoreDeletions';
 import type { QueueWriter } from './syncContext';
@@ -86,7 +85,7 @@ async function refuseItem(
   const { transaction } = writer;
   await updateQueueItem(transaction, item.id, {
     isRefused: true,
-    lastError: error && convertErrorResponse(error),
+    lastError: error && { code: error.code, at: Date.now() },
   });
   const hasLaterItem = (await listEntityItems(transaction, item.entityId)).length > 1;
   if (hasLaterItem) {

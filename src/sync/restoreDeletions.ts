@@ -14,7 +14,7 @@ export async function recordDeletion(transaction: Executor, entityId: string): P
 }
 
 /** Call it only for a row that the device lacks, because an undo saves a deleted id again. */
-export async function requeueDeletion(
+export async function requeueRowDeletion(
   writer: QueueWriter,
   entity: Schemas['PushEntity'],
   { id, providerId }: { id: string; providerId: string },

@@ -20,7 +20,7 @@ import { revisits } from '@db/schema/revisits';
 import { visits } from '@db/schema/visits';
 import type { Schemas } from '@models/apiTypes';
 import { enqueueIssue, enqueueMessage, enqueueRevisit, enqueueVisit } from './recordPayloads';
-import { requeueDeletion } from './restoreDeletions';
+import { requeueRowDeletion } from './restoreDeletions';
 import { requeuePackage, requeueStoredPhotos } from './restorePackages';
 import {
   requeueDeletionRequest,
@@ -46,11 +46,11 @@ export async function requeueOutdatedRows(
   for (const record of changes.revisits ?? []) {
     const [revisit] = await transaction.select().from(revisits).where(eq(revisits.id, record.id));
     if (!revisit) {
-      await requeueDeletion(writer, 'revisit', record);
+      await requeueRowDeletion(writer, 'revisit', record);
     } else if (
       revisit.dueAt !== record.dueAt ||
-        revisit.reason !== record.reason ||
-        revisit.done !== record.done
+      revisit.reason !== record.reason ||
+      revisit.done !== record.done
     ) {
       await enqueueRevisit(writer, revisit);
     }
@@ -58,7 +58,7 @@ export async function requeueOutdatedRows(
   for (const record of changes.packages ?? []) {
     const localCopy = await findPackage(transaction, record.id);
     if (!localCopy) {
-      await requeueDeletion(writer, 'package', record);
+      await requeueRowDeletion(writer, 'package', record);
     } else if (localCopy.baseVersion > record.version) {
       const isQueued = (await listEntityItems(transaction, record.id)).length > 0;
       await requeuePackage(writer, localCopy, record, isQueued);

@@ -7,7 +7,7 @@ import { readProviderNames, readQueue } from '@dev/testing/inspection';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft, createSubmission } from '@dev/testing/workflows';
 import { commitAndSync } from '@services/agentContext';
-import { requestVerification } from '@services/packages/packageLifecycle';
+import { discardDraft, requestVerification } from '@services/packages/packageLifecycle';
 import { HOUR_MS } from '@utils/time';
 import { enqueueMessage } from './recordPayloads';
 
@@ -105,6 +105,20 @@ it('sends Verify now and its signature before 20 earlier photos have finished', 
     .find(({ id }) => id === packageId);
   // The earlier signature, the card, and one photo that was already in flight.
   expect(uploadOrder.slice(0, 4)).toContain(signatureMediaId);
+});
+
+it('reports no defect when a draft is discarded during the upload of its signature', async () => {
+  const { phone, backend } = await setUpPhone();
+  const { packageId } = await createDraft(phone.agent);
+  backend.stub('POST /media', (_request, respond) =>
+    discardDraft(phone.agent, packageId).then(respond),
+  );
+  const consoleError = jest.spyOn(console, 'error');
+
+  await requestVerification(phone.agent, packageId);
+  await phone.agent.syncEngine.sync();
+
+  expect(consoleError).not.toHaveBeenCalled();
 });
 
 it('fails a photo visibly at the third hash mismatch', async () => {

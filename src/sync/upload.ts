@@ -3,7 +3,7 @@ import { eq, ne } from 'drizzle-orm';
 import { postMedia, putMediaPart } from '@api/endpoints/media';
 import { hasStatus, NetworkError } from '@api/errors';
 import type { Executor } from '@db/database';
-import { findMediaBytes, updateMedia } from '@db/repositories/mediaRepository';
+import { findMedia, findMediaBytes, updateMedia } from '@db/repositories/mediaRepository';
 import {
   deleteQueueItems,
   listQueueItems,
@@ -137,6 +137,10 @@ async function recordFailure(
 ): Promise<void> {
   if (item.providerId && hasStatus(error, 410)) {
     await eraseProvider(transaction, item.providerId);
+    return;
+  }
+  // A retake or a withdrawal of consent can delete the photo during its upload.
+  if (!(await findMedia(transaction, item.entityId))) {
     return;
   }
   logUnexpectedError(error);

@@ -116,6 +116,7 @@ function reportStartFailure(services: Services, error: unknown): void {
 /** The events name providers, and without the database no later erasure could remove them. */
 async function removeCalendarEvents({ database, device }: AgentContext): Promise<void> {
   const events = await listCalendarEvents(database.reader);
+  // A withdrawn calendar permission must not prevent the sign-out.
   await Promise.allSettled(
     events.map((event) => device.calendar.removeEvent(event.calendarEventId)),
   );

@@ -8,7 +8,7 @@ import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { usePackageDetails } from '@hooks/queries/usePackageDetails';
-import { isDraftState } from '@models/package';
+import { isEditableState } from '@models/package';
 import type { StackScreenProps } from '@navigation/routes';
 import { ConflictView } from './ConflictView';
 import { EditorSteps } from './EditorSteps';
@@ -35,7 +35,7 @@ export function PackageEditorScreen({
   if (details.hasConflict && details.serverCopy) {
     return <ConflictView details={details} serverCopy={details.serverCopy} />;
   }
-  if (isDraftState(details.state) || details.state === 'returned') {
+  if (isEditableState(details.state)) {
     return details.noticeReadAt ? (
       <EditorSteps key={packageId} storedDetails={details} requestedStep={step} />
     ) : (

@@ -14,7 +14,7 @@ import { useLocalMutation } from '@hooks/queries/useMutations';
 import { usePackageDetails } from '@hooks/queries/usePackageDetails';
 import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { useIsScreenActive } from '@hooks/useIsScreenActive';
-import { isDraftState, type PackageDetails } from '@models/package';
+import { isEditableState, type PackageDetails } from '@models/package';
 import type { StackScreenProps } from '@navigation/routes';
 import { markPackageSeen } from '@services/packages/decisions';
 import { PackageActions } from './detail/PackageActions';
@@ -54,7 +54,7 @@ function LoadedPackage({ details }: { details: PackageDetails }): ReactNode {
   const formatCategories = useCategoryFormatter();
   useMarkAsSeen(details);
   const { state, provider, categoryIds } = details;
-  const isEditable = isDraftState(state) || state === 'returned';
+  const isEditable = isEditableState(state);
   // In a narrow header, the badge would leave the business name less than a word of width.
   const isNarrow = useIsNarrowWindow();
   const badge = <PackageStateBadge state={state} />;
