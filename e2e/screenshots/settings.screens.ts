@@ -1,4 +1,5 @@
 import { expect, seededLogins } from '../support/fixtures';
+import { respondWith } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
 
 test('settings', async ({ openPhone, captureScreen }) => {
@@ -32,10 +33,8 @@ test('settings', async ({ openPhone, captureScreen }) => {
 
 test('fatal error', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
-  // A response without its lists makes the screen throw a TypeError, which React logs.
-  await phone.page.route(/\/api\/territories\?/, (route) =>
-    route.fulfill({ headers: { 'Tabbas-Api': '1' }, json: { items: [{}] } }),
-  );
+  // A territory without its fields makes the screen throw a TypeError, which React logs.
+  await phone.page.route(/\/api\/territories\?/, respondWith({ items: [{}] }));
   await phone.page.evaluate(() => {
     const logError = console.error;
     console.error = (...values) => {

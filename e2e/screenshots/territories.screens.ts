@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 
 import type { Schemas } from '@models/apiTypes';
 import { expect, seededLogins } from '../support/fixtures';
+import { editResponse, respondWith, respondWithEmptyPage } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
 import {
   addOutlinePoints,
@@ -13,7 +14,6 @@ import {
 import { scrollToText } from '../support/trackingSteps';
 
 const LONG_NAME = 'Ọ̀yọ́ Aláàfin àti Ƙofar Ɗan Agundi Market';
-const API_HEADERS = { 'Tabbas-Api': '1' };
 const TERRITORY_LIST_URL = /\/api\/territories\?/;
 const TERRITORY_COUNTS_URL = '**/api/territories/counts';
 const TERRITORY_DETAIL_URL = /\/api\/territories\/[0-9a-f-]{36}$/;
@@ -22,16 +22,13 @@ async function overrideFields(route: Route, getFields: (body: Record<string, obj
   // Always reads, so that a save leaves the seeded data as it is.
   const response = await route.fetch({ method: 'GET', postData: '' });
   const body = await response.json();
-  await route.fulfill({ headers: API_HEADERS, json: { ...body, ...getFields(body) } });
+  await respondWith({ ...body, ...getFields(body) })(route);
 }
 
 /** Removes the territories of other tests, which all have the same outline over Yaba. */
-async function omitTestTerritories(route: Route) {
-  const response = await route.fetch();
-  const outlines: Schemas['TerritoryOutlines'] = await response.json();
-  const items = outlines.items.filter(({ name }) => !name.startsWith('Zone '));
-  return route.fulfill({ headers: API_HEADERS, json: { items } });
-}
+const omitTestTerritories = editResponse<Schemas['TerritoryOutlines']>((outlines) => {
+  outlines.items = outlines.items.filter(({ name }) => !name.startsWith('Zone '));
+});
 
 test('territories', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
@@ -139,9 +136,7 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   await pendingRoutes.pop()?.abort();
   await expect(phone.getText('No signal')).toBeVisible();
   await captureScreen(phone, 'Offline');
-  await page.route(TERRITORY_LIST_URL, (route) =>
-    route.fulfill({ headers: API_HEADERS, json: { items: [], nextOffset: null } }),
-  );
+  await page.route(TERRITORY_LIST_URL, respondWithEmptyPage);
   await page.route(TERRITORY_COUNTS_URL, (route) =>
     overrideFields(route, () => ({ territoryCount: 0, agentCount: 0 })),
   );
@@ -166,9 +161,7 @@ test('territory states', async ({ openPhone, captureScreen }) => {
   await expect(phone.getText('Deletion requested')).toBeVisible();
   await captureScreen(phone, 'Hidden provider');
   await phone.tapButton('Back');
-  await page.route('**/api/providers/*', (route) =>
-    route.fulfill({ status: 410, headers: API_HEADERS, json: { code: 'erased' } }),
-  );
+  await page.route('**/api/providers/*', respondWith({ code: 'erased' }, 410));
   await phone.tapButton(/from the pin/);
   await expect(phone.getText(/no longer available/)).toBeVisible();
   await captureScreen(phone, 'Erased provider');

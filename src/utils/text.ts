@@ -10,6 +10,12 @@ export function foldText(text: string): string {
     .replace(/[ɓɗƙƴ]/g, (letter) => HOOKED_LETTERS[letter] ?? letter);
 }
 
+/** Whether any of values contains searchText, ignoring case and diacritics. */
+export function matchesSearch(searchText: string, ...values: string[]): boolean {
+  const term = foldText(searchText.trim());
+  return values.some((value) => foldText(value).includes(term));
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

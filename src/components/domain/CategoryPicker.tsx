@@ -11,7 +11,7 @@ import { FieldMessage } from '@components/ui/TextField';
 import { useCategories } from '@hooks/queries/useCategories';
 import { type Category, MAX_CATEGORY_COUNT } from '@models/category';
 import { groupBy } from '@utils/collections';
-import { matchesSearch } from '@utils/matchesSearch';
+import { matchesSearch } from '@utils/text';
 import { getCategoryIcon } from './categoryIcons';
 
 interface CategoryPickerProps {

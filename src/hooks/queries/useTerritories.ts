@@ -2,7 +2,6 @@ import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-que
 
 import {
   fetchCandidateAgents,
-  fetchProviderOverview,
   fetchTerritoryCounts,
   fetchTerritoryDetail,
   fetchTerritoryOutlines,
@@ -61,14 +60,5 @@ export function useTerritoryDetail(territoryId = ''): UseQueryResult<TerritoryDe
     key: ['territoryDetail', territoryId],
     load: (api) => fetchTerritoryDetail(api, territoryId),
     isEnabled: territoryId !== '',
-  });
-}
-
-export function useProviderOverview(
-  providerId: string,
-): UseQueryResult<Schemas['ProviderOverview']> {
-  return useRemoteQuery({
-    key: ['providerOverview', providerId],
-    load: (api) => fetchProviderOverview(api, providerId),
   });
 }

@@ -152,7 +152,7 @@ export const review = {
   },
   return: {
     title: 'Return to the agent',
-    message: '{{name}} can fix it and submit it again.',
+    message: '{{name}} can fix and resubmit it.',
     steps: 'Steps to fix',
     presets: {
       document_unreadable: 'Unreadable document',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import FolderCheck from 'lucide-react-native/icons/folder-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { IconTile } from '@components/ui/IconTile';
 import { ListRow } from '@components/ui/ListRow';
 import { Notice } from '@components/ui/Notice';
 import { SectionHeader } from '@components/ui/SectionHeader';
+import { useNavigateOrPop } from '@hooks/useNavigateOrPop';
 import { formatDayAndTime } from '@i18n/format';
 import type { Schemas } from '@models/apiTypes';
 
@@ -18,7 +18,7 @@ export function PackageSection({
   packages: Schemas['ProviderPackageListItem'][];
 }): ReactNode {
   const { t } = useTranslation('territories');
-  const navigation = useNavigation();
+  const navigateOrPop = useNavigateOrPop();
   return (
     <>
       <SectionHeader title={t('provider.packages')} />
@@ -33,7 +33,7 @@ export function PackageSection({
               subtitle={reviewReason ? `${agentName}\n${reviewReason}` : agentName}
               leading={<IconTile icon={FolderCheck} />}
               trailing={<PackageStateBadge state={state} />}
-              onPress={() => navigation.navigate('ReviewPackage', { packageId: id })}
+              onPress={() => navigateOrPop('ReviewPackage', { packageId: id })}
             />
           ))}
         </RowGroup>

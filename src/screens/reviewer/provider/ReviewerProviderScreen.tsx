@@ -12,7 +12,7 @@ import { QueryFallbackScreen } from '@components/ui/QueryFallbackScreen';
 import { Screen } from '@components/ui/Screen';
 import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
-import { useProviderOverview } from '@hooks/queries/useTerritories';
+import { useProviderOverview } from '@hooks/queries/useProviderOverview';
 import type { StackScreenProps } from '@navigation/routes';
 import { MapScreenSkeleton } from '@screens/reviewer/territories/MapScreenSkeleton';
 import { PackageSection } from './PackageSection';

@@ -1,13 +1,15 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { buildErrorResponse, type FakeBackend } from '@dev/fakes/fakeBackend';
-import { buildMediaRecord, REVIEWER } from '@dev/testing/builders';
+import { buildMediaRecord, REVIEWER, TERRITORY } from '@dev/testing/builders';
 import { failWithTimeout } from '@dev/testing/faults';
+import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { buildPackageReview } from '@dev/testing/reviewBuilders';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import type { CheckResult } from '@models/identityChecks';
 import type { PackageReview, ReviewEvent } from '@models/review';
+import { navigationRef } from '@navigation/SessionNavigator';
 import { getCurrentTimestamp } from '@utils/time';
 
 const PATH = '/packages/package-1';
@@ -151,6 +153,24 @@ it("opens the thread of the package's agent", async () => {
   expect(backend.requests.map(({ route }) => route)).toContain(
     `GET /threads/${review.package.agentId}`,
   );
+});
+
+it('goes back to the open review from its provider', async () => {
+  const { provider, agentName } = buildPackageReview();
+  const backend = await renderReview();
+  const submittedAt = getCurrentTimestamp();
+  const packages = [{ id: 'package-1', state: 'submitted', agentName, submittedAt }];
+  backend.stub('GET /providers/', () => ({
+    data: { provider, territory: TERRITORY, visits: [], packages },
+  }));
+  await pressText('Open provider');
+
+  await pressText('Submitted');
+
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).toEqual([
+    'ReviewerTabs',
+    'ReviewPackage',
+  ]);
 });
 
 it('keeps the typed reason when the decision cannot be sent', async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,13 +6,14 @@ import { SectionHeader } from '@components/ui/SectionHeader';
 import { Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
+import { useNavigateOrPop } from '@hooks/useNavigateOrPop';
 import { formatPhone } from '@models/phone';
 import type { PackageReview } from '@models/review';
 import { sectionStyles } from './sectionStyles';
 
 export function BusinessSection({ review }: { review: PackageReview }): ReactNode {
   const { t } = useTranslation('review');
-  const navigation = useNavigation();
+  const navigateOrPop = useNavigateOrPop();
   const formatCategories = useCategoryFormatter();
   const { id: providerId, businessName, contactName, phone, address } = review.provider;
   const fields = [
@@ -28,7 +28,7 @@ export function BusinessSection({ review }: { review: PackageReview }): ReactNod
       <SectionHeader
         title={t('business.title')}
         detail={t('business.open')}
-        onDetailPress={() => navigation.navigate('ReviewerProvider', { providerId })}
+        onDetailPress={() => navigateOrPop('ReviewerProvider', { providerId })}
       />
       <RowGroup>
         {fields.map(({ label, value }) => (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { Chip } from '@components/ui/Chip';
 import { Notice } from '@components/ui/Notice';
 import { Column, Row } from '@components/ui/Stack';
 import { Text } from '@components/ui/Text';
+import { useNavigateOrPop } from '@hooks/useNavigateOrPop';
 import type { Schemas } from '@models/apiTypes';
 import type { RiskSignal } from '@models/review';
 import { describeRiskSignal } from '../reviewText';
@@ -40,7 +40,7 @@ export function RiskSignalsNotice({ signals, hasLinks }: RiskSignalsNoticeProps)
 }
 
 function ProviderLinks({ providers }: { providers: Schemas['DuplicateProvider'][] }): ReactNode {
-  const navigation = useNavigation();
+  const navigateOrPop = useNavigateOrPop();
   return (
     <Row gap={6} wraps>
       {providers.map(({ id: providerId, businessName }) => (
@@ -49,7 +49,7 @@ function ProviderLinks({ providers }: { providers: Schemas['DuplicateProvider'][
           role="button"
           icon={ArrowUpRight}
           label={businessName}
-          onPress={() => navigation.navigate('ReviewerProvider', { providerId })}
+          onPress={() => navigateOrPop('ReviewerProvider', { providerId })}
         />
       ))}
     </Row>

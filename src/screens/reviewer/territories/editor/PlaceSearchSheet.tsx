@@ -16,7 +16,7 @@ import type { Territory } from '@models/territory';
 import type { Town } from '@models/tilePack';
 import { createTownSearch, findNearestCity, parseCoordinates } from '@models/townSearch';
 import { OutlineThumbnail } from '@screens/reviewer/territories/OutlineThumbnail';
-import { matchesSearch } from '@utils/matchesSearch';
+import { matchesSearch } from '@utils/text';
 
 const VIEW_RADIUS_M = 2000;
 const NO_TOWNS: Town[] = [];
