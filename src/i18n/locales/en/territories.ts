@@ -56,8 +56,7 @@ export const territories = {
     currentTerritory: 'Now in {{name}}',
     noMatch: 'No other agent matches. An administrator issues new accounts.',
     move: 'Move {{name}}',
-    moveMessage:
-      'Their phone changes to {{territory}} at its next sync. Work that they have not sent yet is kept.',
+    moveMessage: 'They work in {{territory}} from their next sync. Their unsent work is kept.',
     confirmMove: 'Move agent',
     chooseTerritory: 'Choose where they work from now on. Their unsent work is kept.',
     searchTerritories: 'Territory name',
@@ -79,7 +78,7 @@ export const territories = {
     moved_other: '{{count}} providers moved',
     notice_one: '{{count}} provider to move',
     notice_other: '{{count}} providers to move',
-    noticeHint: 'The outlines put them in another territory.',
+    noticeHint: 'Their pins are now inside a different territory.',
   },
   editor: {
     name: 'Territory name',
