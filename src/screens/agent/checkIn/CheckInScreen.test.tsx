@@ -135,6 +135,15 @@ it('says that the visit was not saved when storage is full', async () => {
   expect(await screen.findByText('The check-in was not saved')).toBeOnTheScreen();
 });
 
+it('says why a check-in with a reason was not saved', async () => {
+  await openCheckIn({ position: DISTANT_POSITION, freeBytes: 0 });
+
+  await pressText('Road closed');
+  await pressText('Log reason');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+});
+
 it('asks for a reason at a pin outside the territory', async () => {
   const position = { lat: 6.6, lng: 3.38 };
 

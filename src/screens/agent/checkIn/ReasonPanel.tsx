@@ -3,6 +3,7 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ErrorNotice } from '@components/domain/ErrorNotice';
 import { Button } from '@components/ui/Button';
 import { FieldMessage } from '@components/ui/TextField';
 import { useProviderProgress } from '@hooks/queries/useProviderDetails';
@@ -90,6 +91,7 @@ export function ReasonPanel({
         </>
       }
     >
+      {checkIn.saveError && <ErrorNotice error={checkIn.saveError} />}
       <ReasonChips
         selectedPreset={draft.preset}
         hasReturnedPackage={hasReturnedPackage}

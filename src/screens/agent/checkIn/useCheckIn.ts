@@ -32,6 +32,8 @@ export function useCheckIn(provider: Provider): CheckIn {
   const territoryQuery = useTerritory();
   const mutation = useLocalMutation(recordVisit, {
     onSuccess: ({ flagged }) => haptics.trigger(flagged ? 'warning' : 'success'),
+    // The panel shows saveError, so no toast repeats it.
+    onError: () => haptics.trigger('warning'),
   });
   const { fix, blocker, retry } = useLocation({
     isEnabled: !mutation.isSuccess,
