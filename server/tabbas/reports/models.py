@@ -9,7 +9,17 @@ QUEUE_INDEX = Index(
     "ix_package_review_queue",
     Package.submitted_at,
     Package.id,
+    postgresql_include=["provider_id", "risk_signal_count", "verification"],
     postgresql_where=text("state IN ('submitted', 'in_review')"),
+)
+
+IN_PROGRESS_PROVIDER_INDEX = Index(
+    "ix_provider_in_progress",
+    Provider.id,
+    postgresql_include=["territory_id"],
+    postgresql_where=text(
+        "status = 'in_progress' AND NOT deletion_requested AND erased_at IS NULL"
+    ),
 )
 
 SEARCH_INDEXES = (

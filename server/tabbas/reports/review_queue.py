@@ -8,7 +8,7 @@ from sqlalchemy import Select, func, select
 from tabbas.extensions import db
 from tabbas.packages.models import Package
 from tabbas.packages.states import IS_AWAITING_REVIEW
-from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider, ProviderStatus
 from tabbas.reports.package_list import select_package_items, select_visible_package_ids
 from tabbas.reports.planner import configure_planner
 from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
@@ -46,6 +46,8 @@ def select_queue_by_territory() -> Select[UUID, str, int, int, datetime | None]:
         )
         .join(Package, Package.provider_id == Provider.id)
         .where(IS_AWAITING_REVIEW, IS_PROVIDER_VISIBLE)
+        # True of every provider in the queue. It lets the join read IN_PROGRESS_PROVIDER_INDEX.
+        .where(Provider.status == ProviderStatus.IN_PROGRESS)
         .group_by(Provider.territory_id)
         .subquery()
     )
