@@ -29,7 +29,7 @@ export function addProvider(
   });
 }
 
-interface DraftOptions {
+export interface DraftOptions {
   provider?: Partial<NewProvider>;
   fields?: Partial<PackageFields>;
   photos?: NewPhoto[];
