@@ -13,7 +13,7 @@ function findChromium(): string {
 }
 
 export default defineConfig({
-  globalSetup: './support/globalSetup.ts',
+  globalSetup: ['./support/clock.ts', './support/globalSetup.ts'],
   outputDir: '../build/playwright',
   tsconfig: '../tsconfig.tools.json',
   reporter: 'list',

@@ -1,5 +1,3 @@
-import { expect, test as base } from '@playwright/test';
-
 import type { ApiClient } from '@api/client';
 import { connectPhone } from '@dev/testing/connectedPhone';
 import { reconnectAndSync } from '@dev/testing/connectivity';
@@ -10,6 +8,7 @@ import { ACTIONS, type Actor } from './simulation/actions';
 import { expectAgreementWithServer, expectLedgerOnServer } from './simulation/assertions';
 import { createLedger } from './simulation/ledger';
 import { createUnreliableNetwork } from './simulation/unreliableNetwork';
+import { expect, test as base } from './support/fixtures';
 
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 3);
 const AGENT_COUNT = 3;

@@ -2,6 +2,7 @@
 
 import click
 
+from dev_clock import shift_clock
 from dev_database import check_redis_connection, create_database, drop_database, migrate_database
 from dev_environment import load_dev_settings
 from seed.database import seed_database
@@ -31,4 +32,5 @@ def run_drop() -> None:
 
 
 if __name__ == "__main__":
+    shift_clock()
     commands()

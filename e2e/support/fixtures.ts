@@ -11,6 +11,7 @@ import {
 import type { TestPhone } from '@dev/testing/testPhone';
 import type { Schemas } from '@models/apiTypes';
 import type { AgentContext } from '@services/agentContext';
+import { getClockOffsetMs, shiftClock } from './clock';
 import { Phone } from './phone';
 
 type Login = Schemas['LoginRequest'];
@@ -39,13 +40,19 @@ export function getServerEnvironment(): ServerEnvironment {
   return JSON.parse(process.env.SERVER_ENVIRONMENT ?? '');
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { shiftedClock: void }>({
+  shiftedClock: [
+    ({}, provide) => provide(shiftClock(getClockOffsetMs())),
+    { scope: 'worker', auto: true },
+  ],
+
   async openPhone({ browser }, provide) {
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
     await provide(async (login) => {
       const context = await browser.newContext({ baseURL: process.env.PREVIEW_URL });
       contexts.push(context);
+      await context.addInitScript(shiftClock, getClockOffsetMs());
       const page = await context.newPage();
       page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
       page.on('console', (message) => {

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -18,6 +19,7 @@ from tests.privacy_factories import create_provider_records
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
+CLOCK_START = datetime(2027, 1, 9, 10, tzinfo=UTC)
 MIGRATED_DATA_TABLES = {"category", "sync_epoch"}
 
 
@@ -75,6 +77,12 @@ def app_context(app):
         yield
         db.session.rollback()
         delete_test_rows()
+
+
+@pytest.fixture(autouse=True)
+def clock(time_machine):
+    """A fixed start keeps results independent of the time of day and the day of the month."""
+    time_machine.move_to(CLOCK_START, tick=True)
 
 
 @pytest.fixture(autouse=True)

@@ -29,6 +29,11 @@ TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.1
 
 
+@pytest.fixture
+def clock():
+    """Overrides the fixed clock, because the deployed processes read the real one."""
+
+
 @pytest.fixture(scope="module")
 def deployment(tmp_path_factory):
     deployment = Deployment(tmp_path_factory.mktemp("deployment"))
