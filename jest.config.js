@@ -23,6 +23,8 @@ module.exports = {
     now: Date.parse('2027-01-09T10:00:00Z'),
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
   },
+  // Reading a global of Jest's sandbox is slow, and Drizzle reads these for every query part.
+  sandboxInjectedGlobals: ['Array', 'Math', 'Object', 'Promise', 'Symbol'],
   testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [

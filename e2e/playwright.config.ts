@@ -1,6 +1,8 @@
 import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
+const SIMULATION_FILES = ['simulation.spec.ts', 'trackingHistory.spec.ts'];
+
 function findChromium(): string {
   try {
     return (
@@ -21,7 +23,9 @@ export default defineConfig({
   timeout: 240_000,
   expect: { timeout: 20_000 },
   projects: [
-    { name: 'flows', testMatch: '*.spec.ts' },
+    // The longest tests start first, so that both workers finish together.
+    { name: 'simulations', testMatch: SIMULATION_FILES },
+    { name: 'flows', testMatch: '*.spec.ts', testIgnore: SIMULATION_FILES, fullyParallel: true },
     { name: 'screenshots', testMatch: '*.screens.ts', timeout: 600_000 },
   ],
   use: {
