@@ -65,7 +65,7 @@ test('an agent and a reviewer exchange messages', async ({
       await expect(async () => {
         await phone.page.mouse.wheel(0, -1500);
         await expect(phone.getText(MIXED_TEXT)).toBeInViewport({ timeout: 300 });
-      }).toPass({ timeout: 20_000 });
+      }).toPass({ intervals: [0], timeout: 20_000 });
     }
   });
 });

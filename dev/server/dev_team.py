@@ -1,11 +1,13 @@
 """Accounts with generated passwords, for tests and benchmarks that need their own data."""
 
-from secrets import randbelow, token_hex, token_urlsafe
-from typing import Any
+from secrets import token_hex, token_urlsafe
+from typing import Any, cast
 
+from redis import Redis
 from werkzeug.security import generate_password_hash
 
 from tabbas.accounts.models import Account, Role
+from tabbas.config import get_settings
 from tabbas.extensions import db
 from tabbas.territories.assignments import assign_agent
 from tabbas.territories.models import Territory
@@ -39,8 +41,15 @@ def create_login(role: Role, display_name: str) -> tuple[Account, dict[str, Any]
     return account, login
 
 
+def generate_team_number() -> int:
+    """Return a new five-digit number, so that no team's name is a prefix of another's."""
+    settings = get_settings()
+    with Redis.from_url(settings.redis_url.get_secret_value()) as redis:
+        return 10_000 + cast(int, redis.incr(f"{settings.redis_key_prefix}team_count"))
+
+
 def create_team(agent_count: int) -> dict[str, Any]:
-    team_number = 10_000 + randbelow(90_000)
+    team_number = generate_team_number()
     reviewer, reviewer_login = create_login(Role.REVIEWER, f"Ngozi Eze {team_number}")
     territory = Territory(name=f"Zone {team_number}", polygon=POLYGON, created_by=reviewer.id)
     db.session.add(territory)

@@ -19,7 +19,7 @@ export async function scrollToButton(phone: Phone, name: string): Promise<void> 
   await expect(async () => {
     await phone.page.mouse.wheel(0, 400);
     await expect(phone.getButton(name)).toBeVisible({ timeout: 500 });
-  }).toPass({ timeout: 20_000 });
+  }).toPass({ intervals: [0], timeout: 20_000 });
 }
 
 /** Signs a reviewer in without a phone, to prepare data through the API. */
