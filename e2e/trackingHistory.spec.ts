@@ -8,13 +8,10 @@ import { createTeam } from '@dev/testing/serverStack';
 import { getPendingCounts } from '@models/packageSummary';
 import { computeTargetVariance, getMonthProgress } from '@models/progress';
 import { getMonthKey } from '@utils/time';
+import type { SimulatedAgent } from './history/actions';
+import { createSimulatedAgent, runRandomHistory } from './history/randomHistory';
 import { expect, getServerEnvironment, test } from './support/fixtures';
-import {
-  createSimulatedAgent,
-  runRandomHistory,
-  type SimulatedAgent,
-} from './support/randomHistory';
-import { connectReviewerApi } from './support/trackingSteps';
+import { connectReviewerApi } from './support/reviewerApi';
 
 const agents: SimulatedAgent[] = [];
 
@@ -35,7 +32,7 @@ test("a random history of 500 actions leaves Home equal to the reviewer's figure
   await runRandomHistory({ agents, reviewerApi, territoryIds, actionCount: 500, seed: 6 });
 
   for (const { phone, expected } of agents) {
-    await test.step(`the phone, the reviewer and the tally agree on ${phone.agent.account.displayName}`, async () => {
+    await test.step(`the phone, the reviewer and the expected counts agree on ${phone.agent.account.displayName}`, async () => {
       await reconnectAndSync(phone);
       const { account, database } = phone.agent;
       const progress = getMonthProgress(await storedProgress.read(database.reader), month);
@@ -62,7 +59,7 @@ test("a random history of 500 actions leaves Home equal to the reviewer's figure
     });
   }
 
-  await test.step('Home draws those figures', async () => {
+  await test.step('Home shows those figures', async () => {
     const { months } = await fetchAgentPerformance(reviewerApi, team.agent.id);
     const { approvedCount, submittedCount, targetCount } = getMonthProgress(months, month);
     const phone = await openPhone(team.agent);

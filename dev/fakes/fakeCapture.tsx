@@ -14,21 +14,21 @@ import type { DeviceControls, DeviceState } from './deviceControls';
 type CameraScene = DeviceState['cameraScene'];
 
 const SENSOR_SIZE = { width: 1944, height: 2592 };
-const PICKED_PHOTO_COUNT = 2;
+export const PICKED_PHOTO_COUNT = 2;
 const START_POINT = { x: 20, y: 20 };
 
-/** Draws a chequered patch of print on blank paper. Its edges are soft in the blurry scene. */
+/** Draws a checkerboard on the upper half. Its edges are soft in the blurry scene. */
 export function buildScenePixels(scene: CameraScene, { width, height }: Size): PixelData {
   const data = new Uint8Array(width * height * 3);
-  const paperLuminance = scene === 'dark' ? 30 : 220;
+  const backgroundLuminance = scene === 'dark' ? 30 : 220;
   const { sign, sin } = Math;
-  data.fill(paperLuminance);
+  data.fill(backgroundLuminance);
   for (let y = 0; y < height / 2; y += 1) {
     for (let x = 0; x < width; x += 1) {
       const wave = sin(x / 9) * sin(y / 9);
-      const ink = ((scene === 'blurry' ? wave : sign(wave)) + 1) / 2;
+      const darkness = ((scene === 'blurry' ? wave : sign(wave)) + 1) / 2;
       const offset = (y * width + x) * 3;
-      data.fill(paperLuminance * (1 - 0.8 * ink), offset, offset + 3);
+      data.fill(backgroundLuminance * (1 - 0.8 * darkness), offset, offset + 3);
     }
   }
   return { data, width, height, channelOrder: 'RGB' };

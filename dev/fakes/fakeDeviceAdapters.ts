@@ -3,15 +3,14 @@ import type { SqlJsStatic } from 'sql.js';
 import type { DeviceAdapters } from '@device/deviceAdapters';
 import type { Transport } from '@device/network';
 import { type DeviceControls, observeControl } from './deviceControls';
+import { createFakeCalendar } from './fakeCalendar';
+import { createFakeLocation } from './fakeLocation';
+import { createFakeNetwork, createFakeTransport } from './fakeNetwork';
 import { createFakeDatabaseFiles, createFakeKeyValueStorage, type FakeDisk } from './fakeStorage';
 import {
   createFakeBiometrics,
-  createFakeCalendar,
   createFakeLinks,
-  createFakeLocation,
-  createFakeNetwork,
   createFakePermissions,
-  createFakeTransport,
   fakeCrypto,
 } from './fakeSystem';
 

@@ -1,17 +1,11 @@
 import { pbkdf2 } from '@noble/hashes/pbkdf2';
 import { sha256 } from '@noble/hashes/sha2';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils';
-import { AxiosError } from 'axios';
-import { EMPTY, filter, map, switchMap, timer } from 'rxjs';
 
 import type { Biometrics } from '@device/biometrics';
-import type { Calendar } from '@device/calendar';
-import type { LocationEvent, LocationProvider } from '@device/location';
-import type { NetworkMonitor, Transport } from '@device/network';
 import type { Permissions } from '@device/permissions';
 import type { Crypto, Links } from '@device/system';
-import { SECOND_MS } from '@utils/time';
-import { type DeviceControls, type DeviceState, observeControl } from './deviceControls';
+import type { DeviceControls } from './deviceControls';
 
 export const fakeCrypto: Crypto = {
   generateUuid: () => crypto.randomUUID(),
@@ -20,30 +14,6 @@ export const fakeCrypto: Crypto = {
   // One iteration keeps sign-in fast in tests.
   derivePasswordKey: async (password, salt) => bytesToHex(pbkdf2(sha256, password, salt, { c: 1 })),
 };
-
-export function createFakeNetwork(controls: DeviceControls): NetworkMonitor {
-  return {
-    getConnectionType: async () => controls.getState().connectionType,
-    connectionType$: observeControl(controls, (state) => state.connectionType),
-  };
-}
-
-/** Wraps transport so that it fails while the simulated phone is offline. */
-export function createFakeTransport(controls: DeviceControls, transport: Transport): Transport {
-  const isOffline = (state: DeviceState) => state.connectionType === 'none';
-  return {
-    httpAdapter: (config) =>
-      isOffline(controls.getState())
-        ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK))
-        : transport.httpAdapter(config),
-    observeServerChanges: (apiUrl, getAccessToken) =>
-      observeControl(controls, isOffline).pipe(
-        switchMap((hasNoConnection) =>
-          hasNoConnection ? EMPTY : transport.observeServerChanges(apiUrl, getAccessToken),
-        ),
-      ),
-  };
-}
 
 export function createFakeLinks(controls: DeviceControls): Links {
   return {
@@ -66,34 +36,6 @@ export function createFakePermissions(controls: DeviceControls): Permissions {
   };
 }
 
-function readReceiver({ accuracyM, permissions, position, receiver }: DeviceState): LocationEvent {
-  if (permissions.location !== 'granted' && permissions.location !== 'approximate') {
-    return { failure: 'permission_denied' };
-  }
-  if (receiver === 'no_fix' || receiver === 'location_off') {
-    return { failure: receiver };
-  }
-  return {
-    fix: {
-      lat: position.lat,
-      lng: position.lng,
-      accuracyM,
-      timestamp: Date.now(),
-      isMocked: receiver === 'mocked',
-    },
-  };
-}
-
-/** Like Android, it emits nothing while the receiver has no fix. */
-export function createFakeLocation(controls: DeviceControls): LocationProvider {
-  return {
-    events$: observeControl(controls, (state) => state).pipe(
-      switchMap((state) => timer(0, SECOND_MS).pipe(map(() => readReceiver(state)))),
-      filter((event) => 'fix' in event || event.failure !== 'no_fix'),
-    ),
-  };
-}
-
 export function createFakeBiometrics(controls: DeviceControls): Biometrics {
   const getOutcome = async () => controls.getState().biometricOutcome;
   return {
@@ -101,32 +43,5 @@ export function createFakeBiometrics(controls: DeviceControls): Biometrics {
     enroll: getOutcome,
     authenticate: getOutcome,
     unenroll: () => Promise.resolve(),
-  };
-}
-
-export function createFakeCalendar(controls: DeviceControls): Calendar {
-  function requirePermission(): void {
-    const status = controls.getState().permissions.calendar;
-    if (status !== 'granted') {
-      throw new Error(`calendar permission is ${status}; expected granted`);
-    }
-  }
-
-  return {
-    async saveEvent(event, eventId) {
-      requirePermission();
-      const isUpdate = eventId !== null && eventId in controls.getState().calendarEvents;
-      const id = isUpdate ? eventId : fakeCrypto.generateUuid();
-      controls.setState(({ calendarEvents }) => ({
-        calendarEvents: { ...calendarEvents, [id]: event },
-      }));
-      return id;
-    },
-    async removeEvent(eventId) {
-      requirePermission();
-      const calendarEvents = { ...controls.getState().calendarEvents };
-      delete calendarEvents[eventId];
-      controls.setState({ calendarEvents });
-    },
   };
 }

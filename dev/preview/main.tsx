@@ -5,11 +5,11 @@ import { createRoot } from 'react-dom/client';
 import { ControlPanel } from './ControlPanel';
 import { launchPhone } from './launchPhone';
 
-const MIN_WORKBENCH_WIDTH = 860;
+const MIN_CONTROL_PANEL_WINDOW_WIDTH = 860;
 
 const phoneElement = document.querySelector('main') as HTMLElement;
 
-if (window.innerWidth < MIN_WORKBENCH_WIDTH) {
+if (window.innerWidth < MIN_CONTROL_PANEL_WINDOW_WIDTH) {
   window.phone = await launchPhone(phoneElement);
   window.parent.dispatchEvent(new Event('phonelaunched'));
 } else {
@@ -19,6 +19,6 @@ if (window.innerWidth < MIN_WORKBENCH_WIDTH) {
   window.addEventListener('phonelaunched', () => {
     controlsRoot.render(frame.contentWindow && <ControlPanel phone={frame.contentWindow.phone} />);
   });
-  document.body.classList.add('workbench');
+  document.body.classList.add('with-control-panel');
   phoneElement.append(frame);
 }

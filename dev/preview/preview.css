@@ -42,14 +42,14 @@ body {
   display: none;
 }
 
-body.workbench {
+body.with-control-panel {
   align-items: center;
   justify-content: center;
   gap: 40px;
   background: #d9dee7;
 }
 
-.workbench #phone {
+.with-control-panel #phone {
   flex: none;
   width: 390px;
   height: min(844px, 100dvh - 48px);
@@ -58,12 +58,12 @@ body.workbench {
   box-shadow: 0 24px 60px #0b122055;
 }
 
-.workbench iframe {
+.with-control-panel iframe {
   flex: 1;
   border: 0;
 }
 
-.workbench #controls {
+.with-control-panel #controls {
   display: block;
   box-sizing: border-box;
   width: 380px;

@@ -2,14 +2,13 @@ import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useSta
 import { useStore } from 'zustand';
 
 import type { DeviceControls } from '@dev/fakes/deviceControls';
-import { applyTorch } from '@dev/fakes/fakeCapture';
+import { applyTorch, PICKED_PHOTO_COUNT } from '@dev/fakes/fakeCapture';
 import type { CameraViewProps, CaptureAdapters } from '@device/capture';
 import { copyCanvasBitmap, FILL_PARENT, getContext } from './capture/canvasBitmap';
 import { PreviewSignaturePad } from './capture/PreviewSignaturePad';
 import { drawScene, SCENE_SIZE } from './capture/scenes';
 
 const SCENE_FILTERS = { sharp: 'none', blurry: 'blur(7px)', dark: 'brightness(0.14)' };
-const PICKED_PHOTO_COUNT = 2;
 
 export function createPreviewCapture(controls: DeviceControls): CaptureAdapters {
   let photoCount = 0;

@@ -1,18 +1,15 @@
 /** Runs the real server on loopback with its own database, for tests and benchmarks. */
-import { type ChildProcess, execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile, spawn } from 'node:child_process';
 import { mkdirSync, openSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { resolve } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import axios from 'axios';
 
 import type { Schemas } from '@models/apiTypes';
+import { findFreePort, killProcessGroup, waitForHttpServer } from './serverProcesses';
 
 const DEV_SERVER_DIRECTORY = resolve('dev/server');
 const LOG_PATH = 'build/server.log';
-const STARTUP_TIMEOUT_MS = 120_000;
 
 const runFile = promisify(execFile);
 
@@ -39,14 +36,6 @@ export interface TestTeam {
   reviewer: TestLogin;
 }
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
 /** Runs Python in dev/server and resolves its standard output. */
 export async function runPython(
   { pythonPath, variables }: Omit<ServerEnvironment, 'apiUrl'>,
@@ -62,23 +51,6 @@ export async function runPython(
 /** Creates an empty territory with new accounts, so that a test shares no rows with another. */
 export async function createTeam({ apiUrl }: ServerEnvironment, agentCount = 1): Promise<TestTeam> {
   return (await axios.post<TestTeam>(`${apiUrl}/fixtures/teams`, { agentCount })).data;
-}
-
-async function waitForHttpServer(url: string): Promise<void> {
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await fetch(url).catch(() => null))) {
-    if (Date.now() > deadline) {
-      throw new Error(`${url} did not answer within ${STARTUP_TIMEOUT_MS} ms; see ${LOG_PATH}`);
-    }
-    await sleep(100);
-  }
-}
-
-async function killProcessGroup(child: ChildProcess): Promise<void> {
-  if (child.pid && child.exitCode === null && child.signalCode === null) {
-    process.kill(-child.pid, 'SIGKILL');
-    await once(child, 'exit');
-  }
 }
 
 export async function startServerStack({
@@ -118,7 +90,8 @@ export async function startServerStack({
   process.once('exit', killProcesses);
   // The processes connect to the database on first use, so they can start before it exists.
   await runPython(environment, ['manage.py', 'prepare', isSeeded ? '--seed' : '--no-seed']);
-  await Promise.all([apiUrl, variables.PARTNER_BASE_URL].map(waitForHttpServer));
+  await waitForHttpServer(apiUrl, LOG_PATH);
+  await waitForHttpServer(variables.PARTNER_BASE_URL, LOG_PATH);
 
   return {
     apiUrl,
@@ -126,7 +99,7 @@ export async function startServerStack({
     async restartApi() {
       await killProcessGroup(api);
       api = spawnApi();
-      await waitForHttpServer(apiUrl);
+      await waitForHttpServer(apiUrl, LOG_PATH);
     },
     async stop() {
       await killProcesses();

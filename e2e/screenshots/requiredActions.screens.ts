@@ -12,8 +12,9 @@ import {
   checkInAtProvider,
   startProviderPackage,
 } from '../support/providerSteps';
+import { connectReviewerApi } from '../support/reviewerApi';
 import { test } from '../support/screenshotFixtures';
-import { connectReviewerApi, scrollToText } from '../support/trackingSteps';
+import { scrollToText } from '../support/trackingSteps';
 
 function refusePushedItems({ page }: Phone, code: string): Promise<unknown> {
   return page.route('**/sync/push', async (route) => {

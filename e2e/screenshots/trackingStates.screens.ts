@@ -6,8 +6,8 @@ import { getMonthKey } from '@utils/time';
 import { submitUnlockPassword } from '../support/accessSteps';
 import { retakeDocument, submitFromEditor } from '../support/editorSteps';
 import { expect, seededLogins } from '../support/fixtures';
+import { connectReviewerApi, decidePackage } from '../support/reviewerApi';
 import { test } from '../support/screenshotFixtures';
-import { connectReviewerApi, decidePackage } from '../support/trackingSteps';
 
 const LONG_NAME = 'Olúwadámilọ́lá Adéṣànyà & Daughters Fashion Academy';
 const LONG_REASON =

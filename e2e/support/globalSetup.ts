@@ -2,7 +2,8 @@ import { exec } from 'node:child_process';
 import { resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-import { findFreePort, startServerStack } from '@dev/testing/serverStack';
+import { findFreePort } from '@dev/testing/serverProcesses';
+import { startServerStack } from '@dev/testing/serverStack';
 
 const VITE_CONFIG = {
   configFile: 'dev/preview/vite.config.mts',

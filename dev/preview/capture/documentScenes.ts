@@ -1,6 +1,6 @@
 import { type DocumentShape, FRAMES } from '@models/cameraFrame';
 import type { Size } from '@models/dimensions';
-import { buildColor, listIndexes, type Painter, pickNumber } from './painter';
+import { buildColor, generateRandomNumber,listIndexes, type Painter } from './painter';
 import { drawPortrait } from './portraitScene';
 
 const ACCENT_COLOR = '#1F7550';
@@ -17,11 +17,11 @@ const PAGE_LINES = [
 ];
 
 function drawTable(painter: Painter): void {
-  const hue = pickNumber(20, 34);
+  const hue = generateRandomNumber(20, 34);
   painter.fillGradient(buildColor(hue, 34, 40), buildColor(hue, 36, 27), [0, 0, 300, 400]);
   for (const index of listIndexes(34)) {
-    const path = `M0 ${index * 12} q150 ${pickNumber(-12, 12)} 300 ${pickNumber(-4, 4)}`;
-    painter.strokePath('#0000001A', pickNumber(0.4, 1.8), path);
+    const path = `M0 ${index * 12} q150 ${generateRandomNumber(-12, 12)} 300 ${generateRandomNumber(-4, 4)}`;
+    painter.strokePath('#0000001A', generateRandomNumber(0.4, 1.8), path);
   }
 }
 
@@ -41,7 +41,7 @@ function drawIdCard(painter: Painter, { width, height }: Size, number: string): 
   painter.fillBox(ACCENT_COLOR, [0, 0, width, 26], [9, 9, 0, 0]);
   painter.fillText('white', 'SPECIMEN IDENTITY CARD', [12, 17], 10);
   painter.drawTransformed({ x: 12, y: 34, scale: portraitHeight / 400 }, () =>
-    drawPortrait(painter, pickNumber(0, 360)),
+    drawPortrait(painter, generateRandomNumber(0, 360)),
   );
   drawFields(painter, 24 + portraitHeight * 0.75, 40, Math.max(18, portraitHeight / 3));
   painter.fillText(INK_COLOR, number, [12, height - 9], 14);
@@ -78,7 +78,7 @@ export function drawDocument(
     x: frame.x + frame.width * 0.03,
     y: frame.y + frame.height * 0.03,
     scale: 0.94,
-    degrees: pickNumber(-0.8, 0.8),
+    degrees: generateRandomNumber(-0.8, 0.8),
   };
   drawTable(painter);
   painter.drawTransformed(placement, () => {

@@ -11,7 +11,7 @@ interface Transform {
 }
 
 /** Returns a random number from min up to max. */
-export function pickNumber(min: number, max: number): number {
+export function generateRandomNumber(min: number, max: number): number {
   return min + Math.random() * (max - min);
 }
 

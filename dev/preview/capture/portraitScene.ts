@@ -1,11 +1,11 @@
-import { buildColor, listIndexes, type Painter, pickNumber } from './painter';
+import { buildColor, generateRandomNumber,listIndexes, type Painter } from './painter';
 
 const HAIR_COLOR = '#1B1310';
 const SHIRT_PATH = 'M10 400 Q16 318 112 298 Q150 338 188 298 Q284 318 290 400 Z';
 
 /** Draws a head and shoulders in a 300 x 400 box. */
 export function drawPortrait(painter: Painter, hue: number): void {
-  const skinLightness = pickNumber(28, 40);
+  const skinLightness = generateRandomNumber(28, 40);
   const skinColor = buildColor(22, 44, skinLightness);
   const shadowColor = buildColor(20, 44, skinLightness - 7);
   painter.fillGradient(
@@ -29,7 +29,13 @@ export function drawPortrait(painter: Painter, hue: number): void {
   });
   painter.strokePath('#F0CB7E', 6, 'M112 299 Q150 340 188 299');
 
-  painter.fillEllipse(HAIR_COLOR, 150, 152, pickNumber(68, 78), pickNumber(60, 70));
+  painter.fillEllipse(
+    HAIR_COLOR,
+    150,
+    152,
+    generateRandomNumber(68, 78),
+    generateRandomNumber(60, 70),
+  );
   painter.fillEllipse(shadowColor, 150, 198, 76, 18);
   painter.fillPath(
     skinColor,

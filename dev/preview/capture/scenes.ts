@@ -1,7 +1,7 @@
 import { type FrameShape, isDocumentShape, VIEWFINDER_SIZE } from '@models/cameraFrame';
 import { createContext } from './canvasBitmap';
 import { drawDocument } from './documentScenes';
-import { Painter, pickNumber } from './painter';
+import { generateRandomNumber,Painter } from './painter';
 import { drawPortrait } from './portraitScene';
 import { WORK_SCENES } from './workScenes';
 
@@ -17,14 +17,14 @@ export function drawScene(shape: FrameShape, title: string, sceneIndex: number):
   const context = createContext(SCENE_SIZE);
   context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
   const painter = new Painter(context);
-  const serialNumber = String(Math.floor(pickNumber(1000, 10_000)));
+  const serialNumber = String(Math.floor(generateRandomNumber(1000, 10_000)));
   if (isDocumentShape(shape)) {
     drawDocument(painter, shape, title, serialNumber);
     return context.canvas;
   }
   const drawSubject =
     shape === 'face' ? drawPortrait : WORK_SCENES[sceneIndex % WORK_SCENES.length];
-  drawSubject?.(painter, pickNumber(0, 360));
+  drawSubject?.(painter, generateRandomNumber(0, 360));
   painter.fillBox('#0B1220B0', [104, 372, 92, 16], 8);
   painter.fillText('white', `SPECIMEN ${serialNumber}`, [150, 383], 9, 'center');
   return context.canvas;

@@ -26,20 +26,20 @@ def seed_database() -> None:
     if db.session.scalar(select(Account.id).limit(1)):
         return
     reviewer, fieldworks = seed_accounts()
-    main, *others, new_agent_fieldwork = fieldworks
+    main_fieldwork, *other_fieldworks, new_agent_fieldwork = fieldworks
 
     for plan in packages.plan_main_agent_packages():
-        packages.seed_package(main, reviewer, plan)
-    prospects = operations.seed_prospects(main, 24)
-    operations.seed_revisits(main, prospects)
-    operations.seed_issues(main.agent, others[0].agent, reviewer, prospects[0])
-    operations.seed_thread(main.agent, reviewer, operations.MAIN_THREAD)
-    operations.seed_deletion_request(main.agent, prospects[-1])
-    seed_target(main, 40)
-    seed_earlier_months(main, 36)
+        packages.seed_package(main_fieldwork, reviewer, plan)
+    prospects = operations.seed_prospects(main_fieldwork, 24)
+    operations.seed_revisits(main_fieldwork, prospects)
+    operations.seed_issues(main_fieldwork.agent, other_fieldworks[0].agent, reviewer, prospects[0])
+    operations.seed_thread(main_fieldwork.agent, reviewer, operations.MAIN_THREAD)
+    operations.seed_deletion_request(main_fieldwork.agent, prospects[-1])
+    seed_target(main_fieldwork, 40)
+    seed_earlier_months(main_fieldwork, 36)
 
     for index, (fieldwork, thread) in enumerate(
-        zip(others, operations.OTHER_THREADS, strict=True), start=1
+        zip(other_fieldworks, operations.OTHER_THREADS, strict=True), start=1
     ):
         for plan in packages.plan_other_agent_packages(index):
             packages.seed_package(fieldwork, reviewer, plan)

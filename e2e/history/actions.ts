@@ -1,6 +1,4 @@
-/** A seeded random sequence of agent and reviewer actions against the real server. */
-import fc from 'fast-check';
-
+/** Agent and reviewer actions against the real server. Each updates the expected counts. */
 import type { ApiClient } from '@api/client';
 import {
   fetchDeletionRequests,
@@ -17,9 +15,9 @@ import type { TestPhone } from '@dev/testing/testPhone';
 import { addProvider, createDraft, REQUIRED_MEDIA_KINDS } from '@dev/testing/workflows';
 import { discardDraft, reopenPackage, submitPackage } from '@services/packages/packageLifecycle';
 import { getMonthKey } from '@utils/time';
-import { decidePackage } from './trackingSteps';
+import { decidePackage } from '../support/reviewerApi';
 
-/** What the counting rules predict for one agent, tallied without reading the server's figures. */
+/** What the counting rules predict for one agent, computed without reading the server's figures. */
 interface ExpectedCounts {
   targetCount: number | null;
   addedCount: number;
@@ -43,20 +41,20 @@ interface SimulatedPackage {
   isErased: boolean;
 }
 
-interface Simulation {
+export interface Simulation {
   reviewerApi: ApiClient;
   territoryIds: string[];
   packages: SimulatedPackage[];
 }
 
-/** randomIndex picks among the candidates. Resolves false when there is none. */
-type Action = (
+/** randomIndex selects among the candidates. Resolves false when there is none. */
+export type Action = (
   simulation: Simulation,
   agent: SimulatedAgent,
   randomIndex: number,
 ) => Promise<boolean>;
 
-function pickItem<Item>(items: Item[], randomIndex: number): Item | undefined {
+function selectItem<Item>(items: Item[], randomIndex: number): Item | undefined {
   return items[randomIndex % items.length];
 }
 
@@ -96,7 +94,7 @@ const prepareDraft: Action = async ({ packages }, owner) => {
 };
 
 const submitDraft: Action = async (simulation, agent, randomIndex) => {
-  const draft = pickItem(await listOwnPackages(simulation, agent, 'draft'), randomIndex);
+  const draft = selectItem(await listOwnPackages(simulation, agent, 'draft'), randomIndex);
   if (draft) {
     await submitPackage(agent.phone.agent, draft.packageId);
     agent.expected.submittedCount += 1;
@@ -105,7 +103,7 @@ const submitDraft: Action = async (simulation, agent, randomIndex) => {
 };
 
 const deleteDraft: Action = async (simulation, agent, randomIndex) => {
-  const draft = pickItem(await listOwnPackages(simulation, agent, 'draft'), randomIndex);
+  const draft = selectItem(await listOwnPackages(simulation, agent, 'draft'), randomIndex);
   if (draft) {
     await discardDraft(agent.phone.agent, draft.packageId);
   }
@@ -113,7 +111,7 @@ const deleteDraft: Action = async (simulation, agent, randomIndex) => {
 };
 
 const resubmitPackage: Action = async (simulation, agent, randomIndex) => {
-  const returned = pickItem(await listOwnPackages(simulation, agent, 'returned'), randomIndex);
+  const returned = selectItem(await listOwnPackages(simulation, agent, 'returned'), randomIndex);
   if (returned) {
     await reopenPackage(agent.phone.agent, returned.packageId);
     await submitPackage(agent.phone.agent, returned.packageId);
@@ -132,7 +130,7 @@ function createReviewAction(decision: 'approved' | 'rejected' | 'returned'): Act
     const pages = await Promise.all(
       territoryIds.map((territoryId) => fetchReviewQueue(reviewerApi, { territoryId, offset: 0 })),
     );
-    const item = pickItem(
+    const item = selectItem(
       pages.flatMap((page) => page.items),
       randomIndex,
     );
@@ -165,13 +163,13 @@ const changeTarget: Action = async ({ reviewerApi }, { phone, expected }, random
 
 const reassignAgent: Action = async ({ reviewerApi, territoryIds }, { phone }, randomIndex) => {
   await assignAgent(reviewerApi, phone.agent.account.id, {
-    territoryId: pickItem(territoryIds, randomIndex) ?? null,
+    territoryId: selectItem(territoryIds, randomIndex) ?? null,
   });
   return true;
 };
 
 const eraseProvider: Action = async ({ reviewerApi, packages }, _agent, randomIndex) => {
-  const reviewed = pickItem(
+  const reviewed = selectItem(
     packages.filter(({ wasReviewed, isErased }) => wasReviewed && !isErased),
     randomIndex,
   );
@@ -190,7 +188,7 @@ const eraseProvider: Action = async ({ reviewerApi, packages }, _agent, randomIn
   return true;
 };
 
-const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
+export const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [8, addProspect],
   [7, prepareDraft],
   [5, submitDraft],
@@ -204,52 +202,3 @@ const WEIGHTED_ACTIONS: [weight: number, action: Action][] = [
   [1, reassignAgent],
   [1, eraseProvider],
 ];
-
-/** The phone has signal only during a sync action, so its work reaches the server late. */
-export function createSimulatedAgent(phone: TestPhone): SimulatedAgent {
-  phone.controls.setState({ connectionType: 'none' });
-  return {
-    phone,
-    expected: {
-      targetCount: null,
-      addedCount: 0,
-      visitedCount: 0,
-      submittedCount: 0,
-      approvedCount: 0,
-      approvedFirstTimeCount: 0,
-    },
-  };
-}
-
-interface HistoryOptions extends Omit<Simulation, 'packages'> {
-  agents: SimulatedAgent[];
-  actionCount: number;
-  seed: number;
-}
-
-/** Runs actionCount actions. One that finds no candidate is skipped and is not counted. */
-export async function runRandomHistory({
-  agents,
-  actionCount,
-  seed,
-  ...options
-}: HistoryOptions): Promise<void> {
-  const simulation = { ...options, packages: [] };
-  const actions = WEIGHTED_ACTIONS.flatMap(([weight, action]) =>
-    Array<Action>(weight).fill(action),
-  );
-  const step = fc.noBias(
-    fc.tuple(fc.constantFrom(...actions), fc.constantFrom(...agents), fc.nat()),
-  );
-  let completedCount = 0;
-  for (const [runAction, agent, randomIndex] of fc.sample(step, {
-    seed,
-    numRuns: 2 * actionCount,
-  })) {
-    completedCount += Number(await runAction(simulation, agent, randomIndex));
-    if (completedCount === actionCount) {
-      return;
-    }
-  }
-  throw new Error(`completedCount is ${completedCount}; expected ${actionCount}`);
-}
