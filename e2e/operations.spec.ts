@@ -1,6 +1,7 @@
 import { MIXED_TEXT } from '@dev/testing/operationsBuilders';
 import { MESSAGE_PAGE_SIZE } from '@models/message';
 import { sendMessage } from '@services/messages/agentThread';
+import { chooseOption } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import {
   addIssuePhoto,
@@ -10,7 +11,6 @@ import {
   sendThreadMessage,
   startThread,
 } from './support/operationsSteps';
-import { chooseOption } from './support/trackingSteps';
 
 test('an agent and a reviewer exchange messages', async ({
   openHeadlessAgent,

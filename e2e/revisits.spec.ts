@@ -3,9 +3,9 @@ import { addProvider } from '@dev/testing/workflows';
 import { offsetCoordinates } from '@models/geometry';
 import { saveRevisit } from '@services/revisits/editRevisit';
 import { getCurrentTimestamp } from '@utils/time';
+import { chooseOption } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import { chooseProvider, listCalendarEvents, sendProvider } from './support/operationsSteps';
-import { chooseOption } from './support/trackingSteps';
 
 test('an agent manages a revisit without signal', async ({
   openHeadlessAgent,

@@ -1,8 +1,8 @@
 import { sendPackage } from '@dev/testing/connectedPhone';
+import { scrollToButton } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import { connectReviewerApi, decidePackage } from './support/reviewerApi';
 import { openReview, returnPackage } from './support/reviewSteps';
-import { scrollToButton } from './support/trackingSteps';
 
 test('acceptance check 8: the agent sees a return with its reason, and Fix reopens it as a draft', async ({
   team,

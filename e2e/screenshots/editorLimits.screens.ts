@@ -2,6 +2,7 @@ import { createDeviceControls } from '@dev/fakes/deviceControls';
 import { createDraft } from '@dev/testing/workflows';
 import { MAX_PORTFOLIO_COUNT } from '@models/checklist';
 import { requestDeletion } from '@services/privacy/requestDeletion';
+import { scrollToText } from '../support/commonSteps';
 import {
   acceptPrivacyNotice,
   completePackage,
@@ -15,7 +16,6 @@ import { expect } from '../support/fixtures';
 import { openProvider, startProviderPackage } from '../support/providerSteps';
 import { openReview } from '../support/reviewSteps';
 import { test } from '../support/screenshotFixtures';
-import { scrollToText } from '../support/trackingSteps';
 
 const MAX_PACKAGE_LOOKUP_COUNT = 5;
 const LONG_CAPTION =

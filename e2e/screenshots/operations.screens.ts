@@ -1,3 +1,4 @@
+import { chooseOption } from '../support/commonSteps';
 import { expect, seededLogins } from '../support/fixtures';
 import {
   addIssuePhoto,
@@ -15,7 +16,6 @@ import {
   respondWithServerError,
 } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
-import { chooseOption } from '../support/trackingSteps';
 
 const ISSUES_URL = '**/api/issues?*';
 const THREADS_URL = '**/api/threads?*';

@@ -4,6 +4,7 @@ import { createDraft, REQUIRED_MEDIA_KINDS } from '@dev/testing/workflows';
 import type { Schemas } from '@models/apiTypes';
 import { updatePackageFields } from '@services/packages/editPackage';
 import { requestVerification, submitPackage } from '@services/packages/packageLifecycle';
+import { scrollToText } from '../support/commonSteps';
 import { completePackage, selectCategory, submitFromEditor } from '../support/editorSteps';
 import { expect } from '../support/fixtures';
 import type { Phone } from '../support/phone';
@@ -14,7 +15,6 @@ import {
 } from '../support/providerSteps';
 import { connectReviewerApi } from '../support/reviewerApi';
 import { test } from '../support/screenshotFixtures';
-import { scrollToText } from '../support/trackingSteps';
 
 function refusePushedItems({ page }: Phone, code: string): Promise<unknown> {
   return page.route('**/sync/push', async (route) => {

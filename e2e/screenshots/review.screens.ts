@@ -1,5 +1,6 @@
 import type { Schemas } from '@models/apiTypes';
 import type { PackageReview } from '@models/review';
+import { chooseOption, scrollToText } from '../support/commonSteps';
 import { expect, seededLogins } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { openReview } from '../support/reviewSteps';
@@ -13,7 +14,6 @@ import {
   type RouteHandler,
 } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
-import { chooseOption, scrollToText } from '../support/trackingSteps';
 import {
   fillPortfolio,
   markHidden,

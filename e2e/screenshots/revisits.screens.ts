@@ -1,9 +1,9 @@
 import { addProvider } from '@dev/testing/workflows';
 import { saveRevisit } from '@services/revisits/editRevisit';
 import { getCurrentTimestamp } from '@utils/time';
+import { chooseOption, scrollToText } from '../support/commonSteps';
 import { expect, seededLogins } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
-import { chooseOption, scrollToText } from '../support/trackingSteps';
 
 test('revisits', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.agent);

@@ -1,6 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import type { Schemas } from '@models/apiTypes';
+import { scrollToText } from '../support/commonSteps';
 import { expect, seededLogins } from '../support/fixtures';
 import { editResponse, respondWith, respondWithEmptyPage } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
@@ -11,7 +12,6 @@ import {
   openTerritory,
   saveOutline,
 } from '../support/territorySteps';
-import { scrollToText } from '../support/trackingSteps';
 
 const LONG_NAME = 'Ọ̀yọ́ Aláàfin àti Ƙofar Ɗan Agundi Market';
 const TERRITORY_LIST_URL = /\/api\/territories\?/;

@@ -1,6 +1,6 @@
+import { chooseOption, scrollToText } from '../support/commonSteps';
 import { expect, seededLogins } from '../support/fixtures';
 import { test } from '../support/screenshotFixtures';
-import { chooseOption, scrollToText } from '../support/trackingSteps';
 
 test('agent tracking', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.agent);
