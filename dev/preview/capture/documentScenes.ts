@@ -1,6 +1,6 @@
 import { type DocumentShape, FRAMES } from '@models/cameraFrame';
 import type { Size } from '@models/dimensions';
-import { buildColor, generateRandomNumber,listIndexes, type Painter } from './painter';
+import { buildColor, generateRandomNumber, listIndexes, type Painter } from './painter';
 import { drawPortrait } from './portraitScene';
 
 const ACCENT_COLOR = '#1F7550';

@@ -1,4 +1,4 @@
-import { buildColor, generateRandomNumber,listIndexes, type Painter } from './painter';
+import { buildColor, generateRandomNumber, listIndexes, type Painter } from './painter';
 
 const HAIR_COLOR = '#1B1310';
 const SHIRT_PATH = 'M10 400 Q16 318 112 298 Q150 338 188 298 Q284 318 290 400 Z';

@@ -1,7 +1,7 @@
 import { type FrameShape, isDocumentShape, VIEWFINDER_SIZE } from '@models/cameraFrame';
 import { createContext } from './canvasBitmap';
 import { drawDocument } from './documentScenes';
-import { generateRandomNumber,Painter } from './painter';
+import { generateRandomNumber, Painter } from './painter';
 import { drawPortrait } from './portraitScene';
 import { WORK_SCENES } from './workScenes';
 
