@@ -55,5 +55,6 @@ test('sync status', async ({ openPhone, team, captureScreen }) => {
   await phone.tapButton('Back');
   await phone.openTab('Home');
   await phone.tapButton('Sync status: 1 queued');
+  await expect(phone.getText('Provider saved')).toBeHidden();
   await captureScreen(phone, 'Waiting and refused');
 });

@@ -202,12 +202,24 @@ describe('an unreadable database key', () => {
     expect(await hasDatabase(phone)).toBe(true);
   });
 
-  it('recovers unsent work when a retry can read the keychain', async () => {
+  async function setUpKeychainFailure() {
     const { phone } = await setUpQueuedWork();
+    const consoleError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     jest
       .spyOn(phone.services.device.secureStorage, 'getItem')
       .mockRejectedValueOnce(new Error('E_INTERNAL_ERROR'));
     await phone.relaunch();
+    return { phone, consoleError };
+  }
+
+  it('logs the cause when the keychain fails', async () => {
+    const { consoleError } = await setUpKeychainFailure();
+
+    expect(consoleError).toHaveBeenLastCalledWith('session start failed: Error: E_INTERNAL_ERROR');
+  });
+
+  it('recovers unsent work when a retry can read the keychain', async () => {
+    const { phone } = await setUpKeychainFailure();
     expect(getStatus(phone)).toBe('restore_failed');
 
     await restoreSession(phone.services);

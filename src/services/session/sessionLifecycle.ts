@@ -7,6 +7,7 @@ import { isAppLockEnabled } from '@models/appLock';
 import type { AgentContext } from '@services/agentContext';
 import type { Services } from '@services/createServices';
 import type { SessionState } from '@store/sessionStore';
+import { logError } from '@utils/errors';
 import { DatabaseKeyError, deleteAccountDatabase } from './accountDatabase';
 import {
   activateAccount,
@@ -110,6 +111,9 @@ async function startSession(
 function reportStartFailure(services: Services, error: unknown): void {
   services.pendingRestore = null;
   const status = error instanceof DatabaseKeyError ? 'key_unreadable' : 'restore_failed';
+  if (status === 'restore_failed') {
+    logError('session start', error);
+  }
   services.sessionStore.setState({ status });
 }
 
