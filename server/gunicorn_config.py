@@ -1,5 +1,6 @@
 """Production settings for gunicorn. Command-line options override them."""
 
+import gc
 import os
 
 from tabbas.logs import LOGGING_CONFIG
@@ -18,3 +19,9 @@ keepalive = 75
 
 control_socket_disable = True
 logconfig_dict = LOGGING_CONFIG
+
+
+def post_worker_init(_worker: object) -> None:
+    """Exclude the loaded app from garbage collection, whose full pass blocks every request."""
+    gc.collect()
+    gc.freeze()
