@@ -1,7 +1,8 @@
 import type { Schemas } from '@models/apiTypes';
+import { ExpectedError } from '@utils/errors';
 
 /** The API answered with an error. */
-export class ApiError extends Error {
+export class ApiError extends ExpectedError {
   readonly status: number;
   readonly body: Schemas['ErrorResponse'];
 
@@ -13,7 +14,7 @@ export class ApiError extends Error {
 }
 
 /** No response came from the API. Unlike an AxiosError, it holds no token or request body. */
-export class NetworkError extends Error {
+export class NetworkError extends ExpectedError {
   readonly isTimeout: boolean;
 
   constructor(isTimeout: boolean) {

@@ -3,7 +3,6 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { type Observable, Subject } from 'rxjs';
 
 import type { SqlDriver, SqlValue } from '@device/storage';
-import { getRootCause } from '@utils/errors';
 import migrations from './migrations/statements.json';
 
 /** What a repository runs its statements on: `LocalDatabase.reader` or a transaction. */
@@ -50,10 +49,6 @@ export async function openLocalDatabase(driver: SqlDriver): Promise<LocalDatabas
     changedTables$,
     close: () => mutex.runExclusive(() => driver.close()),
   };
-}
-
-export function isStorageFullError(error: unknown): boolean {
-  return String(getRootCause(error)).includes('database or disk is full');
 }
 
 function createExecutor(

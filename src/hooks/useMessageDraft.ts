@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
 import { describeError } from '@services/describeError';
-import { logUnexpectedError } from '@services/logUnexpectedError';
 import { createDraftStorage } from '@services/messages/drafts';
+import { logUnexpectedError } from '@utils/errors';
 import { useIsForeground } from './useIsForeground';
 import { useDevice, useSession } from './useServices';
 import { useToast } from './useToast';

@@ -1,8 +1,8 @@
 import { type FormikErrors, type FormikProps, type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
 
-import { logUnexpectedError } from '@services/logUnexpectedError';
 import { LockoutError } from '@services/session/passwordErrors';
+import { logUnexpectedError } from '@utils/errors';
 import { useDevice } from './useServices';
 
 interface PasswordFormOptions<Values> {

@@ -1,6 +1,6 @@
 import { ApiError, NetworkError } from '@api/errors';
-import { isStorageFullError } from '@db/database';
 import { i18n } from '@i18n/i18n';
+import { isStorageFullError } from '@utils/errors';
 
 /** Returns a sentence for the user. Exception text never reaches the screen. */
 export function describeError(error: unknown): string {

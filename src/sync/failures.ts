@@ -1,8 +1,8 @@
 import { ApiError, NetworkError } from '@api/errors';
-import { type Executor, isStorageFullError } from '@db/database';
+import type { Executor } from '@db/database';
 import { updateQueueItem } from '@db/repositories/queueRepository';
 import { computeBackoffMs, type QueueItem, type SyncFailure } from '@models/queue';
-import { logError } from '@utils/errors';
+import { isStorageFullError } from '@utils/errors';
 
 function getErrorCode(error: unknown): string {
   if (error instanceof ApiError) {
@@ -29,11 +29,4 @@ export function scheduleRetry(
     lastError: convertError(error),
     nextTryAt: Date.now() + computeBackoffMs(item.attempts),
   });
-}
-
-/** Logs a defect, which the agent sees only as "Something went wrong". */
-export function logUnexpectedError(error: unknown): void {
-  if (getErrorCode(error) === 'unexpected') {
-    logError('sync', error);
-  }
 }

@@ -6,7 +6,8 @@ import { clearBackoff } from '@db/repositories/queueRepository';
 import type { NetworkMonitor } from '@device/network';
 import type { SettingsState } from '@store/settingsStore';
 import type { SyncState } from '@store/syncStore';
-import { convertError, logUnexpectedError } from './failures';
+import { logUnexpectedError } from '@utils/errors';
+import { convertError } from './failures';
 import { pullNextPage } from './pull';
 import { pushNextBatch } from './push';
 import type { SyncContext } from './syncContext';
@@ -137,7 +138,7 @@ export class SyncEngine {
   private reportFailure(error: unknown): void {
     // After stop, the closed database fails the pass that was running.
     if (!this.isStopped) {
-      logUnexpectedError(error);
+      logUnexpectedError('sync', error);
       this.publishState({ lastError: convertError(error) });
     }
   }

@@ -14,7 +14,8 @@ import { queueItems } from '@db/schema/queue';
 import type { Schemas } from '@models/apiTypes';
 import type { Media } from '@models/media';
 import type { QueueItem } from '@models/queue';
-import { logUnexpectedError, scheduleRetry } from './failures';
+import { logUnexpectedError } from '@utils/errors';
+import { scheduleRetry } from './failures';
 import { eraseProvider } from './removals';
 import { selectDueUploads } from './selectItems';
 import type { SyncContext } from './syncContext';
@@ -143,7 +144,7 @@ async function recordFailure(
   if (!(await findMedia(transaction, item.entityId))) {
     return;
   }
-  logUnexpectedError(error);
+  logUnexpectedError('sync', error);
   await scheduleRetry(transaction, { ...item, attempts: item.attempts + 1 }, error);
   if (hasStatus(error, 403, 413, 422)) {
     const isHashMismatch = error.body.code === 'hash_mismatch';

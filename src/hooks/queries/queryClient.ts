@@ -1,6 +1,6 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { logUnexpectedError } from '@services/logUnexpectedError';
+import { logUnexpectedError } from '@utils/errors';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

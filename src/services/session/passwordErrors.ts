@@ -1,8 +1,9 @@
 import { ApiError, hasStatus } from '@api/errors';
 import type { Schemas } from '@models/apiTypes';
+import { ExpectedError } from '@utils/errors';
 import { SECOND_MS, toTimestamp } from '@utils/time';
 
-export class WrongPasswordError extends Error {
+export class WrongPasswordError extends ExpectedError {
   /** Null when the server counts the attempts. */
   readonly remainingAttemptCount: number | null;
 
@@ -12,7 +13,7 @@ export class WrongPasswordError extends Error {
   }
 }
 
-export class LockoutError extends Error {
+export class LockoutError extends ExpectedError {
   /** Epoch milliseconds on the device's clock. */
   readonly lockedUntil: number;
 
