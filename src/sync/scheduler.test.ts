@@ -48,6 +48,23 @@ it('pulls when a socket event arrives', async () => {
   expect(await readProviderNames(phone)).toEqual(['New']);
 });
 
+it('syncs again 30 s after a database read error', async () => {
+  const { phone, backend } = await setUpPhone();
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const failingSelect = jest.spyOn(phone.agent.database.reader, 'select').mockImplementation(() => {
+    throw new Error('disk I/O error');
+  });
+  await phone.agent.syncEngine.sync();
+  await jest.advanceTimersByTimeAsync(0);
+  failingSelect.mockRestore();
+  consoleError.mockRestore();
+  backend.store.save({ providers: [buildProvider({ businessName: 'New' })] });
+
+  await jest.advanceTimersByTimeAsync(30 * SECOND_MS);
+
+  expect(await readProviderNames(phone)).toEqual(['New']);
+});
+
 it('closes the socket in the background', async () => {
   const { phone } = await setUpPhone();
 

@@ -1,4 +1,5 @@
 import {
+  catchError,
   distinctUntilChanged,
   EMPTY,
   filter,
@@ -6,6 +7,7 @@ import {
   map,
   merge,
   type Observable,
+  of,
   skip,
   startWith,
   type Subscription,
@@ -19,6 +21,7 @@ import { listQueueItems } from '@db/repositories/queueRepository';
 import type { ConnectionType } from '@device/network';
 import { MIN_BACKOFF_MS } from '@models/queue';
 import type { SyncState } from '@store/syncStore';
+import { logUnexpectedError } from '@utils/errors';
 import { MINUTE_MS } from '@utils/time';
 import type { SyncEngine, SyncOptions } from './syncEngine';
 
@@ -42,7 +45,7 @@ export function scheduleSyncs(engine: SyncEngine, inputs: SchedulerInputs): Subs
     map((): SyncOptions => ({ ignoreBackoff: true, deadline: Infinity })),
   );
   const timer$ = engine.finished$.pipe(
-    switchMap(() => from(computeNextSyncDelayMs(inputs))),
+    switchMap(() => observeNextSyncDelayMs(inputs)),
     switchMap((delayMs) => timer(delayMs)),
   );
   const routineTrigger$ = merge(timer$, inputs.serverChanges$).pipe(map((): SyncOptions => ({})));
@@ -54,6 +57,16 @@ export function scheduleSyncs(engine: SyncEngine, inputs: SchedulerInputs): Subs
       ),
     )
     .subscribe((options) => engine.sync(options));
+}
+
+/** Never fails, because an error would end the subscription and with it every later sync. */
+function observeNextSyncDelayMs(inputs: SchedulerInputs): Observable<number> {
+  return from(computeNextSyncDelayMs(inputs)).pipe(
+    catchError((error: unknown) => {
+      logUnexpectedError('sync scheduling', error);
+      return of(MIN_BACKOFF_MS);
+    }),
+  );
 }
 
 async function computeNextSyncDelayMs({ database, syncStore }: SchedulerInputs): Promise<number> {
