@@ -52,22 +52,24 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
       {state.routes.map((route, index) => {
         const { title = '', tabBarBadge, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const isSelected = state.index === index;
-        const count = Number(tabBarBadge);
+        const badgeCount = Number(tabBarBadge);
         return (
           <Touchable
             key={route.key}
             role="tab"
             aria-selected={isSelected}
-            aria-label={count > 0 ? t('tabs.labelWithCount', { label: title, count }) : title}
+            aria-label={
+              badgeCount > 0 ? t('tabs.labelWithCount', { label: title, count: badgeCount }) : title
+            }
             onPress={() => navigation.navigate(route.name)}
             style={styles.tab}
           >
             <View collapsable={false} style={[styles.pill, isSelected && styles.selectedPill]}>
               {tabBarIcon?.({ focused: isSelected, color: '', size: 20 })}
-              {count > 0 && (
+              {badgeCount > 0 && (
                 <View style={styles.badge}>
                   <Text variant="captionSemiBold" color="surface" maxFontSizeMultiplier={1}>
-                    {count}
+                    {badgeCount}
                   </Text>
                 </View>
               )}

@@ -29,10 +29,10 @@ function buildNeighborPins(provider: MappedProvider, neighbors: Neighbor[]): Map
     .sort((first, second) => first.distanceM - second.distanceM);
   const shownNeighbors: Neighbor[] = [];
   for (const { neighbor } of nearestFirst) {
-    const hasRoom = [provider, ...shownNeighbors].every(
+    const isClearOfPins = [provider, ...shownNeighbors].every(
       (other) => computeHaversineDistanceM(neighbor, other) >= MIN_PIN_SPACING_M,
     );
-    if (hasRoom && shownNeighbors.length < MAX_NEIGHBOR_COUNT) {
+    if (isClearOfPins && shownNeighbors.length < MAX_NEIGHBOR_COUNT) {
       shownNeighbors.push(neighbor);
     }
   }

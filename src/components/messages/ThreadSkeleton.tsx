@@ -6,7 +6,14 @@ import { Skeleton } from '@components/ui/Skeleton';
 import { Column } from '@components/ui/Stack';
 import { radii, spacing } from '@theme/layout';
 
-const BUBBLE_HEIGHTS = [86, 42, 42, 64];
+const INCOMING = { align: 'flex-start', width: '76%' } as const;
+const OUTGOING = { align: 'flex-end', width: '58%' } as const;
+const BUBBLES = [
+  { ...INCOMING, height: 86 },
+  { ...OUTGOING, height: 42 },
+  { ...INCOMING, height: 42 },
+  { ...OUTGOING, height: 64 },
+];
 
 export function ThreadSkeleton(): ReactNode {
   const { t } = useTranslation();
@@ -20,9 +27,9 @@ export function ThreadSkeleton(): ReactNode {
       fills
       style={styles.container}
     >
-      {BUBBLE_HEIGHTS.map((height, index) => (
-        <Column key={index} align={index % 2 ? 'flex-end' : 'flex-start'}>
-          <Skeleton width={index % 2 ? '58%' : '76%'} height={height} radius={radii.card} />
+      {BUBBLES.map(({ align, width, height }, index) => (
+        <Column key={index} align={align}>
+          <Skeleton width={width} height={height} radius={radii.card} />
         </Column>
       ))}
     </Column>

@@ -12,9 +12,10 @@ import {
   type MonthProgress,
 } from '@models/progress';
 import { SECOND_MS } from '@utils/time';
-import { DayAxis, formatMonthDay, LegendItem } from './ChartLabels';
 import { ChartPlot } from './ChartPlot';
 import { createChartScale, isTopLeftEmpty } from './chartScale';
+import { DayAxis, formatMonthDay } from './DayAxis';
+import { LegendItem } from './LegendItem';
 
 /** How long a day's values stay after the finger lifts. */
 export const SELECTION_TIMEOUT_MS = 4 * SECOND_MS;

@@ -31,7 +31,7 @@ export function ProviderChoiceList({
   suggestedStatus,
   renderRow,
 }: ProviderChoiceListProps): ReactNode {
-  const { t } = useTranslation(['revisits', 'common']);
+  const { t } = useTranslation(['providers', 'common']);
   const [searchText, setSearchText] = useState('');
   const [origin] = useState(initialOrigin);
   const status = searchText ? null : (suggestedStatus ?? null);
@@ -52,14 +52,14 @@ export function ProviderChoiceList({
       renderItem={(provider) => (
         <Fragment key={provider.id}>{renderRow(provider.id, buildRowContent(provider))}</Fragment>
       )}
-      emptyMessage={t(searchText ? 'providerPicker.noMatch' : 'providerPicker.noProviders')}
+      emptyMessage={t(searchText ? 'picker.noMatch' : 'picker.noProviders')}
     />
   );
 
   return (
     <>
       <SearchField
-        placeholder={t('providerPicker.search')}
+        placeholder={t('picker.search')}
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -25,7 +25,7 @@ export function ProviderField({
   error,
   onChange,
 }: ProviderFieldProps): ReactNode {
-  const { t } = useTranslation('revisits');
+  const { t } = useTranslation('providers');
   const { position } = usePosition();
   const [isOpen, setIsOpen] = useState(false);
   const { data: details } = useProviderDetails(providerId ?? '');
@@ -48,21 +48,17 @@ export function ProviderField({
         label={label}
         icon={Store}
         value={details?.provider.businessName}
-        placeholder={t('providerPicker.choose')}
+        placeholder={t('picker.choose')}
         isInvalid={Boolean(error)}
         onPress={() => setIsOpen(true)}
         trailing={
           details && (
-            <FieldButton
-              icon={X}
-              label={t('providerPicker.remove')}
-              onPress={() => onChange(null)}
-            />
+            <FieldButton icon={X} label={t('picker.remove')} onPress={() => onChange(null)} />
           )
         }
       />
       <FieldMessage error={error} />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('providerPicker.choose')}>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={t('picker.choose')}>
         <ProviderChoiceList
           initialOrigin={position}
           renderRow={(id, content) => <ListRow {...content} onPress={() => selectProvider(id)} />}

@@ -17,6 +17,8 @@ import type { MapLayer } from './mapLayer';
 const LINE_LAYERS = ['waterway', 'street', 'localRoad', 'mainRoad'] as const;
 const MIN_STREET_NAME_ZOOM = 15;
 const MAX_STREET_NAME_COUNT = 24;
+// The shortest segment that is named, as a fraction of the width of its label.
+const MIN_SEGMENT_FRACTION = 0.6;
 
 function getExtent({ bounds }: VectorFeature): number {
   return bounds.north - bounds.south + bounds.east - bounds.west;
@@ -43,7 +45,7 @@ function buildStreetNames(features: VectorFeature[], region: MapRegion): MapMark
     )
     .filter(
       ({ name, length, position }) =>
-        length > 0.6 * estimateLabelWidth(name) && isInBounds(position, bounds),
+        length > MIN_SEGMENT_FRACTION * estimateLabelWidth(name) && isInBounds(position, bounds),
     )
     .sort((first, second) => second.length - first.length);
   return [...groupBy(segments, (segment) => segment.name).values()]

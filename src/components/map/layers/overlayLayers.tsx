@@ -11,6 +11,7 @@ import type { MapLayer } from './mapLayer';
 const DOT_FRAME = { width: 28, height: 24, anchorY: 0.5 };
 // Closer up the territory fills the view, and a tint would only dull the map.
 const MAX_TINTED_ZOOM = 14.5;
+// The distance from a ring's centre to its label, as a fraction of the radius.
 const RING_LABEL_OFFSET = 0.72;
 
 export function buildOutlineLayer(

@@ -91,4 +91,11 @@ export const providers = {
     saveAnyway: 'Save anyway',
     keepEditing: 'Keep editing',
   },
+  picker: {
+    choose: 'Choose a provider',
+    remove: 'Remove provider',
+    search: 'Name, phone or street',
+    noMatch: 'No provider matches. Check the spelling.',
+    noProviders: 'No prospects yet. Find nearby or add one in Prospects.',
+  },
 } as const;

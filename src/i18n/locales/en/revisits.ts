@@ -69,13 +69,6 @@ export const revisits = {
     missingTitle: 'This revisit is no longer here',
     missingMessage: 'It was deleted, or its provider asked for their data to be deleted.',
   },
-  providerPicker: {
-    choose: 'Choose a provider',
-    remove: 'Remove provider',
-    search: 'Name, phone or street',
-    noMatch: 'No provider matches. Check the spelling.',
-    noProviders: 'No prospects yet. Find nearby or add one in Prospects.',
-  },
   calendar: {
     toggle: 'Add to phone calendar',
     hint: 'Business name and time only',
@@ -86,6 +79,7 @@ export const revisits = {
   route: {
     title: 'Day route',
     map: 'Map of today’s stops',
+    expandMap: 'Open the map full screen',
     stop: 'Stop {{number}}: {{businessName}}',
     total: 'in total',
     remaining: 'to go',
