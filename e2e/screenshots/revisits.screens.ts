@@ -56,6 +56,11 @@ test('day route', async ({ openHeadlessAgent, openPhone, captureScreen, team }) 
   await captureScreen(phone, 'Add stops');
   await phone.tapButton('Done');
   await captureScreen(phone, 'Route');
+  await phone.tapButton('Open the map full screen');
+  await captureScreen(phone, 'Full-screen map');
+  await phone.tapButton(/providers here$/);
+  await captureScreen(phone, 'Zoomed in on a group');
+  await phone.tapButton('Back');
   await phone.tapButton('Back');
   await phone.setDeviceState({ receiver: 'location_off' });
   await phone.tapButton('Plan route');

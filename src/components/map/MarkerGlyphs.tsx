@@ -6,13 +6,24 @@ import { radii } from '@theme/layout';
 import { mapColors } from '@theme/mapStyle';
 import { createThemedStyles, useTheme } from '@theme/theme';
 
-export function ClusterGlyph({ count }: { count: number }): ReactNode {
+interface ClusterGlyphProps {
+  count: number;
+  /** Shown below count. */
+  unit?: string;
+}
+
+export function ClusterGlyph({ count, unit }: ClusterGlyphProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.cluster}>
+    <View style={[styles.cluster, unit !== undefined && styles.clusterWithUnit]}>
       <Text variant="labelSemiBold" allowFontScaling={false}>
         {count}
       </Text>
+      {unit !== undefined && (
+        <Text variant="caption" color="textSecondary" allowFontScaling={false} style={styles.unit}>
+          {unit}
+        </Text>
+      )}
     </View>
   );
 }
@@ -41,6 +52,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.primary,
     backgroundColor: colors.surface,
   },
+  clusterWithUnit: { height: 38, borderRadius: radii.input },
+  unit: { marginTop: -4 },
   device: { width: 18, height: 18, borderRadius: radii.pill, borderWidth: 3 },
   checkIn: {
     width: 11,

@@ -30,12 +30,14 @@ function buildClusterMarker(
   { position, items }: Cluster<MapPin>,
   onExpand: (positions: Coordinates[]) => void,
 ): MapMarker {
+  // Among numbered pins, a count without a unit would read as a stop's number.
+  const unit = items[0].number === undefined ? undefined : i18n.t('map:stops');
   return {
     ...TOUCH_TARGET,
     id: `cluster/${items[0].id}`,
     position,
     anchorY: 0.65,
-    content: <ClusterGlyph count={items.length} />,
+    content: <ClusterGlyph count={items.length} unit={unit} />,
     contentKey: String(items.length),
     label: i18n.t('map:cluster', { count: items.length }),
     onPress: () => onExpand(items.map((pin) => pin.position)),

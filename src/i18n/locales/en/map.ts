@@ -3,5 +3,6 @@ export const map = {
   zoomOut: 'Zoom out',
   reset: 'Recentre the map',
   cluster: '{{count}} providers here',
+  stops: 'stops',
   providerMap: 'Map around {{name}}',
 } as const;

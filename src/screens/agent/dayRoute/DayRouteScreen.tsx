@@ -19,7 +19,7 @@ import { toggleRoutePick } from '@services/revisits/toggleRoutePick';
 import { formatInLagos } from '@utils/time';
 import { AddStopsSheet } from './AddStopsSheet';
 import { RouteActions } from './RouteActions';
-import { RouteMap } from './RouteMap';
+import { RouteMapCard } from './RouteMapCard';
 import { RouteStopRow } from './RouteStopRow';
 import { RouteSummaryCard } from './RouteSummaryCard';
 
@@ -42,7 +42,7 @@ export function DayRouteScreen({ navigation }: StackScreenProps<'DayRoute'>): Re
   const content = (
     <>
       <RouteSummaryCard {...route} />
-      <RouteMap route={route} position={position} onProviderPress={openProvider} />
+      <RouteMapCard route={route} position={position} onProviderPress={openProvider} />
       {!position && nextStop && (
         <NoPositionNotice title={t('route.noPosition')} {...locationAccess} />
       )}
