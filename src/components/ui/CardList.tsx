@@ -78,20 +78,19 @@ export function CardList<Item>({
 const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.screenMargin },
   header: { paddingBottom: spacing.gap },
+  // The divider is a top border. FlashList ignores a height change of 1 px, so a row can overlap
+  // the bottom edge of the row above it.
   row: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: {
     marginBottom: spacing.gap,
+    borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
