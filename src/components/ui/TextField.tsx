@@ -19,6 +19,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconComponent;
   trailing?: ReactNode;
   isMonospace?: boolean;
+  /** A multiline field starts one line high instead of three. Both grow with their text. */
+  isCompact?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -30,6 +32,7 @@ export function TextField({
   icon,
   trailing,
   isMonospace,
+  isCompact,
   onFocus,
   onBlur,
   ...inputProps
@@ -52,6 +55,7 @@ export function TextField({
             styles.input,
             isMonospace && styles.monospace,
             inputProps.multiline && styles.multiline,
+            inputProps.multiline && !isCompact && styles.tall,
           ]}
           onFocus={(event) => {
             setIsFocused(true);
@@ -114,6 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.textPrimary,
   },
   monospace: { fontFamily: fonts.monospace, fontSize: 16 },
-  multiline: { minHeight: 96, paddingVertical: 14, textAlignVertical: 'top' },
+  multiline: { paddingVertical: 15, textAlignVertical: 'top' },
+  tall: { minHeight: 96 },
   button: { padding: FIELD_PADDING, marginHorizontal: -FIELD_PADDING },
 }));

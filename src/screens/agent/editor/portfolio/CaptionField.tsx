@@ -35,9 +35,13 @@ export function CaptionField({
         isLabelHidden
         placeholder={t('portfolio.captionPlaceholder')}
         value={photo.caption ?? ''}
-        onChangeText={onChange}
+        // The field wraps, but a caption is one paragraph, even when it is pasted.
+        onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
         maxLength={MAX_CAPTION_LENGTH}
+        multiline
+        isCompact
         enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
       />
       {!hasCaption(photo) && (
         <ChipBar>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildPhoto } from '@dev/testing/builders';
 import { openEditor } from '@dev/testing/openEditor';
@@ -28,6 +28,19 @@ it('passes once a suggested caption is chosen', async () => {
   await pressButton('Finished job');
 
   expect(screen.getByRole('tab', { name: 'Portfolio step, complete' })).toBeOnTheScreen();
+});
+
+it('replaces the line breaks of a pasted caption with spaces', async () => {
+  await openEditor('portfolio');
+
+  fireEvent.changeText(
+    screen.getByLabelText('Caption for Photo 1'),
+    'Low fade\r\nwith a beard trim',
+  );
+
+  expect(
+    await screen.findByDisplayValue('Low fade with a beard trim', { normalizer: (text) => text }),
+  ).toBeOnTheScreen();
 });
 
 it('undoes the removal of a photo', async () => {
