@@ -42,7 +42,8 @@ type AgentStackParams = {
 
 type ReviewerStackParams = {
   ReviewerTabs: NavigatorScreenParams<ReviewerTabParams> | undefined;
-  ReviewPackage: { packageId: string };
+  /** queueTerritoryId is the queue's territory filter, which "Review next" keeps. */
+  ReviewPackage: { packageId: string; queueTerritoryId?: string };
   Search: { text?: string } | undefined;
   ReviewerProvider: { providerId: string };
   TerritoryDetail: { territoryId: string };

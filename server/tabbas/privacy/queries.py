@@ -61,6 +61,12 @@ def load_request_page(query: PageQuery) -> DeletionRequestPage:
     return DeletionRequestPage(**query.load_page(statement), pending_count=pending_count)
 
 
+def find_pending_request_id(provider_id: UUID) -> UUID | None:
+    return db.session.scalar(
+        select(DeletionRequest.id).filter_by(provider_id=provider_id, state=DeletionState.PENDING)
+    )
+
+
 def load_request_details(request_id: UUID) -> DeletionRequestDetails:
     row = db.session.execute(SELECT_REQUESTS.where(DeletionRequest.id == request_id)).first()
     if row is None:

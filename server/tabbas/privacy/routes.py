@@ -4,13 +4,14 @@ from tabbas.accounts.authorization import allow_all_roles, allow_reviewers, get_
 from tabbas.api import create_blueprint
 from tabbas.pagination import PageQuery
 from tabbas.privacy.operator import get_configured_operator
-from tabbas.privacy.queries import load_request_details, load_request_page
+from tabbas.privacy.queries import find_pending_request_id, load_request_details, load_request_page
 from tabbas.privacy.schemas import (
     DeletionDecline,
     DeletionRequestDetails,
     DeletionRequestPage,
     DeletionRequestUpsert,
     Operator,
+    PendingDeletion,
 )
 from tabbas.privacy.service import confirm_deletion, decline_deletion, save_deletion_request
 from tabbas.schemas import IdPath
@@ -44,6 +45,12 @@ def get_deletion_requests(query: PageQuery) -> DeletionRequestPage:
 @allow_reviewers
 def get_deletion_request(path: IdPath) -> DeletionRequestDetails:
     return load_request_details(path.id)
+
+
+@blueprint.get("/providers/<id>/pending-deletion", responses={200: PendingDeletion})
+@allow_reviewers
+def get_pending_deletion(path: IdPath) -> PendingDeletion:
+    return PendingDeletion(request_id=find_pending_request_id(path.id))
 
 
 @blueprint.post("/deletion-requests/<id>/confirm", responses={204: None})

@@ -60,3 +60,8 @@ class DeletionRequestDetails(DeletionRequestSummary):
     phone: str | None
     address: str
     inventory: ErasureInventory
+
+
+class PendingDeletion(ResponseModel):
+    # None if the provider has no pending request.
+    request_id: UUID | None

@@ -10,7 +10,7 @@ from tabbas.media.models import Media
 from tabbas.packages.models import Package
 from tabbas.packages.review_queue import IS_IN_REVIEW_QUEUE
 from tabbas.packages.states import WAITING_STATES
-from tabbas.providers.models import Provider
+from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider, ProviderStatus
 from tabbas.reviews.models import ReviewPresence
 from tabbas.reviews.presence import is_other_viewer
 from tabbas.reviews.schemas import NextPackage, QueuePosition
@@ -25,7 +25,9 @@ def find_queue_position(package: Package, provider: Provider) -> QueuePosition |
     return QueuePosition(index=index, total_count=total_count)
 
 
-def find_next_package(reviewer: Account, current_package_id: UUID) -> NextPackage | None:
+def find_next_package(
+    reviewer: Account, current_package_id: UUID, territory_id: UUID | None
+) -> NextPackage | None:
     """Return the oldest waiting package that has all its photos and that nobody has open."""
     statement = (
         select(Package.id, Package.submitted_at, Provider.business_name)
@@ -38,5 +40,12 @@ def find_next_package(reviewer: Account, current_package_id: UUID) -> NextPackag
         .order_by(Package.submitted_at, Package.id)
         .limit(1)
     )
+    if territory_id:
+        statement = statement.where(
+            Provider.territory_id == territory_id,
+            # True of every provider in the queue. They let the join read a partial index.
+            Provider.status == ProviderStatus.IN_PROGRESS,
+            IS_PROVIDER_VISIBLE,
+        )
     row = db.session.execute(statement).first()
     return NextPackage.model_validate(row) if row else None

@@ -5,6 +5,7 @@ from tabbas.reviews.details import read_package_review
 from tabbas.reviews.presence import clear_presence, list_other_viewer_names, record_presence
 from tabbas.reviews.queue import find_next_package
 from tabbas.reviews.schemas import (
+    NextPackageQuery,
     NextPackageResponse,
     PackageDecision,
     PackageReview,
@@ -52,8 +53,9 @@ def request_package_recheck(path: IdPath) -> PackageStatus:
 
 @blueprint.get("/packages/<id>/next", responses={200: NextPackageResponse})
 @allow_reviewers
-def get_next_package(path: IdPath) -> NextPackageResponse:
-    return NextPackageResponse(package=find_next_package(get_current_account(), path.id))
+def get_next_package(path: IdPath, query: NextPackageQuery) -> NextPackageResponse:
+    package = find_next_package(get_current_account(), path.id, query.territory_id)
+    return NextPackageResponse(package=package)
 
 
 @blueprint.put("/packages/<id>/presence", responses={200: PackageViewers})

@@ -104,6 +104,10 @@ class PackageReview(ResponseModel):
     queue_position: QueuePosition | None
 
 
+class NextPackageQuery(RequestModel):
+    territory_id: UUID | None = None
+
+
 class NextPackage(ResponseModel):
     id: UUID
     business_name: str

@@ -63,6 +63,7 @@ ROUTE_ACCESS = {
     "GET /progress/{month}/agents": REVIEWERS,
     "GET /progress/{month}/territories": REVIEWERS,
     "GET /providers/{id}": REVIEWERS,
+    "GET /providers/{id}/pending-deletion": REVIEWERS,
     "GET /review-queue": REVIEWERS,
     "GET /review-queue/counts": REVIEWERS,
     "GET /search/packages": REVIEWERS,

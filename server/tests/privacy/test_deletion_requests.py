@@ -48,6 +48,24 @@ def test_provider_has_at_most_one_pending_request(reviewer_client, agent, review
     assert reviewer_client.get("/deletion-requests").json["pendingCount"] == 1
 
 
+def test_pending_deletion_is_the_request_of_that_provider(reviewer_client, agent, provider):
+    create_deletion_request(agent, create_provider(agent))
+    request_id = create_deletion_request(agent, provider)
+
+    response = reviewer_client.get(f"/providers/{provider.id}/pending-deletion")
+
+    assert response.json == {"requestId": str(request_id)}
+
+
+def test_declined_request_is_not_a_pending_deletion(reviewer_client, agent, provider):
+    request_id = create_deletion_request(agent, provider)
+    reviewer_client.post(f"/deletion-requests/{request_id}/decline", json=DECLINE_BODY)
+
+    response = reviewer_client.get(f"/providers/{provider.id}/pending-deletion")
+
+    assert response.json == {"requestId": None}
+
+
 def test_request_notifies_agents_and_reviewers(agent, provider, notified_rooms):
     create_deletion_request(agent, provider)
 

@@ -3,7 +3,13 @@ import pytest
 from tabbas.clock import get_current_time
 from tabbas.providers.service import get_provider
 from tabbas.reviews.presence import PRESENCE_TIMEOUT
-from tests.factories import create_package, create_reviewer, upload_package_media
+from tests.factories import (
+    create_agent,
+    create_package,
+    create_reviewer,
+    create_territory,
+    upload_package_media,
+)
 
 
 @pytest.fixture
@@ -17,8 +23,8 @@ def colleague_client(create_client):
     return create_client(create_reviewer("Ngozi Eze"))
 
 
-def get_next_id(client, package):
-    next_package = client.get(f"/packages/{package.id}/next").json["package"]
+def get_next_id(client, package, **query):
+    next_package = client.get(f"/packages/{package.id}/next", query_string=query).json["package"]
     return next_package and next_package["id"]
 
 
@@ -34,6 +40,15 @@ def test_review_has_its_position_in_the_queue(reviewer_client, packages):
 
 def test_next_package_is_the_oldest_other_one(reviewer_client, packages):
     assert get_next_id(reviewer_client, packages[0]) == str(packages[1].id)
+
+
+def test_next_package_is_in_the_requested_territory(reviewer_client, packages):
+    territory = create_territory("Surulere")
+    newest_package = upload_package_media(create_package(create_agent(territory)))
+
+    next_id = get_next_id(reviewer_client, packages[0], territoryId=territory.id)
+
+    assert next_id == str(newest_package.id)
 
 
 def test_next_package_is_not_one_that_a_colleague_has_open(

@@ -38,3 +38,10 @@ export function postDeletionDecline(
 ): Promise<void> {
   return api.request({ method: 'POST', url: `/deletion-requests/${requestId}/decline`, data });
 }
+
+export function fetchPendingDeletion(
+  api: ApiClient,
+  providerId: string,
+): Promise<Schemas['PendingDeletion']> {
+  return api.request({ url: `/providers/${providerId}/pending-deletion` });
+}

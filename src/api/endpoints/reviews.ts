@@ -27,8 +27,9 @@ export function postPackageDecision(
 export function fetchNextPackage(
   api: ApiClient,
   packageId: string,
+  territoryId: string | undefined,
 ): Promise<Schemas['NextPackageResponse']> {
-  return api.request({ url: `/packages/${packageId}/next` });
+  return api.request({ url: `/packages/${packageId}/next`, params: { territoryId } });
 }
 
 export function putReviewPresence(

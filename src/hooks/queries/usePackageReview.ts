@@ -20,10 +20,13 @@ export function usePackageReview(packageId: string): UseQueryResult<PackageRevie
   });
 }
 
-export function useNextPackage(packageId: string): UseQueryResult<Schemas['NextPackageResponse']> {
+export function useNextPackage(
+  packageId: string,
+  territoryId: string | undefined,
+): UseQueryResult<Schemas['NextPackageResponse']> {
   return useRemoteQuery({
-    key: ['nextPackage', packageId],
-    load: (api) => fetchNextPackage(api, packageId),
+    key: ['nextPackage', packageId, territoryId],
+    load: (api) => fetchNextPackage(api, packageId, territoryId),
   });
 }
 

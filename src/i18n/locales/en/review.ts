@@ -134,7 +134,7 @@ export const review = {
   deletionRequested: {
     title: 'The provider asked for deletion',
     message: 'Erase their data, or decline the request to review this package.',
-    open: 'Open deletion requests',
+    open: 'Open the deletion request',
   },
   conflict: 'Your decision was not saved, because the package has just changed.',
   approve: {
@@ -146,7 +146,7 @@ export const review = {
   },
   reason: {
     label: 'Reason',
-    placeholder: 'Choose one above, or write your own',
+    placeholder: 'Choose above or write your own',
     required: 'Give a reason, so that the agent knows why.',
     tooLong: 'Shorten the reason to {{count}} characters.',
   },
@@ -181,6 +181,7 @@ export const review = {
     submitted: 'Submitted {{timeAgo}}',
     next: 'Review next',
     back: 'Back to queue',
+    noNextInTerritoryTitle: 'Nothing else is ready in this territory',
     noNextTitle: 'Nothing else is ready',
     noNext: 'Packages that are uploading or open with a colleague are skipped.',
   },

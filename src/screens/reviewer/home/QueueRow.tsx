@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +15,14 @@ import { toEpochMs } from '@utils/time';
 
 type PackageListItem = Schemas['PackageListItem'];
 
-export function QueueRow({ item, now }: { item: PackageListItem; now: number }): ReactNode {
+interface QueueRowProps {
+  item: PackageListItem;
+  now: number;
+  onPress: () => void;
+}
+
+export function QueueRow({ item, now, onPress }: QueueRowProps): ReactNode {
   const { t } = useTranslation('reviewQueue');
-  const navigation = useNavigation();
   return (
     <ListRow
       title={item.businessName}
@@ -41,7 +45,7 @@ export function QueueRow({ item, now }: { item: PackageListItem; now: number }):
           )}
         </Column>
       }
-      onPress={() => navigation.navigate('ReviewPackage', { packageId: item.id })}
+      onPress={onPress}
     />
   );
 }

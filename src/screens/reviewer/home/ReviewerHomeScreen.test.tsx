@@ -5,6 +5,7 @@ import { failWithTimeout } from '@dev/testing/faults';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { buildPackageListItem, buildProgressTotals } from '@dev/testing/trackingBuilders';
+import { navigationRef } from '@navigation/SessionNavigator';
 
 beforeEach(() => jest.setSystemTime(Date.parse('2027-01-19T09:00:00Z')));
 
@@ -70,6 +71,17 @@ it('names the chosen territory in the header', async () => {
   await userEvent.press(await screen.findByText('Wuse'));
 
   expect(screen.getByText('Wuse · 4 waiting · oldest first')).toBeOnTheScreen();
+});
+
+it('opens a package with the territory filter', async () => {
+  const { phone } = await setUpReviewer();
+  await renderApp(phone);
+  await userEvent.press(await screen.findByRole('button', { name: 'Territory' }));
+  await userEvent.press(await screen.findByText('Wuse'));
+
+  await userEvent.press(await screen.findByText('Kings Cut Barbers'));
+
+  expect(navigationRef.getCurrentRoute().params).toMatchObject({ queueTerritoryId: 'wuse' });
 });
 
 it('loads the queue and the totals on one Retry', async () => {

@@ -39,6 +39,8 @@ export function ReviewerHomeScreen(): ReactNode {
     t('subtitle', { count: selectedTerritory?.packageCount ?? waitingCount }),
   );
   const isFiltered = filter.territoryId !== undefined || filter.hasRiskSignals !== undefined;
+  const openPackage = (packageId: string) =>
+    navigation.navigate('ReviewPackage', { packageId, queueTerritoryId: filter.territoryId });
 
   // Without signal the totals fail too, and one message with one Retry covers both.
   const isUnreachable = queueQuery.isLoadingError && queueQuery.error instanceof NetworkError;
@@ -92,7 +94,9 @@ export function ReviewerHomeScreen(): ReactNode {
     <Screen header={header} isScrollable={false}>
       <PagedCardList
         query={queueQuery}
-        renderItem={(item) => <QueueRow item={item} now={now} />}
+        renderItem={(item) => (
+          <QueueRow item={item} now={now} onPress={() => openPackage(item.id)} />
+        )}
         header={isUnreachable ? undefined : listHeader}
         empty={emptyState}
       />

@@ -14,6 +14,7 @@ import { ScreenHeader } from '@components/ui/ScreenHeader';
 import { StaleDataNotice } from '@components/ui/StaleDataNotice';
 import { useProviderOverview } from '@hooks/queries/useProviderOverview';
 import type { StackScreenProps } from '@navigation/routes';
+import { useOpenDeletionRequest } from '@screens/reviewer/deletion/useOpenDeletionRequest';
 import { MapScreenSkeleton } from '@screens/reviewer/territories/MapScreenSkeleton';
 import { PackageSection } from './PackageSection';
 import { ProviderProfile } from './ProviderProfile';
@@ -26,6 +27,7 @@ export function ReviewerProviderScreen({
   const { t } = useTranslation(['territories', 'providers']);
   const { providerId } = route.params;
   const query = useProviderOverview(providerId);
+  const { openRequest } = useOpenDeletionRequest(providerId);
   // The query keeps its earlier data after an error, and erased details must not stay on screen.
   const isErased = hasStatus(query.error, 410);
   if (isErased || !query.data) {
@@ -54,7 +56,7 @@ export function ReviewerProviderScreen({
             title={t('provider.hiddenTitle')}
             subtitle={t('provider.hiddenMessage')}
             leading={<IconTile icon={EyeOff} color="warning" />}
-            onPress={() => navigation.navigate('DeletionRequests')}
+            onPress={openRequest}
           />
         </RowGroup>
       )}

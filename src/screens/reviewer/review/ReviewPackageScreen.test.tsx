@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, type FakeBackend } from '@dev/fakes/fakeBackend';
-import { buildMediaRecord, REVIEWER, TERRITORY } from '@dev/testing/builders';
+import { buildMediaRecord, buildProvider, REVIEWER, TERRITORY } from '@dev/testing/builders';
 import { failWithTimeout } from '@dev/testing/faults';
 import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
@@ -104,6 +104,52 @@ it('offers the next package after an approval', async () => {
   await pressButton('Approve');
 
   expect(await screen.findByText('Ade Plumbing')).toBeOnTheScreen();
+});
+
+describe('opened from a queue that is filtered by territory', () => {
+  async function approveInTerritory(territoryId: string) {
+    const backend = await renderReview();
+    act(() => navigationRef.setParams({ queueTerritoryId: territoryId }));
+    await openSheet('Approve');
+    await pressButton('Approve');
+    await screen.findByText('Ade Plumbing');
+    return backend;
+  }
+
+  it('asks for the next package of that territory', async () => {
+    const backend = await approveInTerritory('wuse');
+
+    const request = backend.requests.findLast(({ route }) => route === `GET ${PATH}/next`);
+    expect(request.config.params).toEqual({ territoryId: 'wuse' });
+  });
+
+  it('passes the filter on to the next review', async () => {
+    await approveInTerritory('wuse');
+
+    await pressButton('Review next');
+
+    expect(navigationRef.getCurrentRoute().params).toEqual({
+      packageId: 'next',
+      queueTerritoryId: 'wuse',
+    });
+  });
+});
+
+it.each([
+  [
+    'the pending request',
+    'request-1',
+    { name: 'DeletionRequest', params: { requestId: 'request-1' } },
+  ],
+  ['the list after a colleague has decided the request', null, { name: 'DeletionRequests' }],
+])('from a hidden provider, opens %s', async (_name, requestId, expectedRoute) => {
+  const provider = buildProvider({ deletionRequested: true });
+  const backend = await renderReview(buildPackageReview({}, { provider }));
+  backend.stub(`GET /providers/${provider.id}/pending-deletion`, () => ({ data: { requestId } }));
+
+  await pressButton('Open the deletion request');
+
+  await waitFor(() => expect(navigationRef.getCurrentRoute()).toMatchObject(expectedRoute));
 });
 
 it.each(['Return', 'Reject'])('asks for a reason before it sends %s', async (name) => {

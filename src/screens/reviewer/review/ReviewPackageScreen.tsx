@@ -17,7 +17,8 @@ import { ReviewSkeleton } from './ReviewSkeleton';
 
 export function ReviewPackageScreen({ route }: StackScreenProps<'ReviewPackage'>): ReactNode {
   const { t } = useTranslation('review');
-  const query = usePackageReview(route.params.packageId);
+  const { packageId, queueTerritoryId } = route.params;
+  const query = usePackageReview(packageId);
   const [ownDecision, setOwnDecision] = useState<DecisionKind | null>(null);
   const isMissing = hasStatus(query.error, 404, 410);
   const review = query.data;
@@ -33,7 +34,9 @@ export function ReviewPackageScreen({ route }: StackScreenProps<'ReviewPackage'>
     );
   }
   if (ownDecision) {
-    return <DecisionResult review={review} decision={ownDecision} />;
+    return (
+      <DecisionResult review={review} decision={ownDecision} queueTerritoryId={queueTerritoryId} />
+    );
   }
   return (
     <Screen

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -17,6 +16,7 @@ import {
   findLatestEvent,
   type PackageReview,
 } from '@models/review';
+import { useOpenDeletionRequest } from '@screens/reviewer/deletion/useOpenDeletionRequest';
 
 interface DecisionActionsProps {
   review: PackageReview;
@@ -27,7 +27,7 @@ interface DecisionActionsProps {
 export function DecisionActions(props: DecisionActionsProps): ReactNode {
   const { state } = props.review.package;
   if (props.review.provider.deletionRequested) {
-    return <DeletionRequestActions />;
+    return <DeletionRequestActions providerId={props.review.provider.id} />;
   }
   if (state === 'approved' || state === 'rejected' || state === 'returned') {
     return <DecidedActions {...props} decision={state} />;
@@ -92,9 +92,9 @@ function DecidedActions({
   );
 }
 
-function DeletionRequestActions(): ReactNode {
+function DeletionRequestActions({ providerId }: { providerId: string }): ReactNode {
   const { t } = useTranslation('review');
-  const navigation = useNavigation();
+  const { openRequest, isOpening } = useOpenDeletionRequest(providerId);
   return (
     <>
       <Notice
@@ -106,7 +106,8 @@ function DeletionRequestActions(): ReactNode {
       <Button
         variant="secondary"
         label={t('deletionRequested.open')}
-        onPress={() => navigation.navigate('DeletionRequests')}
+        isLoading={isOpening}
+        onPress={openRequest}
       />
     </>
   );

@@ -24,16 +24,22 @@ import type { StackScreenProps } from '@navigation/routes';
 interface DecisionResultProps {
   review: PackageReview;
   decision: DecisionKind;
+  queueTerritoryId: string | undefined;
 }
 
 /** Confirms the reviewer's own decision, and offers the next package. */
-export function DecisionResult({ review, decision }: DecisionResultProps): ReactNode {
+export function DecisionResult({
+  review,
+  decision,
+  queueTerritoryId,
+}: DecisionResultProps): ReactNode {
   const { t } = useTranslation('review');
   const navigation = useNavigation<StackScreenProps<'ReviewPackage'>['navigation']>();
-  const { data, isPending } = useNextPackage(review.package.id);
+  const { data, isPending } = useNextPackage(review.package.id, queueTerritoryId);
   const nextPackage = data?.package;
   const names = { provider: review.provider.businessName, agent: review.agentName };
-  const openPackage = (packageId: string) => navigation.replace('ReviewPackage', { packageId });
+  const openPackage = (packageId: string) =>
+    navigation.replace('ReviewPackage', { packageId, queueTerritoryId });
 
   const footer = (
     <ButtonRow>
@@ -60,7 +66,11 @@ export function DecisionResult({ review, decision }: DecisionResultProps): React
       />
       {isPending && <ListSkeleton rowCount={1} />}
       {nextPackage === null && (
-        <Notice icon={CircleCheck} title={t('result.noNextTitle')} message={t('result.noNext')} />
+        <Notice
+          icon={CircleCheck}
+          title={t(queueTerritoryId ? 'result.noNextInTerritoryTitle' : 'result.noNextTitle')}
+          message={t('result.noNext')}
+        />
       )}
       {nextPackage && (
         <>
