@@ -14,7 +14,7 @@ interface ChoiceChipsProps<Value> {
   choices: { value: Value; label: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
-  /** Rendered after the choices. */
+  /** Rendered before the choices. */
   children?: ReactNode;
 }
 
@@ -29,7 +29,9 @@ export function ChoiceChips<Value>({
   const windowWidth = useWindowDimensions().width;
   const isMotionReduced = useReducedMotion();
   const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
-  const scrollX = Math.max(0, (centersByValue[String(selectedValue)] ?? 0) - windowWidth / 2);
+  const selectedCenterX = centersByValue[String(selectedValue)] ?? 0;
+  const isFirstSelected = selectedValue === choices[0]?.value;
+  const scrollX = isFirstSelected ? 0 : Math.max(0, selectedCenterX - windowWidth / 2);
 
   useEffect(() => {
     scrollViewRef.current?.scrollTo({ x: scrollX, animated: !isMotionReduced });
@@ -42,6 +44,7 @@ export function ChoiceChips<Value>({
 
   return (
     <ChipBar ref={scrollViewRef}>
+      {children}
       {choices.map(({ value, label }) => (
         <View
           key={String(value)}
@@ -55,7 +58,6 @@ export function ChoiceChips<Value>({
           />
         </View>
       ))}
-      {children}
     </ChipBar>
   );
 }

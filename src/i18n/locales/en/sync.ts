@@ -91,7 +91,8 @@ export const sync = {
     other: 'It is removed from this phone and is not sent.',
   },
   wifiOnly: 'Wi-Fi only',
-  wifiOnlyHint: 'Uploads wait for Wi-Fi',
+  // U+2060 (word joiner) prevents a line break after the hyphen.
+  wifiOnlyHint: 'Uploads wait for Wi-\u2060Fi',
   warnings: {
     overdueTitle: 'Work has waited {{duration}}',
     overdue: 'Find signal or Wi-Fi so that it reaches operations.',

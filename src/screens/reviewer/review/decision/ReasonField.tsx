@@ -30,6 +30,7 @@ export function ReasonField<Values extends ReasonValues>({
       label={t('reason.label')}
       placeholder={t('reason.placeholder')}
       multiline
+      isCompact
       maxLength={MAX_REASON_LENGTH}
       {...bindTextField(form, 'reason')}
     />
