@@ -110,11 +110,18 @@ export function discardDraft(context: AgentContext, packageId: string): Promise<
       provider.status === 'in_progress' &&
       (provider.activeAgentId ?? context.account.id) === context.account.id
     ) {
+      // The server answers a request for prospect with rejected if an earlier package was rejected.
+      const packages = await listProviderPackages(
+        writer.transaction,
+        context.account.id,
+        provider.id,
+      );
+      const wasRejected = packages.some(({ state }) => state === 'rejected');
       await writeProviderChanges(
         writer,
         provider.id,
         { status: 'prospect' },
-        { activeAgentId: null },
+        { status: wasRejected ? 'rejected' : 'prospect', activeAgentId: null },
       );
     }
   });
