@@ -36,7 +36,10 @@ def seed_database() -> None:
     operations.seed_thread(main_fieldwork.agent, reviewer, operations.MAIN_THREAD)
     operations.seed_deletion_request(main_fieldwork.agent, prospects[-1])
     seed_target(main_fieldwork, 40)
-    seed_earlier_months(main_fieldwork, 36)
+    # Home counts packages and Performance counts events, so this agent's history has both.
+    for plan in packages.plan_first_month_packages():
+        packages.seed_package(main_fieldwork, reviewer, plan)
+    seed_target(main_fieldwork, 5, month_offset=-1)
 
     for index, (fieldwork, thread) in enumerate(
         zip(other_fieldworks, operations.OTHER_THREADS, strict=True), start=1

@@ -8,7 +8,7 @@ from seed.fieldwork import Fieldwork
 from seed.photos import draw_package_photos, draw_signature_photo
 from seed.timeline import commit_at, get_time_ago, get_time_of_day
 from tabbas.accounts.models import Account
-from tabbas.clock import get_current_date
+from tabbas.clock import get_current_date, get_day_start, get_month_start
 from tabbas.packages.models import PackageState
 from tabbas.reviews.decisions import decide_package
 from tabbas.reviews.schemas import PackageDecision
@@ -27,6 +27,7 @@ DECISIONS = {
         "steps": ["documents"],
     },
 }
+ABANDONED_DECISION = {"decision": "rejected", "reason": "Not fixed in time"}
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,8 @@ class PackagePlan:
     flag_reason: str | None = None
     # A key of dev/partnerNumbers.json.
     nin_outcome: str | None = None
+    # The reviewer rejects the returned package three days later.
+    is_abandoned: bool = False
 
 
 def plan_approvals(approvals_per_day: float) -> list[PackagePlan]:
@@ -60,6 +63,20 @@ def plan_main_agent_packages() -> list[PackagePlan]:
         PackagePlan(PackageState.DRAFT, get_time_ago(6.2 * 24)),
         PackagePlan(PackageState.REJECTED, get_time_of_day(-3, 15), nin_outcome="nameMismatch"),
         *plan_approvals(1.1),
+    ]
+
+
+def plan_first_month_packages() -> list[PackagePlan]:
+    """The main agent started on the 20th of last month."""
+    first_check_in_at = get_day_start(get_month_start(get_current_date(), -1)) + timedelta(
+        days=19, hours=10
+    )
+    return [
+        PackagePlan(PackageState.RETURNED, first_check_in_at, is_abandoned=True),
+        *(
+            PackagePlan(PackageState.APPROVED, first_check_in_at + timedelta(days=day_offset))
+            for day_offset in (1, 2, 4, 7, 8)
+        ),
     ]
 
 
@@ -102,3 +119,6 @@ def seed_package(fieldwork: Fieldwork, reviewer: Account, plan: PackagePlan) -> 
             decide_package(
                 reviewer, package.id, PackageDecision.model_validate(DECISIONS[plan.state])
             )
+    if plan.is_abandoned:
+        with commit_at(visit.at + timedelta(days=3)):
+            decide_package(reviewer, package.id, PackageDecision.model_validate(ABANDONED_DECISION))
