@@ -19,14 +19,20 @@ function formatDueCounts(revisits: Revisit[], now: number, t: TFunction<'revisit
   );
 }
 
-export function RevisitsHeader({ revisits, now }: { revisits: Revisit[]; now: number }): ReactNode {
+interface RevisitsHeaderProps {
+  /** Undefined while loading and after an error. */
+  revisits: Revisit[] | undefined;
+  now: number;
+}
+
+export function RevisitsHeader({ revisits, now }: RevisitsHeaderProps): ReactNode {
   const { t } = useTranslation('revisits');
   const { navigate } = useNavigation();
   const emptySubtitle = useFirstSyncState() === 'complete' ? t('nothingDue') : undefined;
   return (
     <TabHeader
       title={t('title')}
-      subtitle={formatDueCounts(revisits, now, t) || emptySubtitle}
+      subtitle={revisits && (formatDueCounts(revisits, now, t) || emptySubtitle)}
       trailing={
         <Button
           variant="secondary"

@@ -32,6 +32,22 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
 
+it('does not say that nothing is due when the revisits cannot be read', async () => {
+  const phone = await setUpOfflinePhone();
+  await renderApp(phone);
+  await screen.findByText('Collect CAC certificate · 420 m');
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(phone.agent.database.reader, 'select').mockImplementation(() => {
+    throw new Error('disk I/O error');
+  });
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Revisits' }));
+
+  await screen.findByText('This did not load');
+  consoleError.mockRestore();
+  expect(screen.queryByText('Nothing due today')).toBeNull();
+});
+
 it("shows today's revisit on Home with its distance", async () => {
   await renderApp(await setUpOfflinePhone());
 

@@ -75,7 +75,7 @@ export function RevisitsScreen(): ReactNode {
 
   return (
     <Screen
-      header={<RevisitsHeader revisits={revisits} now={now} />}
+      header={<RevisitsHeader revisits={revisitsQuery.data} now={now} />}
       footer={scheduleButton}
       isScrollable={false}
     >
