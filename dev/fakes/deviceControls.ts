@@ -18,6 +18,7 @@ export interface DeviceState {
   permissions: Record<PermissionName, PermissionStatus>;
   biometricOutcome: BiometricOutcome;
   cameraScene: 'sharp' | 'blurry' | 'dark';
+  cameraHardware: 'working' | 'faulty';
   freeBytes: number;
   calendarEvents: Record<string, CalendarEvent>;
   openedUrls: string[];
@@ -34,6 +35,7 @@ export function createDeviceControls(overrides: Partial<DeviceState> = {}): Devi
     permissions: { camera: 'granted', location: 'granted', calendar: 'granted' },
     biometricOutcome: 'unavailable',
     cameraScene: 'sharp',
+    cameraHardware: 'working',
     freeBytes: 4_000_000_000,
     calendarEvents: {},
     openedUrls: [],

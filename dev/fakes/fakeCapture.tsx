@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useImperativeHandle } from 'react';
 import { Button, Text } from 'react-native';
+import { useStore } from 'zustand';
 
 import type {
   CameraViewProps,
@@ -54,6 +55,19 @@ export function applyTorch(scene: CameraScene, isTorchOn: boolean): CameraScene 
   return scene === 'dark' && isTorchOn ? 'sharp' : scene;
 }
 
+/** Calls onError while the simulated camera is faulty. */
+export function useCameraFault(
+  controls: DeviceControls,
+  onError: CameraViewProps['onError'],
+): void {
+  const isFaulty = useStore(controls, (state) => state.cameraHardware === 'faulty');
+  useEffect(() => {
+    if (isFaulty) {
+      onError(new Error('cameraHardware is faulty'));
+    }
+  }, [isFaulty, onError]);
+}
+
 function FakeSignaturePad({ ref, onChange }: SignaturePadProps): ReactNode {
   useImperativeHandle(ref, () => ({
     readBitmap: async () => createFakeBitmap('sharp'),
@@ -71,7 +85,14 @@ function FakeSignaturePad({ ref, onChange }: SignaturePadProps): ReactNode {
 }
 
 export function createFakeCapture(controls: DeviceControls): CaptureAdapters {
-  function FakeCameraView({ ref, isActive, isTorchOn, onReady }: CameraViewProps): ReactNode {
+  function FakeCameraView({
+    ref,
+    isActive,
+    isTorchOn,
+    onReady,
+    onError,
+  }: CameraViewProps): ReactNode {
+    useCameraFault(controls, onError);
     useEffect(() => onReady({ hasTorch: true }), [onReady]);
     useImperativeHandle(ref, () => ({
       takePhoto: async () =>

@@ -83,6 +83,7 @@ export function ControlPanel({ phone }: { phone: PreviewPhone }): ReactNode {
         Blurry: 'blurry',
         Dark: 'dark',
       })}
+      {renderSelect('cameraHardware', 'Camera', { Working: 'working', Faulty: 'faulty' })}
       {renderSelect('biometricOutcome', 'Biometrics', {
         'No sensor': 'unavailable',
         Recognised: 'success',

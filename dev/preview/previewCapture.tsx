@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useSta
 import { useStore } from 'zustand';
 
 import type { DeviceControls } from '@dev/fakes/deviceControls';
-import { applyTorch, PICKED_PHOTO_COUNT } from '@dev/fakes/fakeCapture';
+import { applyTorch, PICKED_PHOTO_COUNT, useCameraFault } from '@dev/fakes/fakeCapture';
 import type { CameraViewProps, CaptureAdapters } from '@device/capture';
 import { copyCanvasBitmap, FILL_PARENT, getContext } from './capture/canvasBitmap';
 import { PreviewSignaturePad } from './capture/PreviewSignaturePad';
@@ -19,7 +19,9 @@ export function createPreviewCapture(controls: DeviceControls): CaptureAdapters 
     shape,
     isTorchOn,
     onReady,
+    onError,
   }: CameraViewProps): ReactNode {
+    useCameraFault(controls, onError);
     const canvasRef = useRef<HTMLCanvasElement>(null);
     const [sceneIndex, setSceneIndex] = useState(photoCount);
     const scene = useMemo(() => drawScene(shape, label, sceneIndex), [label, sceneIndex, shape]);

@@ -9,6 +9,7 @@ import type { AgentContext } from '@services/agentContext';
 import type { Services } from '@services/createServices';
 import { signIn, signOut } from '@services/session/sessionLifecycle';
 import { sumBy } from '@utils/collections';
+import { logUnexpectedError } from '@utils/errors';
 import { createFontScaleSetter } from './fontScale';
 
 /** What the control panel and the end-to-end tests can do to the simulated phone. */
@@ -33,7 +34,11 @@ export function createPreviewPhone(services: Services, controls: DeviceControls)
   services.sessionStore.subscribe((state, previousState) => {
     const agent = services.session?.agent;
     if (agent && state.account !== previousState.account) {
-      agent.database.changedTables$.subscribe(() => moveIntoNewTerritory(agent, controls));
+      agent.database.changedTables$.subscribe(() =>
+        moveIntoNewTerritory(agent, controls).catch((error) =>
+          logUnexpectedError('preview position', error),
+        ),
+      );
     }
   });
   return {

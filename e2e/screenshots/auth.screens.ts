@@ -1,5 +1,6 @@
 import { submitCredentials, submitUnlockPassword } from '../support/accessSteps';
 import { expect, seededLogins } from '../support/fixtures';
+import { leavePending } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
 
 test('sign-in', async ({ openPhone, captureScreen }) => {
@@ -28,6 +29,23 @@ test('sign-in', async ({ openPhone, captureScreen }) => {
   await submitCredentials(phone, seededLogins.agent);
   await expect(phone.getText('Your session has ended')).toBeVisible();
   await captureScreen(phone, 'Session ended');
+});
+
+test('launch', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone();
+  await expect(phone.getButton('Sign in')).toBeVisible();
+  await phone.page.evaluate(() =>
+    window.phone.services.sessionStore.setState({ status: 'restoring' }),
+  );
+  await captureScreen(phone, 'Launch');
+
+  await phone.launch();
+  await phone.page.route('**/auth/login', leavePending);
+  await phone.getField('Agent ID').fill(seededLogins.agent.agentCode);
+  await phone.getField('Password').fill(seededLogins.agent.password);
+  await phone.tapButton('Sign in');
+  await expect(phone.getButton('Sign in')).toHaveAttribute('aria-busy', 'true');
+  await captureScreen(phone, 'Signing in');
 });
 
 test('unlock', async ({ openPhone, captureScreen }) => {

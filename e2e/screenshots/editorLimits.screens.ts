@@ -53,6 +53,12 @@ test('editor limits', async ({ openPhone, openHeadlessAgent, team, captureScreen
   await captureScreen(phone, 'Camera permission');
   await phone.tapButton('Close');
 
+  await phone.setDeviceState({ permissions, cameraHardware: 'faulty' });
+  await phone.tapButton('Scan NIN card');
+  await expect(phone.getText('The camera is not working')).toBeVisible();
+  await captureScreen(phone, 'Camera failure');
+  await phone.tapButton('Close');
+
   await phone.setDeviceState({ permissions: { ...permissions, camera: 'unavailable' } });
   await openStep(phone, 'Profile photo');
   await expect(phone.getText('This phone has no camera')).toBeVisible();

@@ -1,3 +1,4 @@
+import { ignoreConsoleError } from '../support/commonSteps';
 import { expect, seededLogins } from '../support/fixtures';
 import { respondWith } from '../support/routeHandlers';
 import { test } from '../support/screenshotFixtures';
@@ -35,15 +36,26 @@ test('fatal error', async ({ openPhone, captureScreen }) => {
   const phone = await openPhone(seededLogins.reviewer);
   // A territory without its fields makes the screen throw a TypeError, which React logs.
   await phone.page.route(/\/api\/territories\?/, respondWith({ items: [{}] }));
-  await phone.page.evaluate(() => {
-    const logError = console.error;
-    console.error = (...values) => {
-      if (!values.some((value) => value instanceof TypeError)) {
-        logError(...values);
-      }
-    };
-  });
+  await ignoreConsoleError(phone, 'TypeError');
   await phone.openTab('Territories');
   await expect(phone.getText('Tabbas ran into a problem')).toBeVisible();
   await captureScreen(phone, 'Fatal error');
+});
+
+test('database read error', async ({ openPhone, captureScreen }) => {
+  const phone = await openPhone(seededLogins.agent);
+  await expect(phone.getButton('Fix')).toBeVisible();
+  await ignoreConsoleError(phone, 'disk I/O error');
+  await phone.page.evaluate(() =>
+    Object.assign(window.phone.services.session?.agent?.database.reader ?? {}, {
+      select() {
+        throw new Error('disk I/O error');
+      },
+    }),
+  );
+  for (const tabName of ['Prospects', 'Packages', 'Revisits', 'Messages']) {
+    await phone.openTab(tabName);
+    await expect(phone.getButton('Retry')).toBeVisible();
+    await captureScreen(phone, tabName);
+  }
 });

@@ -18,3 +18,15 @@ export async function scrollToButton(phone: Phone, name: string): Promise<void> 
     await expect(phone.getButton(name)).toBeVisible({ timeout: 500 });
   }).toPass({ intervals: [0], timeout: 20_000 });
 }
+
+/** Keeps a console error that the test provokes, and that contains text, from failing it. */
+export function ignoreConsoleError(phone: Phone, text: string): Promise<void> {
+  return phone.page.evaluate((ignoredText) => {
+    const logError = console.error;
+    console.error = (...values) => {
+      if (!values.some((value) => String(value).includes(ignoredText))) {
+        logError(...values);
+      }
+    };
+  }, text);
+}

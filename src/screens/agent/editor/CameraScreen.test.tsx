@@ -37,6 +37,14 @@ it('keeps a photo on the screen when it cannot be saved', async () => {
   expect(screen.getByLabelText('The photo you took')).toBeOnTheScreen();
 });
 
+it('explains a hardware failure', async () => {
+  await openEditor('documents', { photos: [] }, { cameraHardware: 'faulty' });
+
+  await pressButton('Scan NIN card');
+
+  expect(await screen.findByText('The camera is not working')).toBeOnTheScreen();
+});
+
 it('stops in the background', async () => {
   const { phone } = await openEditor('profile');
   await pressButton('Retake');
