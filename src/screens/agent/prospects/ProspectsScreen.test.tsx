@@ -9,9 +9,9 @@ import { pressText } from '@dev/testing/pressText';
 import { renderApp } from '@dev/testing/renderApp';
 import { type PhoneOptions, setUpPhone } from '@dev/testing/setUpPhone';
 import type { TestPhone } from '@dev/testing/testPhone';
-import { SAMPLE_INTERVAL_MS } from '@services/location/observeLiveLocation';
 import { type Coordinates, offsetCoordinates } from '@models/geometry';
 import type { ProviderSummary } from '@models/provider';
+import { SAMPLE_INTERVAL_MS } from '@services/location/observeLiveLocation';
 
 const NEAR_PROVIDER = buildProvider({
   businessName: 'Zainab Shop',
