@@ -7,8 +7,9 @@ from sqlalchemy import Select, func, select
 
 from tabbas.extensions import db
 from tabbas.packages.models import Package
+from tabbas.packages.review_queue import IS_QUEUE_PROVIDER
 from tabbas.packages.states import IS_AWAITING_REVIEW
-from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider, ProviderStatus
+from tabbas.providers.models import Provider
 from tabbas.reports.package_list import select_package_items, select_visible_package_ids
 from tabbas.reports.planner import configure_planner
 from tabbas.reports.schemas import PackageListPage, ReviewQueueCounts, ReviewQueueQuery
@@ -45,9 +46,7 @@ def select_queue_by_territory() -> Select[UUID, str, int, int, datetime | None]:
             func.min(Package.submitted_at).label("oldest_submitted_at"),
         )
         .join(Package, Package.provider_id == Provider.id)
-        .where(IS_AWAITING_REVIEW, IS_PROVIDER_VISIBLE)
-        # True of every provider in the queue. It lets the join read IN_PROGRESS_PROVIDER_INDEX.
-        .where(Provider.status == ProviderStatus.IN_PROGRESS)
+        .where(IS_AWAITING_REVIEW, IS_QUEUE_PROVIDER)
         .group_by(Provider.territory_id)
         .subquery()
     )

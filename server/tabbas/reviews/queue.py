@@ -8,9 +8,9 @@ from tabbas.accounts.models import Account
 from tabbas.extensions import db
 from tabbas.media.models import Media
 from tabbas.packages.models import Package
-from tabbas.packages.review_queue import IS_IN_REVIEW_QUEUE
+from tabbas.packages.review_queue import IS_IN_REVIEW_QUEUE, IS_QUEUE_PROVIDER
 from tabbas.packages.states import WAITING_STATES
-from tabbas.providers.models import IS_PROVIDER_VISIBLE, Provider, ProviderStatus
+from tabbas.providers.models import Provider
 from tabbas.reviews.models import ReviewPresence
 from tabbas.reviews.presence import is_other_viewer
 from tabbas.reviews.schemas import NextPackage, QueuePosition
@@ -41,11 +41,6 @@ def find_next_package(
         .limit(1)
     )
     if territory_id:
-        statement = statement.where(
-            Provider.territory_id == territory_id,
-            # True of every provider in the queue. They let the join read a partial index.
-            Provider.status == ProviderStatus.IN_PROGRESS,
-            IS_PROVIDER_VISIBLE,
-        )
+        statement = statement.where(Provider.territory_id == territory_id, IS_QUEUE_PROVIDER)
     row = db.session.execute(statement).first()
     return NextPackage.model_validate(row) if row else None
