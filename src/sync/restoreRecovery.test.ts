@@ -11,7 +11,11 @@ import {
 import { buildRevisit } from '@dev/testing/operationsBuilders';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import { createDraft, createSubmission } from '@dev/testing/workflows';
-import { discardDraft, requestVerification, submitPackage } from '@services/packages/packageLifecycle';
+import {
+  discardDraft,
+  requestVerification,
+  submitPackage,
+} from '@services/packages/packageLifecycle';
 import { updateProvider } from '@services/providers/saveProvider';
 import { deleteRevisit, saveRevisit } from '@services/revisits/editRevisit';
 
