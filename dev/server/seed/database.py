@@ -39,7 +39,7 @@ def seed_database() -> None:
     # Home counts packages and Performance counts events, so this agent's history has both.
     for plan in packages.plan_first_month_packages():
         packages.seed_package(main_fieldwork, reviewer, plan)
-    seed_target(main_fieldwork, 5, month_offset=-1)
+    seed_target(main_fieldwork, 6, month_offset=-1)
 
     for index, (fieldwork, thread) in enumerate(
         zip(other_fieldworks, operations.OTHER_THREADS, strict=True), start=1
