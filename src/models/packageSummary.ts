@@ -95,6 +95,11 @@ export function findRefusal(packageId: string, queueGroups: QueueGroup[]): SyncF
   );
 }
 
+/** A refused package may still pass the checklist, but it is not ready to send. */
+export function getDisplayedState(state: PackageState, isRefused: boolean): PackageState {
+  return isRefused && state === 'ready' ? 'draft' : state;
+}
+
 /** Returns the most urgent reason why the package needs the agent, or null. */
 export function findRequiredAction(
   summary: PackageSummary,

@@ -12,9 +12,11 @@ import { Timeline } from '@components/ui/Timeline';
 import { useCategoryFormatter } from '@hooks/queries/useCategories';
 import { useLocalMutation } from '@hooks/queries/useMutations';
 import { usePackageDetails } from '@hooks/queries/usePackageDetails';
+import { useQueueGroups } from '@hooks/queries/useSyncStatus';
 import { useIsNarrowWindow } from '@hooks/useBreakpoints';
 import { useIsScreenActive } from '@hooks/useIsScreenActive';
 import { isEditableState, type PackageDetails } from '@models/package';
+import { findRefusal, getDisplayedState } from '@models/packageSummary';
 import type { StackScreenProps } from '@navigation/routes';
 import { markPackageSeen } from '@services/packages/decisions';
 import { PackageActions } from './detail/PackageActions';
@@ -55,9 +57,11 @@ function LoadedPackage({ details }: { details: PackageDetails }): ReactNode {
   useMarkAsSeen(details);
   const { state, provider, categoryIds } = details;
   const isEditable = isEditableState(state);
+  const { data: queueGroups = [] } = useQueueGroups();
+  const isRefused = findRefusal(details.id, queueGroups) !== null;
   // In a narrow header, the badge would leave the business name less than a word of width.
   const isNarrow = useIsNarrowWindow();
-  const badge = <PackageStateBadge state={state} />;
+  const badge = <PackageStateBadge state={getDisplayedState(state, isRefused)} />;
   return (
     <Screen
       header={

@@ -15,6 +15,7 @@ import { formatDayAndTime } from '@i18n/format';
 import { derivePackageState, evaluateChecklist } from '@models/checklist';
 import type { PackageDetails } from '@models/package';
 import {
+  getDisplayedState,
   hasPendingUploads,
   type PackageListEntry,
   type RequiredAction,
@@ -35,17 +36,15 @@ export function PackageRow({ entry, action, now, onDiscard }: PackageRowProps): 
   const { t } = useTranslation('packages');
   const navigation = useNavigation();
   const { id: packageId, draft, provider, hasConflict } = entry;
+  const state = draft ? derivePackageState(draft, now) : entry.state;
+  const isRefused = action?.kind === 'refused';
   return (
     <>
       <ListRow
         title={provider.businessName}
-        subtitle={
-          action?.kind === 'refused' ? t('refused') : <PackageSubtitle entry={entry} now={now} />
-        }
+        subtitle={isRefused ? t('refused') : <PackageSubtitle entry={entry} now={now} />}
         leading={<ProviderTile provider={provider} />}
-        trailing={
-          <PackageStateBadge state={draft ? derivePackageState(draft, now) : entry.state} />
-        }
+        trailing={<PackageStateBadge state={getDisplayedState(state, isRefused)} />}
         onPress={() =>
           navigation.navigate(draft || hasConflict ? 'PackageEditor' : 'PackageDetail', {
             packageId,

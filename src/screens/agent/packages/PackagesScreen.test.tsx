@@ -1,6 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { buildMediaRecord, buildPhoto } from '@dev/testing/builders';
+import { reconnectAndSync } from '@dev/testing/connectivity';
+import { refuseEntity } from '@dev/testing/faults';
 import { renderApp } from '@dev/testing/renderApp';
 import { setUpPhone } from '@dev/testing/setUpPhone';
 import type { TestPhone } from '@dev/testing/testPhone';
@@ -34,6 +36,18 @@ describe('the list', () => {
 
     expect(await screen.findByText('Next: take the profile photo')).toBeOnTheScreen();
     expect(screen.getByText('4 of 6 steps')).toBeOnTheScreen();
+  });
+
+  it('labels a refused package as a draft, although it passes the checklist', async () => {
+    const { phone, backend } = await setUpPhone();
+    refuseEntity(backend, 'package', 'already_submitted');
+    await createSubmission(phone.agent);
+    await reconnectAndSync(phone);
+
+    await renderList(phone);
+
+    expect(await screen.findByText('Not accepted')).toBeOnTheScreen();
+    expect(screen.getByText('Draft')).toBeOnTheScreen();
   });
 
   it('says what a queued package is waiting for', async () => {
