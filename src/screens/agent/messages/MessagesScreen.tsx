@@ -23,16 +23,16 @@ export function MessagesScreen(): ReactNode {
   const context = useAgentContext();
   const history = useAgentMessageHistory();
   const blocker = useSendBlocker();
-  const isActive = useIsScreenActive();
+  const isThreadVisible = useIsScreenActive() && history.query.data !== undefined;
   const unreadCount = useUnreadMessageCount();
   const { mutate: markRead } = useLocalMutation(markThreadRead);
   const agentId = context.account.id;
 
   useEffect(() => {
-    if (isActive && unreadCount > 0) {
+    if (isThreadVisible && unreadCount > 0) {
       markRead();
     }
-  }, [isActive, markRead, unreadCount]);
+  }, [isThreadVisible, markRead, unreadCount]);
 
   return (
     <ThreadLayout
