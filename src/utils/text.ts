@@ -16,6 +16,10 @@ export function matchesSearch(searchText: string, ...values: string[]): boolean 
   return values.some((value) => foldText(value).includes(term));
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

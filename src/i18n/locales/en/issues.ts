@@ -66,7 +66,7 @@ export const issues = {
     emptyTitle: 'No issues',
     emptyMessage: 'Problems that agents log in the field appear here.',
     noMatchTitle: 'No issues match',
-    noMatchMessage: 'Try another state or type.',
+    noMatchMessage: 'Try another status or type.',
     clearFilters: 'Show all issues',
     acknowledge: 'Acknowledge',
     acknowledged: 'Issue acknowledged',

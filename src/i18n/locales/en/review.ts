@@ -1,6 +1,6 @@
 export const review = {
   title: 'Review package',
-  queuePosition: '{{position}} of {{count}}',
+  queuePosition: '{{position}}\u00a0of\u00a0{{count}}',
   missing: {
     title: 'This package is no longer here',
     message: 'The provider’s data was deleted at their request.',
@@ -187,7 +187,7 @@ export const review = {
   },
   viewer: {
     title_one: 'Photo',
-    title_other: '{{position}} of {{count}}',
+    title_other: '{{position}}\u00a0of\u00a0{{count}}',
     hint: 'Pinch or double tap to zoom',
     rotate: 'Rotate',
     loading: 'Loading the full-size photo',

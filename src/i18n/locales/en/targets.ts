@@ -22,7 +22,7 @@ export const targets = {
   copy: {
     title_one: '{{count}} agent has no target yet',
     title_other: '{{count}} agents have no target yet',
-    message: 'Only the missing targets are filled in.',
+    message: 'Copying keeps any target already set.',
     action: 'Copy from {{month}}',
   },
   empty: {

@@ -110,8 +110,10 @@ export const territories = {
     title: 'Go to a place',
     search: 'Town or coordinates',
     coordinates: 'Go to these coordinates',
-    outsideNigeria: 'Those coordinates are outside Nigeria. Put latitude first, as in 6.51, 3.38.',
-    noMatch: 'No town matches. Try a larger town nearby, or paste coordinates such as 6.51, 3.38.',
+    outsideNigeria:
+      'Those coordinates are outside Nigeria. Put latitude first, as in 6.51,\u00a03.38.',
+    noMatch:
+      'No town matches. Try a larger town nearby, or paste coordinates such as 6.51,\u00a03.38.',
     nearCity: '{{distance}} from {{name}}',
     territory: 'Territory',
   },

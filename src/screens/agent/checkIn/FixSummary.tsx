@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useTerritory } from '@hooks/queries/useProfile';
 import { formatDistance } from '@i18n/format';
 import type { LocatedCheckInState } from '@models/visit';
-import { joinDetails } from '@utils/text';
+import { joinDetails, preventLineBreaks } from '@utils/text';
 
 /** The text "Inside Yaba · accurate to 9 m", or the distance where the title does not give it. */
 export function FixSummary({ state }: { state: LocatedCheckInState }): ReactNode {
@@ -16,6 +16,6 @@ export function FixSummary({ state }: { state: LocatedCheckInState }): ReactNode
     state.status === 'too_far' || state.status === 'outside_territory'
       ? membership
       : t('away', { distance: formatDistance(state.distanceM) }),
-    t('accuracy', { distance: formatDistance(state.fix.accuracyM) }),
+    t('accuracy', { distance: preventLineBreaks(formatDistance(state.fix.accuracyM)) }),
   );
 }

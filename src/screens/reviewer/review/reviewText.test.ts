@@ -12,14 +12,14 @@ it.each<[string, RiskSignal]>([
   ['Checked in 310 m from the pin: “Provider has moved”', { kind: 'far_from_pin', ...CHECK_IN }],
   ['The check-in position could be out by 180 m', { kind: 'low_accuracy', ...CHECK_IN }],
   ['The pin was moved at check-in', { kind: 'pin_moved', seconds: 0 }],
-  ['The pin was moved 4 min before the check-in', { kind: 'pin_moved', seconds: 240 }],
+  ['The pin was moved 4\u00a0min before the check-in', { kind: 'pin_moved', seconds: 240 }],
   [
     'The pin has moved 310 m since the check-in',
     { kind: 'pin_moved_after_check_in', distanceM: 310 },
   ],
-  ['The phone’s clock was 2 h behind', { kind: 'clock_behind', seconds: 7200 }],
+  ['The phone’s clock was 2\u00a0h behind', { kind: 'clock_behind', seconds: 7200 }],
   [
-    'The agent also checked in 42\u00a0km away within 9 min',
+    'The agent also checked in 42\u00a0km away within 9\u00a0min',
     { kind: 'impossible_travel', distanceM: 42_000, seconds: 540 },
   ],
   [

@@ -5,12 +5,10 @@ import type { Schemas } from '@models/apiTypes';
 import { formatCacNumber, formatDob, groupIdentityDigits } from '@models/identity';
 import type { CheckResult } from '@models/identityChecks';
 import type { ReviewMedia, RiskSignal } from '@models/review';
-import { joinDetails } from '@utils/text';
+import { joinDetails, preventLineBreaks } from '@utils/text';
 import { SECOND_MS } from '@utils/time';
 
 const t = i18n.getFixedT(null, ['review', 'common']);
-
-const preventLineBreaks = (text: string) => text.replace(/ /g, '\u00a0');
 
 const IDENTITY_FORMATTERS: Record<Schemas['IdentityField'], (value: string) => string> = {
   bvn: (bvn) => preventLineBreaks(groupIdentityDigits(bvn)),
@@ -20,7 +18,7 @@ const IDENTITY_FORMATTERS: Record<Schemas['IdentityField'], (value: string) => s
   cac_number: formatCacNumber,
 };
 
-const formatSeconds = (seconds: number) => formatDuration(seconds * SECOND_MS);
+const formatSeconds = (seconds: number) => preventLineBreaks(formatDuration(seconds * SECOND_MS));
 
 export function describeRiskSignal(signal: RiskSignal): string {
   switch (signal.kind) {
