@@ -35,8 +35,7 @@ export function CaptionField({
         isLabelHidden
         placeholder={t('portfolio.captionPlaceholder')}
         value={photo.caption ?? ''}
-        // The field wraps, but a caption is one paragraph, even when it is pasted.
-        onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
+        onChangeText={onChange}
         maxLength={MAX_CAPTION_LENGTH}
         multiline
         isCompact

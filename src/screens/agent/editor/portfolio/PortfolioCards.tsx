@@ -22,8 +22,9 @@ export function PortfolioCards({ editor: { details, applyEdits } }: StepProps): 
   const movePhoto = useStableCallback((mediaId: string, offset: -1 | 1) =>
     move.mutate({ mediaId, offset }),
   );
-  const changeCaption = useStableCallback((mediaId: string, caption: string) =>
-    applyEdits({ captions: { [mediaId]: caption } }),
+  // The field wraps, but a caption is one paragraph, even when it is pasted.
+  const changeCaption = useStableCallback((mediaId: string, text: string) =>
+    applyEdits({ captions: { [mediaId]: text.replace(/[\r\n]+/g, ' ') } }),
   );
   const openViewer = useStableCallback((initialIndex: number) =>
     navigation.navigate('PhotoViewer', {
