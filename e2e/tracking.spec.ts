@@ -1,8 +1,8 @@
 import { sendPackage } from '@dev/testing/connectedPhone';
-import { scrollToButton } from './support/commonSteps';
 import { expect, test } from './support/fixtures';
 import { connectReviewerApi, decidePackage } from './support/reviewerApi';
 import { openReview, returnPackage } from './support/reviewSteps';
+import { openTerritory } from './support/territorySteps';
 
 test('acceptance check 8: the agent sees a return with its reason, and Fix reopens it as a draft', async ({
   team,
@@ -51,9 +51,10 @@ test('acceptance check 9: Home shows 3/10 approved for a target of 10 and 3 appr
   const [agent, reviewer] = await Promise.all([openPhone(team.agent), openPhone(team.reviewer)]);
 
   await test.step('the reviewer sets a target of 10', async () => {
-    await reviewer.tapButton('Targets');
-    await scrollToButton(reviewer, `Set target for ${team.territory.name}`);
-    await reviewer.tapButton(`Set target for ${team.territory.name}`);
+    await reviewer.openTab('Territories');
+    await openTerritory(reviewer, team.territory.name);
+    await reviewer.tapButton('Set targets');
+    await reviewer.tapButton('Set for every agent');
     await reviewer.getField('Approved packages for each agent').fill('10');
     await reviewer.tapButton('Save target');
     await expect(agent.getText('0/10 approved')).toBeVisible();
